@@ -1,0 +1,3 @@
+import { registerActivityRoutes } from "./routes.js";
+
+export const activitiesFeature = { routes: [registerActivityRoutes] };

@@ -1,0 +1,103 @@
+import { idSchema, nameSchema } from "@chalkpost/rules/fields.js";
+import { guardianChangesSchema, guardianSchema } from "@chalkpost/rules/roster.js";
+import * as v from "valibot";
+import { requireSchoolRow } from "../access/policy.js";
+import { upsertUser } from "../accounts/users.js";
+import { emptySql, sql } from "../database/sql.js";
+import { ValidationError } from "../http/errors.js";
+import { createCursorSchema, toPage } from "../http/pagination.js";
+import { allowNull, BOOLEAN, defineObject, STRING, UUID } from "../http/responseSchemas.js";
+import { requireUnchanged } from "./references.js";
+import { studentResource } from "./students.js";
+
+const GUARDIAN_PAGE_SIZE = 200;
+
+const SELECT_GUARDIANS = sql`
+  SELECT g.*, u.email, s.full_name AS student_name
+  FROM guardians g
+  JOIN students s ON s.id = g.student_id AND s.archived_at IS NULL
+  LEFT JOIN users u ON u.id = g.parent_user_id
+  WHERE g.archived_at IS NULL`;
+
+const guardianQuerySchema = v.object({
+  student_id: v.optional(idSchema),
+  cursor: createCursorSchema([nameSchema, idSchema]),
+});
+
+const guardianResponse = defineObject({
+  id: UUID,
+  student_id: UUID,
+  student_name: STRING,
+  parent_user_id: allowNull(UUID),
+  name: STRING,
+  relation: STRING,
+  email: allowNull(STRING),
+  phone: allowNull(STRING),
+  restricted: BOOLEAN,
+});
+
+async function listGuardians(db, actor, { student_id: studentId, cursor }) {
+  const rows = await db.queryRows(sql`
+    ${SELECT_GUARDIANS} AND g.school_id = ${actor.schoolId}
+      ${studentId ? sql`AND g.student_id = ${studentId}` : emptySql}
+      ${cursor ? sql`AND (g.name, g.id) > (${cursor[0]}, ${cursor[1]})` : emptySql}
+    ORDER BY g.name, g.id
+    LIMIT ${GUARDIAN_PAGE_SIZE + 1}`);
+  return toPage(rows, (guardian) => [guardian.name, guardian.id], GUARDIAN_PAGE_SIZE);
+}
+
+async function resolveParentUserId(tx, { id = null, student_id: studentId, email }) {
+  if (!email) return null;
+  const parentUserId = await upsertUser(tx, email);
+  const duplicate = await tx.queryRow(sql`
+    SELECT id FROM guardians
+    WHERE student_id = ${studentId} AND parent_user_id = ${parentUserId} AND archived_at IS NULL AND id IS DISTINCT FROM ${id}`);
+  if (duplicate)
+    throw new ValidationError({ email: "Another guardian of this student has that address" });
+  return parentUserId;
+}
+
+async function createGuardian(tx, actor, input) {
+  requireSchoolRow(actor, await studentResource.find(tx, actor, input.student_id));
+  const guardian = await tx.queryRow(sql`
+    INSERT INTO guardians (school_id, student_id, parent_user_id, name, relation, phone, restricted)
+    VALUES (${actor.schoolId}, ${input.student_id}, ${await resolveParentUserId(tx, input)}, ${input.name},
+            ${input.relation}, ${input.phone}, ${input.restricted ?? false})
+    RETURNING id`);
+  return guardian.id;
+}
+
+async function updateGuardian(tx, actor, guardian, changes) {
+  requireUnchanged(guardian, changes, ["student_id"]);
+  const updated = { ...guardian, ...changes };
+  const parentUserId =
+    updated.email === guardian.email
+      ? guardian.parent_user_id
+      : await resolveParentUserId(tx, updated);
+  await tx.execute(sql`
+    UPDATE guardians
+    SET parent_user_id = ${parentUserId}, name = ${updated.name}, relation = ${updated.relation},
+        phone = ${updated.phone}, restricted = ${updated.restricted}
+    WHERE id = ${guardian.id}`);
+}
+
+export const guardianResource = {
+  path: "/admin/guardians",
+  entity: "guardian",
+  schemas: {
+    query: guardianQuerySchema,
+    create: guardianSchema,
+    update: guardianChangesSchema,
+    response: guardianResponse,
+  },
+  list: listGuardians,
+  find: (db, actor, id) => db.queryRow(sql`${SELECT_GUARDIANS} AND g.id = ${id}`),
+  create: createGuardian,
+  update: updateGuardian,
+  remove: (tx, actor, { id }) =>
+    tx.execute(sql`UPDATE guardians SET archived_at = ${actor.now} WHERE id = ${id}`),
+  describe: (guardian) => ({
+    name: `${guardian.restricted ? "restricted guardian" : "guardian"} ${guardian.name} (${guardian.email ?? "no e-mail"}) of ${guardian.student_name}`,
+    studentId: guardian.student_id,
+  }),
+};

@@ -1,0 +1,146 @@
+import { idSchema, nameSchema, searchSchema } from "@chalkpost/rules/fields.js";
+import {
+  describeMembership,
+  MAX_CLASS_SIZE,
+  studentChangesSchema,
+  studentSchema,
+} from "@chalkpost/rules/roster.js";
+import * as v from "valibot";
+import { buildSearchSql } from "../database/search.js";
+import { emptySql, sql } from "../database/sql.js";
+import { createCursorSchema, toPage } from "../http/pagination.js";
+import {
+  allowNull,
+  BOOLEAN,
+  DATE,
+  defineObject,
+  INTEGER,
+  STRING,
+  UUID,
+} from "../http/responseSchemas.js";
+import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
+import { cancelWithdrawal, changeRollNumber, enrolStudent, withdrawStudent } from "./enrolments.js";
+
+const STUDENT_PAGE_SIZE = 100;
+
+const studentQuerySchema = v.object({
+  class_id: v.optional(idSchema),
+  search: searchSchema,
+  cursor: createCursorSchema([nameSchema, idSchema]),
+});
+
+const studentResponse = defineObject({
+  id: UUID,
+  class_id: UUID,
+  class_label: STRING,
+  roll_no: INTEGER,
+  full_name: STRING,
+  external_id: allowNull(STRING),
+  active: BOOLEAN,
+  joined_on: DATE,
+  ends_on: allowNull(DATE),
+  next_class_label: allowNull(STRING),
+  guardian_count: INTEGER,
+});
+
+function buildStudentsSql(actor) {
+  return sql`
+    SELECT s.*, s.starts_on AS joined_on,
+           (SELECT label FROM classes WHERE id = s.class_id) AS class_label,
+           (SELECT c.label FROM enrolments e JOIN classes c ON c.id = e.class_id
+            WHERE e.student_id = s.id AND e.starts_on > s.starts_on ORDER BY e.starts_on LIMIT 1) AS next_class_label,
+           (SELECT count(*) FROM guardians WHERE student_id = s.id AND archived_at IS NULL) AS guardian_count
+    FROM students_on(${actor.today}) s
+    WHERE s.school_id = ${actor.schoolId} AND s.archived_at IS NULL`;
+}
+
+async function listStudents(db, actor, { class_id: classId, search, cursor }) {
+  const pageSize = classId ? MAX_CLASS_SIZE : STUDENT_PAGE_SIZE;
+  const rows = await db.queryRows(sql`
+    ${buildStudentsSql(actor)}
+      AND ${buildSearchSql(sql`concat_ws(' ', s.full_name, s.external_id)`, search)}
+      ${classId ? sql`AND s.id IN (SELECT student_id FROM enrolments WHERE class_id = ${classId}) AND s.class_id = ${classId}` : emptySql}
+      ${cursor ? sql`AND (s.full_name, s.id) > (${cursor[0]}, ${cursor[1]})` : emptySql}
+    ORDER BY s.full_name, s.id
+    LIMIT ${pageSize + 1}`);
+  return toPage(rows, (student) => [student.full_name, student.id], pageSize);
+}
+
+async function createStudent(tx, actor, input) {
+  const { id } = await tx.queryRow(sql`
+    INSERT INTO students (school_id, full_name, external_id)
+    VALUES (${actor.schoolId}, ${input.full_name}, ${input.external_id})
+    RETURNING id`);
+  await enrolStudent(tx, actor, {
+    studentId: id,
+    classId: input.class_id,
+    rollNo: input.roll_no,
+    startsOn: input.joined_on ?? actor.today,
+  });
+  return id;
+}
+
+async function updateMembership(tx, actor, studentId, changes) {
+  const effectiveOn = changes.effective_on ?? actor.today;
+  if (changes.active === false) return withdrawStudent(tx, studentId, effectiveOn);
+
+  const state = await tx.queryRow(
+    sql`SELECT * FROM students_on(${effectiveOn}) WHERE id = ${studentId}`,
+  );
+  const classId = changes.class_id ?? state.class_id;
+  if (classId !== state.class_id || (changes.active && !state.active)) {
+    return enrolStudent(tx, actor, {
+      studentId,
+      classId,
+      rollNo: changes.roll_no,
+      startsOn: effectiveOn,
+    });
+  }
+  if (changes.active) await cancelWithdrawal(tx, studentId);
+  if (changes.roll_no && changes.roll_no !== state.roll_no)
+    await changeRollNumber(tx, state, changes.roll_no, effectiveOn);
+}
+
+async function updateStudent(tx, actor, student, changes) {
+  const updated = { ...student, ...changes };
+  await tx.execute(sql`
+    UPDATE students SET full_name = ${updated.full_name}, external_id = ${updated.external_id} WHERE id = ${student.id}`);
+  await updateMembership(tx, actor, student.id, changes);
+}
+
+async function removeStudent(tx, actor, { id }) {
+  // Deleting would cascade to these guardians, and imports must keep recognising them.
+  const guardianWithHistory = await tx.queryRow(sql`
+    SELECT id FROM guardians g
+    WHERE student_id = ${id}
+      AND (restricted OR archived_at IS NOT NULL OR EXISTS (SELECT FROM diary_receipts WHERE guardian_id = g.id))
+    LIMIT 1`);
+  if (
+    !guardianWithHistory &&
+    (await deleteUnlessReferenced(tx, sql`DELETE FROM students WHERE id = ${id}`))
+  )
+    return;
+
+  await withdrawStudent(tx, id, actor.today);
+  await tx.execute(sql`UPDATE students SET archived_at = ${actor.now} WHERE id = ${id}`);
+}
+
+export const studentResource = {
+  path: "/admin/students",
+  entity: "student",
+  schemas: {
+    query: studentQuerySchema,
+    create: studentSchema,
+    update: studentChangesSchema,
+    response: studentResponse,
+  },
+  list: listStudents,
+  find: (db, actor, id) => db.queryRow(sql`${buildStudentsSql(actor)} AND s.id = ${id}`),
+  create: createStudent,
+  update: updateStudent,
+  remove: removeStudent,
+  describe: (student) => ({
+    name: `student ${student.full_name} (${describeMembership(student)})`,
+    studentId: student.id,
+  }),
+};

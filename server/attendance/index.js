@@ -1,0 +1,3 @@
+import { registerAttendanceRoutes } from "./routes.js";
+
+export const attendanceFeature = { routes: [registerAttendanceRoutes] };

@@ -1,0 +1,3 @@
+import { registerClassRoutes } from "./routes.js";
+
+export const classesFeature = { routes: [registerClassRoutes] };

@@ -1,0 +1,3 @@
+import { registerHomeRoutes } from "./routes.js";
+
+export const homeFeature = { routes: [registerHomeRoutes] };

@@ -1,0 +1,21 @@
+import { idSchema } from "@chalkpost/rules/fields.js";
+import { validateInput } from "@chalkpost/rules/validation.js";
+import * as v from "valibot";
+import { ValidationError } from "./errors.js";
+
+export const idParamsSchema = v.object({ id: idSchema });
+
+/** Returns the parsed `input`, or throws a ValidationError that names each invalid field. */
+export function parseInput(schema, input) {
+  const { value, fields } = validateInput(schema, input);
+  if (fields) throw new ValidationError(fields);
+  return value;
+}
+
+/** Fastify's validator compiler for Valibot schemas. */
+export function compileValidator({ schema }) {
+  return (input) => {
+    const { value, fields } = validateInput(schema, input ?? {});
+    return fields ? { error: new ValidationError(fields) } : { value };
+  };
+}

@@ -1,0 +1,44 @@
+import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { NotFoundError } from "../http/errors.js";
+
+export const PHOTO_SIZES = ["full", "thumb"];
+
+function getPhotoPath(photoDirectory, photoKey, size) {
+  return join(photoDirectory, photoKey.slice(0, 2), `${photoKey}.${size}.jpg`);
+}
+
+async function syncDirectory(directory) {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Resolves once both sizes are on disk, so an acknowledged upload survives a power cut. */
+export async function writePhotoFiles(photoDirectory, photoKey, bytesBySize) {
+  const directory = dirname(getPhotoPath(photoDirectory, photoKey, "full"));
+  await mkdir(directory, { recursive: true, mode: 0o750 });
+  await Promise.all(
+    PHOTO_SIZES.map((size) =>
+      writeFile(getPhotoPath(photoDirectory, photoKey, size), bytesBySize[size], {
+        flush: true,
+        mode: 0o640,
+      }),
+    ),
+  );
+  await syncDirectory(directory);
+}
+
+export async function sendPhotoFile(reply, photoDirectory, photoKey, size) {
+  try {
+    const bytes = await readFile(getPhotoPath(photoDirectory, photoKey, size));
+    return reply.type("image/jpeg").send(bytes);
+  } catch (error) {
+    throw error.code === "ENOENT" ? new NotFoundError() : error;
+  }
+}
+
+export function deletePhotoFiles(photoDirectory, photoKey) {
+  return Promise.all(
+    PHOTO_SIZES.map((size) => rm(getPhotoPath(photoDirectory, photoKey, size), { force: true })),
+  );
+}

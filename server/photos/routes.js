@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { HOUR_MS } from "@chalkpost/rules/durations.js";
+import { photoKeySchema } from "@chalkpost/rules/fields.js";
+import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from "@chalkpost/rules/photos.js";
+import * as v from "valibot";
+import { requirePhotoAccess } from "../access/photoPolicy.js";
+import { consumeRateLimit } from "../access/rateLimits.js";
+import { sql } from "../database/sql.js";
+import { HttpError } from "../http/errors.js";
+import { defineObject, STRING } from "../http/responseSchemas.js";
+import { normalizePhoto } from "./normalizePhoto.js";
+import { PHOTO_SIZES, sendPhotoFile, writePhotoFiles } from "./photoFiles.js";
+
+const UPLOAD_LIMIT = { name: "upload", maxAttempts: 600, windowMs: HOUR_MS };
+
+export const photoSizeQuerySchema = v.object({ size: v.optional(v.picklist(PHOTO_SIZES), "full") });
+
+export function registerPhotoRoutes(app, { db, settings }) {
+  // An upload is judged by its content, so every Content-Type is read as bytes.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, async (request, bytes) => bytes);
+
+  app.post("/uploads", {
+    access: "user",
+    bodyLimit: MAX_PHOTO_BYTES,
+    schema: {
+      summary: "Upload a photo as the request body",
+      response: { 201: defineObject({ photo_key: STRING }) },
+    },
+    errorHandler(error) {
+      throw error.statusCode === 413
+        ? new HttpError(413, "too_large", PHOTO_TOO_LARGE_MESSAGE)
+        : error;
+    },
+    onRequest: ({ actor }) => consumeRateLimit(db, UPLOAD_LIMIT, actor.userId, actor.now),
+    async handler({ actor, body = Buffer.alloc(0) }, reply) {
+      const bytesBySize = await normalizePhoto(body);
+      const photoKey = randomUUID();
+      // The row comes first, so that cleanup finds the files of an upload that fails halfway.
+      await db.execute(
+        sql`INSERT INTO uploads (photo_key, uploader_id, created_at) VALUES (${photoKey}, ${actor.userId}, ${actor.now})`,
+      );
+      await writePhotoFiles(settings.photoDirectory, photoKey, bytesBySize);
+      return reply.code(201).send({ photo_key: photoKey });
+    },
+  });
+
+  app.get("/photos/:key", {
+    access: "user",
+    schema: {
+      summary: "Get a photo as JPEG",
+      params: v.object({ key: photoKeySchema }),
+      querystring: photoSizeQuerySchema,
+    },
+    async handler({ actor, params, query }, reply) {
+      await requirePhotoAccess(db, actor, params.key);
+      return sendPhotoFile(reply, settings.photoDirectory, params.key, query.size);
+    },
+  });
+}

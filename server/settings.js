@@ -1,0 +1,80 @@
+import { resolve } from "node:path";
+import { validateInput } from "@chalkpost/rules/validation.js";
+import * as v from "valibot";
+import { ConfigurationError } from "./runCommand.js";
+
+const MIN_SECRET_LENGTH = 32;
+
+function createUrlSchema(protocols) {
+  const message = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}`;
+  return v.pipe(
+    v.optional(v.string(), ""),
+    v.check((text) => URL.canParse(text) && protocols.includes(new URL(text).protocol), message),
+  );
+}
+
+function createNumberSchema(defaultValue, min, max) {
+  const message = `must be an integer from ${min} to ${max}`;
+  return v.pipe(
+    v.optional(v.string(), String(defaultValue)),
+    v.digits(message),
+    v.toNumber(),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+}
+
+const environmentSchema = v.object({
+  DATABASE_URL: createUrlSchema(["postgres:", "postgresql:"]),
+  HOST: v.pipe(
+    v.optional(v.string(), "127.0.0.1"),
+    v.nonEmpty("must be a host name or IP address"),
+  ),
+  PORT: createNumberSchema(4000, 0, 65535),
+  PUBLIC_URL: v.pipe(
+    createUrlSchema(["https:", "http:"]),
+    v.check((text) => new URL(text).pathname === "/", "must have no path"),
+  ),
+  TOKEN_SECRET: v.pipe(
+    v.optional(v.string(), ""),
+    v.minLength(
+      MIN_SECRET_LENGTH,
+      `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
+    ),
+  ),
+  SMTP_URL: createUrlSchema(["smtp:", "smtps:"]),
+  MAIL_FROM: v.pipe(
+    v.optional(v.string(), ""),
+    v.regex(/^[^\r\n]+@[^\r\n]+$/, "must be the sender's e-mail address"),
+  ),
+  MAIL_PER_MINUTE: createNumberSchema(300, 1, 100000),
+  PHOTO_DIR: v.pipe(
+    v.optional(v.string(), ""),
+    v.nonEmpty("must be the path of a writable directory"),
+  ),
+  TRUSTED_PROXIES: v.optional(v.string(), "loopback"),
+});
+
+/** Validates `environment` and throws a ConfigurationError that names each invalid variable. */
+export function readSettings(environment) {
+  const { value, fields } = validateInput(environmentSchema, { ...environment });
+  if (fields) {
+    const lines = Object.entries(fields).map(([name, message]) => `  ${name} ${message}`);
+    throw new ConfigurationError(["Missing or invalid settings:", ...lines].join("\n"));
+  }
+  const publicUrl = new URL(value.PUBLIC_URL).origin;
+  return {
+    databaseUrl: value.DATABASE_URL,
+    host: value.HOST,
+    port: value.PORT,
+    publicUrl,
+    appUrl: `${publicUrl}/app`,
+    tokenSecret: value.TOKEN_SECRET,
+    smtpUrl: value.SMTP_URL,
+    mailFrom: value.MAIL_FROM,
+    mailPerMinute: value.MAIL_PER_MINUTE,
+    photoDirectory: resolve(value.PHOTO_DIR),
+    webDirectory: resolve(import.meta.dirname, "../dist/web"),
+    trustedProxies: value.TRUSTED_PROXIES,
+  };
+}

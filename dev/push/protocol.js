@@ -1,0 +1,2 @@
+export const PUSH_TOKEN_PATH = "/dev/push-token";
+export const PUSH_FRAME_TYPE = "dev.push";

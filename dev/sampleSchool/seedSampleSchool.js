@@ -4,6 +4,7 @@ import { createServer } from "../../server/createServer.js";
 import { connectClient } from "../../server/database/connectClient.js";
 import { sql } from "../../server/database/sql.js";
 import { ConfigurationError } from "../../server/runCommand.js";
+import { isSupportedTimeZone } from "../../server/schools/timeZones.js";
 import { scheduleActivities } from "./activities.js";
 import { scheduleAttendance } from "./attendance.js";
 import { scheduleBroadcasts } from "./broadcasts.js";
@@ -16,6 +17,7 @@ import { renderPictures } from "./pictures/renderPictures.js";
 import { createRoster, scheduleRosterChanges } from "./roster.js";
 import { createTimeline } from "./timeline.js";
 
+const DEFAULT_TIMEZONE = "Europe/London";
 const ROSTER_CREATION_DAY = -14;
 const SCHEDULERS = [
   scheduleRosterChanges,
@@ -61,7 +63,9 @@ async function finishSeed(tx) {
   await tx.execute(sql`DROP TABLE seed_in_progress`);
 }
 
-async function populateSchool({ server, calendar, timeline, timezone, now }) {
+async function populateSchool({ server, timeline, timezone, now }) {
+  const calendar = createCalendar(timezone, now);
+  timeline.setTime(calendar.getInstant(ROSTER_CREATION_DAY, "07:00"));
   const [roster, jpegsByName] = await Promise.all([
     createRoster(server, calendar, timezone),
     renderPictures(),
@@ -82,11 +86,10 @@ async function populateSchool({ server, calendar, timeline, timezone, now }) {
 export async function seedSampleSchool({
   settings,
   now = new Date(),
-  timezone = "Europe/London",
+  timezone = DEFAULT_TIMEZONE,
   logger = pino({ level: "error" }, process.stderr),
 }) {
-  const calendar = createCalendar(timezone, now);
-  const timeline = createTimeline(calendar.getInstant(ROSTER_CREATION_DAY, "07:00"));
+  const timeline = createTimeline(now);
   const server = await createServer({
     settings,
     logger,
@@ -99,7 +102,9 @@ export async function seedSampleSchool({
     // Otherwise a second process would mistake this seed for an interrupted one.
     await lockClient.query("SELECT pg_advisory_lock(hashtext('seed_in_progress'))");
     if (!(await db.runTransaction(beginSeed))) return false;
-    await populateSchool({ server, calendar, timeline, timezone, now });
+    // Node reports some zones by legacy names, such as Asia/Calcutta, that PostgreSQL may lack.
+    const schoolTimezone = (await isSupportedTimeZone(db, timezone)) ? timezone : DEFAULT_TIMEZONE;
+    await populateSchool({ server, timeline, timezone: schoolTimezone, now });
     await db.runTransaction(finishSeed);
     return true;
   } finally {

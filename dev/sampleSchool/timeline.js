@@ -3,6 +3,10 @@ export function createTimeline(startInstant) {
   const actionsByEpochMs = new Map();
   let currentInstant = startInstant;
 
+  function setTime(instant) {
+    currentInstant = new Date(instant);
+  }
+
   function schedule(instant, action) {
     const epochMs = instant.getTime();
     actionsByEpochMs.set(epochMs, [...(actionsByEpochMs.get(epochMs) ?? []), action]);
@@ -12,10 +16,10 @@ export function createTimeline(startInstant) {
   async function runUntil(endInstant) {
     const dueTimes = [...actionsByEpochMs.keys()].filter((epochMs) => epochMs <= endInstant);
     for (const epochMs of dueTimes.sort((first, second) => first - second)) {
-      currentInstant = new Date(epochMs);
+      setTime(epochMs);
       await Promise.all(actionsByEpochMs.get(epochMs).map((action) => action()));
     }
   }
 
-  return { clock: { now: () => currentInstant }, schedule, runUntil };
+  return { clock: { now: () => currentInstant }, setTime, schedule, runUntil };
 }

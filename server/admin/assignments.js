@@ -5,9 +5,9 @@ import * as v from "valibot";
 import { emptySql, sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { toSinglePage } from "../http/pagination.js";
-import { parseInput } from "../http/requestSchemas.js";
+import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
 import { allowNull, DATE, defineObject, STRING, UUID } from "../http/responseSchemas.js";
-import { requireActiveStaff, requireOpenClass, requireUnchanged } from "./references.js";
+import { requireActiveStaff, requireOpenClass } from "./references.js";
 import { unlinkTeacher } from "./teacherLinks.js";
 
 const SELECT_ASSIGNMENTS = sql`

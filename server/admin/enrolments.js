@@ -1,4 +1,5 @@
 import { MAX_CLASS_SIZE } from "@chalkpost/rules/roster.js";
+import { addDays } from "@chalkpost/rules/schoolTime.js";
 import { sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { requireOpenClass } from "./references.js";
@@ -15,6 +16,21 @@ function requireFreeRollNumber(rollNo, takenRollNumbers) {
     throw new ValidationError({ roll_no: "Another student in this class has that number" });
 }
 
+/** The student's last number in the class if it is still free, or else the next number. */
+async function getDefaultRollNumber(tx, { classId, studentId }, takenRollNumbers) {
+  const previous = await tx.queryRow(sql`
+    SELECT roll_no FROM enrolments
+    WHERE student_id = ${studentId} AND class_id = ${classId} AND roll_no <> ALL (${takenRollNumbers})
+    ORDER BY starts_on DESC LIMIT 1`);
+  return previous?.roll_no ?? Math.max(0, ...takenRollNumbers) + 1;
+}
+
+function findLastEnrolment(tx, studentId) {
+  return tx.queryRow(
+    sql`SELECT * FROM enrolments WHERE student_id = ${studentId} ORDER BY starts_on DESC LIMIT 1`,
+  );
+}
+
 function truncateEnrolments(tx, studentId, firstDayOut) {
   return tx.execute(sql`
     UPDATE enrolments SET ends_on = greatest(starts_on, ${firstDayOut}) - 1
@@ -22,9 +38,11 @@ function truncateEnrolments(tx, studentId, firstDayOut) {
 }
 
 /** Puts a student in `classId` from `startsOn`, replacing any membership from that day on. */
-export async function enrolStudent(tx, actor, { studentId, classId, rollNo, startsOn }) {
+export async function enrolStudent(tx, actor, enrolment) {
+  const { studentId, classId, startsOn } = enrolment;
   await requireOpenClass(tx, actor, classId);
-  const takenRollNumbers = await listTakenRollNumbers(tx, { classId, studentId, startsOn });
+  const takenRollNumbers = await listTakenRollNumbers(tx, enrolment);
+  const rollNo = enrolment.rollNo ?? (await getDefaultRollNumber(tx, enrolment, takenRollNumbers));
   requireFreeRollNumber(rollNo, takenRollNumbers);
   if (takenRollNumbers.length >= MAX_CLASS_SIZE)
     throw new ValidationError({ class_id: `A class can hold up to ${MAX_CLASS_SIZE} students` });
@@ -33,9 +51,16 @@ export async function enrolStudent(tx, actor, { studentId, classId, rollNo, star
     sql`DELETE FROM enrolments WHERE student_id = ${studentId} AND starts_on >= ${startsOn}`,
   );
   await truncateEnrolments(tx, studentId, startsOn);
+
+  // Parents see a class's posts from starts_on, so undoing a move or a withdrawal must not reset it.
+  const extendedCount = await tx.execute(sql`
+    UPDATE enrolments SET ends_on = NULL, roll_no = ${rollNo}
+    WHERE student_id = ${studentId} AND class_id = ${classId} AND ends_on = ${addDays(startsOn, -1)}`);
+  if (extendedCount > 0) return;
+
   await tx.execute(sql`
     INSERT INTO enrolments (school_id, student_id, class_id, roll_no, starts_on)
-    VALUES (${actor.schoolId}, ${studentId}, ${classId}, ${rollNo ?? Math.max(0, ...takenRollNumbers) + 1}, ${startsOn})`);
+    VALUES (${actor.schoolId}, ${studentId}, ${classId}, ${rollNo}, ${startsOn})`);
 }
 
 /** Makes a student inactive from `firstDayOut`. Their earliest enrolment stays, so they keep a last class. */
@@ -47,10 +72,18 @@ export async function withdrawStudent(tx, studentId, firstDayOut) {
   await truncateEnrolments(tx, studentId, firstDayOut);
 }
 
-export function cancelWithdrawal(tx, studentId) {
-  return tx.execute(sql`
-    UPDATE enrolments SET ends_on = NULL
-    WHERE id = (SELECT id FROM enrolments WHERE student_id = ${studentId} ORDER BY starts_on DESC LIMIT 1)`);
+/** Like enrolStudent, but a leaving date later than `enrolment.startsOn` still applies. */
+export async function moveStudent(tx, actor, enrolment) {
+  const { ends_on: lastDay } = await findLastEnrolment(tx, enrolment.studentId);
+  await enrolStudent(tx, actor, enrolment);
+  if (lastDay !== null && lastDay >= enrolment.startsOn)
+    await withdrawStudent(tx, enrolment.studentId, addDays(lastDay, 1));
+}
+
+export async function cancelWithdrawal(tx, actor, studentId) {
+  const { class_id: classId, ends_on: lastDay } = await findLastEnrolment(tx, studentId);
+  if (lastDay !== null)
+    await enrolStudent(tx, actor, { studentId, classId, startsOn: addDays(lastDay, 1) });
 }
 
 /** `state` is the student's row of students_on(effectiveOn). */

@@ -6,8 +6,8 @@ import { upsertUser } from "../accounts/users.js";
 import { emptySql, sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { createCursorSchema, toPage } from "../http/pagination.js";
+import { requireUnchanged } from "../http/requestSchemas.js";
 import { allowNull, BOOLEAN, defineObject, STRING, UUID } from "../http/responseSchemas.js";
-import { requireUnchanged } from "./references.js";
 import { studentResource } from "./students.js";
 
 const GUARDIAN_PAGE_SIZE = 200;
@@ -57,6 +57,22 @@ async function resolveParentUserId(tx, { id = null, student_id: studentId, email
   return parentUserId;
 }
 
+/**
+ * A restriction outlives its guardian row. When the same account is linked to the student again,
+ * it moves to the row with `guardianId`, where an admin can see and lift it.
+ */
+function inheritRestriction(tx, guardianId) {
+  return tx.execute(sql`
+    WITH inherited AS (
+      UPDATE guardians archived SET restricted = false
+      FROM guardians linked
+      WHERE linked.id = ${guardianId} AND archived.student_id = linked.student_id
+        AND archived.parent_user_id = linked.parent_user_id AND archived.restricted AND archived.archived_at IS NOT NULL
+      RETURNING archived.id
+    )
+    UPDATE guardians SET restricted = true WHERE id = ${guardianId} AND EXISTS (SELECT FROM inherited)`);
+}
+
 async function createGuardian(tx, actor, input) {
   requireSchoolRow(actor, await studentResource.find(tx, actor, input.student_id));
   const guardian = await tx.queryRow(sql`
@@ -64,6 +80,7 @@ async function createGuardian(tx, actor, input) {
     VALUES (${actor.schoolId}, ${input.student_id}, ${await resolveParentUserId(tx, input)}, ${input.name},
             ${input.relation}, ${input.phone}, ${input.restricted ?? false})
     RETURNING id`);
+  await inheritRestriction(tx, guardian.id);
   return guardian.id;
 }
 
@@ -79,6 +96,7 @@ async function updateGuardian(tx, actor, guardian, changes) {
     SET parent_user_id = ${parentUserId}, name = ${updated.name}, relation = ${updated.relation},
         phone = ${updated.phone}, restricted = ${updated.restricted}
     WHERE id = ${guardian.id}`);
+  await inheritRestriction(tx, guardian.id);
 }
 
 export const guardianResource = {

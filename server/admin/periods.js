@@ -4,10 +4,10 @@ import { getWeekdayName } from "@chalkpost/rules/schoolTime.js";
 import * as v from "valibot";
 import { emptySql, sql } from "../database/sql.js";
 import { toSinglePage } from "../http/pagination.js";
-import { parseInput } from "../http/requestSchemas.js";
+import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
 import { allowNull, defineObject, INTEGER, STRING, UUID } from "../http/responseSchemas.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
-import { requireActiveStaff, requireOpenClass, requireUnchanged } from "./references.js";
+import { requireActiveStaff, requireOpenClass } from "./references.js";
 import { ensureAssignment } from "./teacherLinks.js";
 
 const SELECT_PERIODS = sql`

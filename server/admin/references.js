@@ -21,12 +21,3 @@ export async function requireActiveStaff(tx, actor, staffId, fieldName) {
     throw new ValidationError({ [fieldName]: "This member of staff has been deactivated" });
   return staff;
 }
-
-/** Refuses `changes` that give one of `fieldNames` a different value from `row`. */
-export function requireUnchanged(row, changes, fieldNames) {
-  const changedField = fieldNames.find(
-    (name) => changes[name] !== undefined && changes[name] !== row[name],
-  );
-  if (changedField)
-    throw new ValidationError({ [changedField]: "This can't be changed. Add a new one instead." });
-}

@@ -6,6 +6,7 @@ import { upsertUser } from "../accounts/users.js";
 import { sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { toSinglePage } from "../http/pagination.js";
+import { requireUnchanged } from "../http/requestSchemas.js";
 import {
   allowNull,
   BOOLEAN,
@@ -14,7 +15,6 @@ import {
   STRING,
   UUID,
 } from "../http/responseSchemas.js";
-import { requireUnchanged } from "./references.js";
 
 const SELECT_STAFF = sql`
   SELECT staff.*, u.password_hash IS NOT NULL AS has_password

@@ -19,7 +19,13 @@ import {
   UUID,
 } from "../http/responseSchemas.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
-import { cancelWithdrawal, changeRollNumber, enrolStudent, withdrawStudent } from "./enrolments.js";
+import {
+  cancelWithdrawal,
+  changeRollNumber,
+  enrolStudent,
+  moveStudent,
+  withdrawStudent,
+} from "./enrolments.js";
 
 const STUDENT_PAGE_SIZE = 100;
 
@@ -80,23 +86,30 @@ async function createStudent(tx, actor, input) {
   return id;
 }
 
-async function updateMembership(tx, actor, studentId, changes) {
-  const effectiveOn = changes.effective_on ?? actor.today;
-  if (changes.active === false) return withdrawStudent(tx, studentId, effectiveOn);
+/** Today, except that correcting a future joiner's class or number leaves their first day as it is. */
+function getDefaultEffectiveDate(actor, student, changes) {
+  const isFutureJoiner = student.joined_on > actor.today;
+  return isFutureJoiner && changes.active === undefined ? student.joined_on : actor.today;
+}
+
+async function updateMembership(tx, actor, student, changes) {
+  const effectiveOn = changes.effective_on ?? getDefaultEffectiveDate(actor, student, changes);
+  if (changes.active === false) return withdrawStudent(tx, student.id, effectiveOn);
 
   const state = await tx.queryRow(
-    sql`SELECT * FROM students_on(${effectiveOn}) WHERE id = ${studentId}`,
+    sql`SELECT * FROM students_on(${effectiveOn}) WHERE id = ${student.id}`,
   );
-  const classId = changes.class_id ?? state.class_id;
-  if (classId !== state.class_id || (changes.active && !state.active)) {
-    return enrolStudent(tx, actor, {
-      studentId,
-      classId,
-      rollNo: changes.roll_no,
-      startsOn: effectiveOn,
-    });
-  }
-  if (changes.active) await cancelWithdrawal(tx, studentId);
+  const enrolment = {
+    studentId: student.id,
+    classId: changes.class_id ?? state.class_id,
+    rollNo: changes.roll_no,
+    startsOn: effectiveOn,
+  };
+  const isMove = enrolment.classId !== state.class_id;
+  if (changes.active && (isMove || !state.active)) return enrolStudent(tx, actor, enrolment);
+  if (isMove) return moveStudent(tx, actor, enrolment);
+
+  if (changes.active) await cancelWithdrawal(tx, actor, student.id);
   if (changes.roll_no && changes.roll_no !== state.roll_no)
     await changeRollNumber(tx, state, changes.roll_no, effectiveOn);
 }
@@ -105,7 +118,7 @@ async function updateStudent(tx, actor, student, changes) {
   const updated = { ...student, ...changes };
   await tx.execute(sql`
     UPDATE students SET full_name = ${updated.full_name}, external_id = ${updated.external_id} WHERE id = ${student.id}`);
-  await updateMembership(tx, actor, student.id, changes);
+  await updateMembership(tx, actor, student, changes);
 }
 
 async function removeStudent(tx, actor, { id }) {

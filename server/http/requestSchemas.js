@@ -12,6 +12,15 @@ export function parseInput(schema, input) {
   return value;
 }
 
+/** Refuses `changes` that give one of `fieldNames` a different value from `row`. */
+export function requireUnchanged(row, changes, fieldNames) {
+  const changedField = fieldNames.find(
+    (name) => changes[name] !== undefined && changes[name] !== row[name],
+  );
+  if (changedField)
+    throw new ValidationError({ [changedField]: "This can't be changed. Add a new one instead." });
+}
+
 /** Fastify's validator compiler for Valibot schemas. */
 export function compileValidator({ schema }) {
   return (input) => {

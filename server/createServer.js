@@ -6,6 +6,7 @@ import { FEATURES } from "./features.js";
 import { createHttpApp } from "./http/createHttpApp.js";
 import { createWorker } from "./jobs/worker.js";
 import { createLogger } from "./logger.js";
+import { preparePhotoDirectory } from "./photos/photoFiles.js";
 import { createConnectionRegistry } from "./realtime/connectionRegistry.js";
 import { startEventListener } from "./realtime/eventListener.js";
 import { attachSocketServer } from "./realtime/socketServer.js";
@@ -28,6 +29,7 @@ export async function createServer({
   extraFeatures = [],
 }) {
   const features = [...FEATURES, ...extraFeatures];
+  await preparePhotoDirectory(settings.photoDirectory);
   const db = await openDatabase(settings.databaseUrl, logger);
   const context = {
     settings,

@@ -1,9 +1,12 @@
+import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { validateInput } from "@chalkpost/rules/validation.js";
 import * as v from "valibot";
 import { ConfigurationError } from "./runCommand.js";
 
 const MIN_SECRET_LENGTH = 32;
+const NAMED_PROXY_RANGES = ["loopback", "linklocal", "uniquelocal"];
+const BITS_BY_IP_VERSION = { 4: 32, 6: 128 };
 
 function createUrlSchema(protocols) {
   const message = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}`;
@@ -21,6 +24,13 @@ function createNumberSchema(defaultValue, min, max) {
     v.toNumber(),
     v.minValue(min, message),
     v.maxValue(max, message),
+  );
+}
+
+function isProxyRange(text) {
+  const [, address = "", prefixLength = "1"] = text.match(/^([^/]+)(?:\/([1-9]\d*))?$/) ?? [];
+  return (
+    NAMED_PROXY_RANGES.includes(text) || Number(prefixLength) <= BITS_BY_IP_VERSION[isIP(address)]
   );
 }
 
@@ -52,7 +62,13 @@ const environmentSchema = v.object({
     v.optional(v.string(), ""),
     v.nonEmpty("must be the path of a writable directory"),
   ),
-  TRUSTED_PROXIES: v.optional(v.string(), "loopback"),
+  TRUSTED_PROXIES: v.pipe(
+    v.optional(v.string(), "loopback"),
+    v.check(
+      (text) => text === "" || text.split(",").every((range) => isProxyRange(range.trim())),
+      `must list IP addresses, CIDR ranges or ${NAMED_PROXY_RANGES.join(", ")}, separated by commas`,
+    ),
+  ),
 });
 
 /** Validates `environment` and throws a ConfigurationError that names each invalid variable. */

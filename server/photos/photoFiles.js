@@ -1,8 +1,10 @@
-import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
+import { access, constants, mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { NotFoundError } from "../http/errors.js";
+import { ConfigurationError } from "../runCommand.js";
 
 export const PHOTO_SIZES = ["full", "thumb"];
+const DIRECTORY_OPTIONS = { recursive: true, mode: 0o750 };
 
 function getPhotoPath(photoDirectory, photoKey, size) {
   return join(photoDirectory, photoKey.slice(0, 2), `${photoKey}.${size}.jpg`);
@@ -13,10 +15,19 @@ async function syncDirectory(directory) {
   await handle.sync().finally(() => handle.close());
 }
 
+export async function preparePhotoDirectory(photoDirectory) {
+  try {
+    await mkdir(photoDirectory, DIRECTORY_OPTIONS);
+    await access(photoDirectory, constants.W_OK);
+  } catch (error) {
+    throw new ConfigurationError(`Cannot write to PHOTO_DIR=${photoDirectory}: ${error.code}`);
+  }
+}
+
 /** Resolves once both sizes are on disk, so an acknowledged upload survives a power cut. */
 export async function writePhotoFiles(photoDirectory, photoKey, bytesBySize) {
   const directory = dirname(getPhotoPath(photoDirectory, photoKey, "full"));
-  await mkdir(directory, { recursive: true, mode: 0o750 });
+  await mkdir(directory, DIRECTORY_OPTIONS);
   await Promise.all(
     PHOTO_SIZES.map((size) =>
       writeFile(getPhotoPath(photoDirectory, photoKey, size), bytesBySize[size], {

@@ -38,7 +38,10 @@ export async function refreshSession({ db, tokens, clock }, refreshToken) {
     WHERE id = ${claims.sid}
       AND refresh_generation IN (${claims.gen}, ${nextGeneration})
       AND refreshed_at > ${addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)}
-      AND (role = 'parent' OR EXISTS (SELECT FROM staff_users WHERE id = user_id AND active))
+      AND CASE role
+        WHEN 'staff' THEN EXISTS (SELECT FROM staff_users WHERE id = user_id AND active)
+        ELSE EXISTS (SELECT FROM guardians WHERE parent_user_id = user_id AND archived_at IS NULL)
+      END
     RETURNING id, user_id, refresh_generation`);
   if (session) return issueTokens(tokens, session);
 

@@ -20,13 +20,17 @@ export async function startEventListener(context, handlers) {
     connections.closeAll(CLOSE_CODES.restart);
   }
 
-  // Events of one type run one after another, so sockets get them in commit order.
+  // Events of one type run one after another, so sockets get them in commit order. All wait for
+  // earlier access changes, so that nothing reaches a socket whose session has already ended.
   function dispatchEvent(notification) {
     const { type, payload } = JSON.parse(notification.payload);
-    const previousEvent = lastEventsByType.get(type) ?? Promise.resolve();
+    const previousEvents = Promise.all([
+      lastEventsByType.get(type),
+      lastEventsByType.get("access.changed"),
+    ]);
     lastEventsByType.set(
       type,
-      previousEvent.then(() => handlers[type]?.(context, payload)).catch(handleFailure),
+      previousEvents.then(() => handlers[type]?.(context, payload)).catch(handleFailure),
     );
   }
 
@@ -45,7 +49,12 @@ export async function startEventListener(context, handlers) {
     });
     newClient.on("notification", dispatchEvent);
     newClient.on("error", (error) => dropClient(newClient, error));
-    await newClient.query(`LISTEN ${EVENT_CHANNEL}`);
+    try {
+      await newClient.query(`LISTEN ${EVENT_CHANNEL}`);
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
     client = newClient;
   }
 

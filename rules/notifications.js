@@ -30,7 +30,9 @@ export function getQuietHoursEnd({ quiet_starts: starts, quiet_ends: ends }, utc
   if (!isQuiet) return null;
 
   const today = toSchoolDate(utcOffsets, now);
-  return toInstant(utcOffsets, time < ends ? today : addDays(today, 1), ends);
+  const endsAt = toInstant(utcOffsets, time < ends ? today : addDays(today, 1), ends);
+  // When the clocks go back, `ends` can occur twice; quiet hours stop at the first.
+  return new Date(endsAt) > new Date(now) ? endsAt : null;
 }
 
 /** Whether a member of staff with `settings` gets a banner or push for `{ kind, class_id }`. */

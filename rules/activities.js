@@ -13,7 +13,7 @@ const editableFields = {
   photo_keys: createPhotoKeysSchema(MAX_ACTIVITY_PHOTO_COUNT),
 };
 
-export const activityChangesSchema = v.partial(v.object(editableFields));
+export const activityChangesSchema = v.partial(v.object({ ...editableFields, class_id: idSchema }));
 
 export const activitySchema = v.pipe(
   v.object({

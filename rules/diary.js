@@ -23,7 +23,7 @@ const editableFields = {
   photo_keys: createPhotoKeysSchema(MAX_ENTRY_PHOTO_COUNT),
 };
 
-export const entryChangesSchema = v.partial(v.object(editableFields));
+export const entryChangesSchema = v.partial(v.object({ ...editableFields, class_id: idSchema }));
 
 export const entrySchema = v.pipe(
   v.object({

@@ -62,12 +62,16 @@ export const timeSchema = v.pipe(v.string("Choose a time"), v.isoTime("Choose a 
 
 export const instantSchema = v.pipe(
   v.string("Choose a date and time"),
+  v.metadata({ format: "date-time" }),
+  // ISO 8601 allows a time without seconds, which isoTimestamp does not.
+  v.transform((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")),
   v.isoTimestamp("Choose a date and time"),
   v.check(
     (text) => isCalendarDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),
     "Choose a real date and time",
   ),
   v.transform((text) => new Date(text).toISOString()),
+  v.check((utcText) => isCalendarDate(utcText.slice(0, 10)), "Choose a real date and time"),
 );
 
 export const photoKeySchema = v.pipe(

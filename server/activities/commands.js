@@ -2,7 +2,7 @@ import { activitySchema } from "@chalkpost/rules/activities.js";
 import { requireAuthoredRow, requireClassAccess } from "../access/policy.js";
 import { insertOnce } from "../database/insertOnce.js";
 import { sql } from "../database/sql.js";
-import { parseInput } from "../http/requestSchemas.js";
+import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
 import { recordNotifications } from "../notifications/recordNotifications.js";
 import { attachPhotos } from "../photos/attachPhotos.js";
 import { publishDataChange } from "../realtime/publishEvent.js";
@@ -37,6 +37,7 @@ export async function createActivity(tx, actor, input) {
 
 export async function updateActivity(tx, actor, activityId, changes) {
   const activity = await lockOwnActivity(tx, actor, activityId);
+  requireUnchanged(activity, changes, ["class_id"]);
   const updated = parseInput(activitySchema, {
     ...activity,
     starts_at: activity.starts_at.toISOString(),

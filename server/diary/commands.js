@@ -4,7 +4,7 @@ import { requireAuthoredRow, requireClassAccess } from "../access/policy.js";
 import { insertOnce } from "../database/insertOnce.js";
 import { sql } from "../database/sql.js";
 import { RateLimitError, ValidationError } from "../http/errors.js";
-import { parseInput } from "../http/requestSchemas.js";
+import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
 import { recordNotifications } from "../notifications/recordNotifications.js";
 import { attachPhotos } from "../photos/attachPhotos.js";
 import { publishDataChange } from "../realtime/publishEvent.js";
@@ -59,6 +59,7 @@ export async function createEntry(tx, actor, input) {
 
 export async function updateEntry(tx, actor, entryId, changes) {
   const entry = requireAuthoredRow(actor, await lockEntry(tx, actor, entryId));
+  requireUnchanged(entry, changes, ["class_id"]);
   const updated = parseInput(entrySchema, { ...entry, ...changes });
   const wasPublished = entry.status === "published";
   if (wasPublished && updated.status === "draft")

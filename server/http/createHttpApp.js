@@ -3,6 +3,7 @@ import cors from "@fastify/cors";
 import Fastify, { LogController } from "fastify";
 import { enforceRouteAccess } from "../access/routeAccess.js";
 import { sql } from "../database/sql.js";
+import { registerBodyParsers } from "./bodyParsers.js";
 import { NotFoundError } from "./errors.js";
 import { registerOpenApi } from "./openApi.js";
 import { compileValidator } from "./requestSchemas.js";
@@ -34,19 +35,22 @@ function sendError(error, request, reply) {
 
 export async function createHttpApp(context, routeRegistrars) {
   const { settings, logger, clock, db } = context;
+  const setDefaultHeaders = (reply) =>
+    reply.headers(DEFAULT_HEADERS).header(SERVER_TIME_HEADER, clock.now().getTime());
   const app = Fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
-    frameworkErrors: sendError,
+    frameworkErrors: (error, request, reply) => sendError(error, request, setDefaultHeaders(reply)),
   });
+  registerBodyParsers(app);
   app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new NotFoundError(), request, reply));
   app.addHook("onRequest", (request, reply, done) => {
-    reply.headers(DEFAULT_HEADERS).header(SERVER_TIME_HEADER, clock.now().getTime());
+    setDefaultHeaders(reply);
     done();
   });
 

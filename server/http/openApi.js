@@ -19,6 +19,8 @@ const errorResponse = {
 function describeRoute({ schema = {}, url, route }) {
   const operation = {
     ...schema,
+    // JSON Schema for a body that the handler reads itself, such as an upload.
+    body: schema.unvalidatedBody,
     tags: [route.access],
     security: requiresToken(route.access) ? [{ accessToken: [] }] : [],
     response: { ...schema.response, default: errorResponse },

@@ -8,6 +8,7 @@ export const BOOLEAN = { type: "boolean" };
 export const UUID = { type: "string", format: "uuid" };
 export const DATE = { type: "string", format: "date" };
 export const INSTANT = { type: "string", format: "date-time" };
+export const BINARY = { type: "string", format: "binary" };
 export const NO_CONTENT = { type: "null", description: "No content" };
 
 export function allowNull(schema) {

@@ -7,7 +7,7 @@ import { requirePhotoAccess } from "../access/photoPolicy.js";
 import { consumeRateLimit } from "../access/rateLimits.js";
 import { sql } from "../database/sql.js";
 import { HttpError } from "../http/errors.js";
-import { defineObject, STRING } from "../http/responseSchemas.js";
+import { BINARY, defineObject, STRING } from "../http/responseSchemas.js";
 import { normalizePhoto } from "./normalizePhoto.js";
 import { PHOTO_SIZES, sendPhotoFile, writePhotoFiles } from "./photoFiles.js";
 
@@ -25,6 +25,8 @@ export function registerPhotoRoutes(app, { db, settings }) {
     bodyLimit: MAX_PHOTO_BYTES,
     schema: {
       summary: "Upload a photo as the request body",
+      consumes: ["image/jpeg", "image/png", "image/webp"],
+      unvalidatedBody: BINARY,
       response: { 201: defineObject({ photo_key: STRING }) },
     },
     errorHandler(error) {
@@ -51,6 +53,7 @@ export function registerPhotoRoutes(app, { db, settings }) {
       summary: "Get a photo as JPEG",
       params: v.object({ key: photoKeySchema }),
       querystring: photoSizeQuerySchema,
+      response: { 200: { content: { "image/jpeg": { schema: BINARY } } } },
     },
     async handler({ actor, params, query }, reply) {
       await requirePhotoAccess(db, actor, params.key);

@@ -12,12 +12,22 @@ export async function openTestSocket(baseUrl, token) {
   const getFrames = (type) => frames.filter((frame) => frame.type === type);
   const waitForFrame = (type, matches = () => true) =>
     waitUntil(() => getFrames(type).find(matches));
+  const send = (frame) => socket.send(JSON.stringify(frame));
+
+  /** Resolves once every frame that the server has already sent has arrived. */
+  function flushFrames() {
+    const pongCount = getFrames("pong").length;
+    send({ type: "ping" });
+    return waitUntil(() => getFrames("pong").length > pongCount);
+  }
+
   await waitForFrame("ready");
   return {
     socket,
     getFrames,
     waitForFrame,
-    send: (frame) => socket.send(JSON.stringify(frame)),
+    flushFrames,
+    send,
     waitForClose: () => waitUntil(() => socket.readyState === WebSocket.CLOSED),
     close: () => socket.close(),
   };

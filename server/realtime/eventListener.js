@@ -45,6 +45,7 @@ export async function startEventListener(context, handlers) {
 
   async function subscribe() {
     const newClient = await connectClient(settings.databaseUrl, {
+      application_name: "chalkpost-events",
       query_timeout: QUERY_TIMEOUT_MS,
     });
     newClient.on("notification", dispatchEvent);

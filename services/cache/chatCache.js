@@ -1,0 +1,106 @@
+import { ENDPOINTS } from "@/config/endpoints";
+import { getLaterStatus } from "@/rules/chat";
+import { defineQuery, THREADS_QUERY } from "@/services/cache/queries";
+
+/** The union of two message lists, newest first, cut at the first gap in `seq` so that paging refills it. */
+function mergeMessages(knownMessages, newMessages) {
+  const messagesBySeq = new Map(knownMessages.map((message) => [message.seq, message]));
+  for (const message of newMessages) {
+    messagesBySeq.set(message.seq, {
+      ...message,
+      status: getLaterStatus(messagesBySeq.get(message.seq)?.status, message.status),
+    });
+  }
+  const messages = [...messagesBySeq.values()].sort((first, second) => second.seq - first.seq);
+  return { messages: messages.filter((message, index) => message.seq === messages[0].seq - index) };
+}
+
+function raiseStatus({ messages }, { seq, status }) {
+  const isCovered = (message) =>
+    message.sender_role === "staff" && message.seq <= seq && message.status !== "read";
+  return {
+    messages: messages.map((message) =>
+      isCovered(message) ? { ...message, status: getLaterStatus(message.status, status) } : message,
+    ),
+  };
+}
+
+/** Threads and their messages. A thread's data is `{ messages }`: an unbroken run, newest first. */
+export function createChatCache({ api, cache }) {
+  const { queryClient } = cache;
+
+  function getMessagesQuery(threadId) {
+    const query = defineQuery(ENDPOINTS.messages(threadId), { topics: ["messages", threadId] });
+    async function fetchLatestMessages() {
+      const { items } = await api.get(ENDPOINTS.messages(threadId));
+      const merged = mergeMessages(queryClient.getQueryData(query.queryKey)?.messages ?? [], items);
+      // A status covers all earlier messages, including those older than this page.
+      const oldestOwnMessage = items.filter((message) => message.sender_role === "staff").pop();
+      return oldestOwnMessage ? raiseStatus(merged, oldestOwnMessage) : merged;
+    }
+    return { ...query, queryFn: fetchLatestMessages };
+  }
+
+  return {
+    getMessagesQuery,
+
+    async openThread(guardianId) {
+      const knownThread = (await cache.read(THREADS_QUERY))?.items.find(
+        (thread) => thread.guardian_id === guardianId,
+      );
+      if (knownThread) return knownThread;
+
+      const thread = await api.post(ENDPOINTS.threads, { guardian_id: guardianId });
+      await cache.write(
+        THREADS_QUERY,
+        (page) =>
+          page && { ...page, items: [thread, ...page.items.filter(({ id }) => id !== thread.id)] },
+      );
+      return thread;
+    },
+
+    async addMessage(message) {
+      let isContiguous = false;
+      await cache.write(getMessagesQuery(message.thread_id), ({ messages } = { messages: [] }) => {
+        isContiguous = message.seq <= (messages[0]?.seq ?? 0) + 1;
+        return mergeMessages(messages, [message]);
+      });
+      cache.invalidateTopics(isContiguous ? ["threads"] : ["threads", message.thread_id]);
+    },
+
+    async applyStatus(statusFrame) {
+      const query = getMessagesQuery(statusFrame.thread_id);
+      await cache.write(query, (data) => data && raiseStatus(data, statusFrame));
+      const newestSeq = queryClient.getQueryData(query.queryKey)?.messages[0]?.seq ?? 0;
+      if (newestSeq < statusFrame.seq) cache.invalidateTopics([statusFrame.thread_id]);
+    },
+
+    async loadOlderMessages(threadId, beforeSeq) {
+      const { items } = await api.get(ENDPOINTS.messages(threadId), { before_seq: beforeSeq });
+      await cache.write(
+        getMessagesQuery(threadId),
+        (data) => data && mergeMessages(data.messages, items),
+      );
+    },
+
+    async markRead(threadId, seq) {
+      await api.post(ENDPOINTS.markMessages(threadId), { seq, status: "read" });
+      cache.invalidateTopics(["threads"]);
+    },
+
+    /** Downloads the thread's new messages, and only then reports them delivered. */
+    async markDelivered(thread) {
+      const query = getMessagesQuery(thread.id);
+      if ((await cache.read(query))?.messages[0]?.seq !== thread.last_seq) {
+        const data = await query.queryFn();
+        await cache.write(query, (current) =>
+          mergeMessages(current?.messages ?? [], data.messages),
+        );
+      }
+      await api.post(ENDPOINTS.markMessages(thread.id), {
+        seq: thread.last_seq,
+        status: "delivered",
+      });
+    },
+  };
+}

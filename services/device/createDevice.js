@@ -1,0 +1,23 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { Image } from "expo-image";
+import { AppState } from "react-native";
+import { createStore } from "zustand/vanilla";
+import { openPhotoFiles } from "@/services/device/photoFiles";
+import { openTokenStorage } from "@/services/device/tokenStorage";
+
+export function createDevice() {
+  const appState = createStore(() => ({ isActive: AppState.currentState !== "background" }));
+  AppState.addEventListener("change", (state) =>
+    appState.setState({ isActive: state === "active" }),
+  );
+
+  return {
+    storage: AsyncStorage,
+    appState,
+    createId: () => randomUUID(),
+    openPhotoFiles,
+    openTokenStorage,
+    clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  };
+}

@@ -1,0 +1,59 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { getResizeTarget, MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from "@/rules/photos";
+import { deleteTemporaryFile, getFileSize } from "@/services/device/photoFiles";
+import { ignoreError, UserError } from "@/services/errors";
+
+const JPEG_QUALITY = 0.8;
+
+export class PhotoPermissionError extends UserError {
+  constructor() {
+    super("Allow photo access in Settings");
+  }
+}
+
+/** Opens the "camera" or "library" and returns the picked URIs. A browser may return more than `maxCount`. */
+export async function pickPhotos(source, maxCount) {
+  const isCamera = source === "camera";
+  const permission = await (isCamera
+    ? ImagePicker.requestCameraPermissionsAsync()
+    : ImagePicker.requestMediaLibraryPermissionsAsync());
+  if (!permission.granted) throw new PhotoPermissionError();
+
+  const options = { mediaTypes: ["images"] };
+  const result = await (isCamera
+    ? ImagePicker.launchCameraAsync(options)
+    : ImagePicker.launchImageLibraryAsync({
+        ...options,
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+      }));
+  return (result.assets ?? []).map((asset) => asset.uri);
+}
+
+/** The URIs picked just before Android killed the app. Empty elsewhere. */
+export async function getInterruptedPick() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return (result?.assets ?? []).map((asset) => asset.uri);
+}
+
+async function encodeJpeg(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  const resizeTarget = getResizeTarget(original);
+  const image = resizeTarget ? await context.resize(resizeTarget).renderAsync() : original;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Ten undisposed 12-megapixel bitmaps would hold half a gigabyte until garbage collection.
+  for (const resource of new Set([context, original, image])) resource.release();
+  return saved.uri;
+}
+
+/** Re-encodes a picked photo, which may be HEIC, as a JPEG within the size limits. Returns its URI. */
+export async function preparePhoto(pickedUri) {
+  const uri = await encodeJpeg(pickedUri).catch((error) => {
+    throw new UserError("That file isn't a photo we can read", { cause: error });
+  });
+  await deleteTemporaryFile(pickedUri).catch(ignoreError);
+  if ((await getFileSize(uri)) > MAX_PHOTO_BYTES) throw new UserError(PHOTO_TOO_LARGE_MESSAGE);
+  return uri;
+}

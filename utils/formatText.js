@@ -1,0 +1,37 @@
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(" · ");
+}
+
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return outerWords
+    .map((word) => [...word][0])
+    .join("")
+    .toUpperCase();
+}
+
+function foldText(text) {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** Whether `text` contains `search`, ignoring case and accents. */
+export function matchesSearch(text, search) {
+  return foldText(text).includes(foldText(search.trim()));
+}
+
+/** The number typed in a field: null when blank, NaN when it is not a number. */
+export function parseNumber(text) {
+  return text.trim() === "" ? null : Number(text);
+}

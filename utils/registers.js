@@ -1,0 +1,42 @@
+import { applyMarks, ATTENDANCE_STATUSES } from "@/rules/attendance";
+import { isDateInRange } from "@/rules/roster";
+import { joinDetails } from "@/utils/formatText";
+
+export function createRegisterKey(classId, date, periodId) {
+  return { class_id: classId, date, mode: periodId ? "period" : "day", period_id: periodId };
+}
+
+/** The id of a register's draft and of its outbox item. */
+export function getRegisterId({ class_id: classId, date, period_id: periodId }) {
+  return `register:${classId}:${date}:${periodId ?? "day"}`;
+}
+
+/** The register for `date` as far as the stored roster can tell, for use without a connection. */
+export function buildBlankRegister(roster, date) {
+  const marks = roster.enrolments
+    .filter((enrolment) => isDateInRange(date, enrolment))
+    .map(({ student_id, full_name, roll_no }) => ({
+      student_id,
+      full_name,
+      roll_no,
+      status: null,
+      note: null,
+    }));
+  return { saved_at: null, marks };
+}
+
+/** The server's marks, under a queued save, under `edits` (`{ [studentId]: { status?, note? } }`). */
+export function overlayMarks(register, queuedItem, edits = {}) {
+  return applyMarks(register.marks, queuedItem?.payload.marks ?? []).map((mark) => ({
+    ...mark,
+    ...edits[mark.student_id],
+  }));
+}
+
+export function formatTotals(totals) {
+  return joinDetails(
+    ...ATTENDANCE_STATUSES.filter((status) => totals[status] > 0).map(
+      (status) => `${totals[status]} ${status}`,
+    ),
+  );
+}

@@ -1,0 +1,67 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
+
+const VARIANTS = {
+  primary: { background: "apricot", border: "apricot", content: "onApricot" },
+  secondary: { background: "card", border: "link", content: "link" },
+  danger: { background: "dangerTint", border: "dangerTint", content: "danger" },
+  text: { content: "link" },
+  disabled: { background: "field", border: "field", content: "muted" },
+};
+
+export function Button({
+  label,
+  icon,
+  variant = "primary",
+  isCompact = false,
+  isBusy = false,
+  disabled = false,
+  style,
+  ...touchableProps
+}) {
+  const palette = usePalette();
+  const { background, border, content } = VARIANTS[disabled ? "disabled" : variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[
+        styles.button,
+        !isCompact && styles.regular,
+        background && [
+          styles.filled,
+          { backgroundColor: palette[background], borderColor: palette[border] },
+        ],
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={palette[content]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={20} color={content} />
+      )}
+      <AppText variant={isCompact ? "label" : "button"} color={content} isCentered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingVertical: 8,
+    borderRadius: CONTROL_RADIUS,
+  },
+  regular: { minHeight: 50 },
+  filled: { borderWidth: 1, paddingHorizontal: 16 },
+});

@@ -1,0 +1,105 @@
+import { FlatList, StyleSheet, View } from "react-native";
+import { SearchField } from "@/components/form/SearchField";
+import { PullToRefresh } from "@/components/layout/PullToRefresh";
+import { SCROLL_VIEW_PROPS } from "@/components/layout/ScrollBody";
+import { QueryView, Spinner } from "@/components/QueryView";
+import { Divider } from "@/components/RowGroup";
+import { StatusMessage } from "@/components/StatusMessage";
+import { CARD_RADIUS, CONTENT_COLUMN } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
+
+const MIN_SEARCHABLE_COUNT = 10;
+
+function GroupedItem({ isFirst, isLast, children }) {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.groupedItem,
+        { backgroundColor: palette.card },
+        isFirst && styles.firstItem,
+        isLast && styles.lastItem,
+      ]}
+    >
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A screen's virtualised list with its loading, error and `empty` states, paging and pull to refresh.
+ * `items` default to `query.data`. `isGrouped` draws the rows as one card. `search` comes from useSearch.
+ */
+export function QueryList({
+  query,
+  items = query.data ?? [],
+  renderItem,
+  getKey = (item) => item.id,
+  isGrouped = false,
+  search,
+  header,
+  footer,
+  empty,
+  bottomPadding = 96,
+}) {
+  const isSearchShown =
+    search && (search.text !== "" || search.term !== "" || items.length >= MIN_SEARCHABLE_COUNT);
+  const emptyState = search?.term ? (
+    <StatusMessage icon="search-outline" message={`Nothing matches “${search.term}”`} />
+  ) : (
+    empty
+  );
+
+  function renderListItem({ item, index }) {
+    if (!isGrouped) return <View style={styles.cardItem}>{renderItem(item, index)}</View>;
+    return (
+      <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderItem(item, index)}
+      </GroupedItem>
+    );
+  }
+
+  return (
+    <FlatList
+      {...SCROLL_VIEW_PROPS}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderListItem}
+      initialNumToRender={12}
+      windowSize={9}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      onEndReached={() =>
+        query.hasNextPage &&
+        !query.isFetchNextPageError &&
+        query.fetchNextPage({ cancelRefetch: false })
+      }
+      ListHeaderComponent={
+        header || isSearchShown ? (
+          <View style={styles.header}>
+            {header}
+            {isSearchShown && <SearchField value={search.text} onChange={search.setText} />}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : footer}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: CONTENT_COLUMN,
+  header: { gap: 12, marginBottom: 12 },
+  footer: { gap: 12, marginTop: 12 },
+  cardItem: { marginBottom: 12 },
+  groupedItem: { paddingHorizontal: 14 },
+  firstItem: { paddingTop: 4, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  lastItem: {
+    paddingBottom: 4,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+});

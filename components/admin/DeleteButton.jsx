@@ -1,0 +1,24 @@
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { useDeleteAction } from "@/hooks/useDeleteAction";
+
+/** Asks "`verb` `name`?" with `message`, deletes the admin resource at `path` and leaves the screen. */
+export function DeleteButton({ path, name, message, verb = "Delete", successMessage = "Deleted" }) {
+  const deletion = useDeleteAction({
+    path,
+    topics: ["roster"],
+    confirmation: { title: `${verb} ${name}?`, message, confirmLabel: verb },
+    successMessage,
+  });
+  return (
+    <>
+      <Notice message={deletion.errorMessage} />
+      <Button
+        label={`${verb} ${name}`}
+        variant="danger"
+        isBusy={deletion.isPending}
+        onPress={deletion.run}
+      />
+    </>
+  );
+}

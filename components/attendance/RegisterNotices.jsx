@@ -1,0 +1,42 @@
+import { ConflictCard } from "@/components/attendance/ConflictCard";
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+
+const CONFLICT_MESSAGE =
+  "This register was changed on another device while yours was waiting. Choose the right marks, then save.";
+
+export function RegisterNotices({ register }) {
+  const { queuedItem, readOnlyReason, hasEdits, openConflicts } = register;
+  return (
+    <>
+      {queuedItem && queuedItem.state !== "waiting" && (
+        <Notice
+          title="Not saved"
+          message={queuedItem.state === "conflict" ? CONFLICT_MESSAGE : queuedItem.reason}
+        >
+          <Button
+            label="Discard my marks"
+            variant="secondary"
+            isCompact
+            onPress={register.discardQueuedItem}
+          />
+        </Notice>
+      )}
+      {openConflicts.length > 0 && (
+        <ConflictCard conflicts={openConflicts} onEditMarks={register.editMarks} />
+      )}
+      {readOnlyReason !== queuedItem?.reason && (
+        <Notice tone="info" message={readOnlyReason}>
+          {hasEdits && (
+            <Button
+              label="Discard my unsaved changes"
+              variant="secondary"
+              isCompact
+              onPress={register.discardEdits}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}

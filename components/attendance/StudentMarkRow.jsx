@@ -1,0 +1,90 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
+import { ATTENDANCE_STATUSES } from "@/rules/attendance";
+import { capitalize } from "@/utils/formatText";
+
+// Memoised on primitive props, so that a tap redraws one row.
+export const StudentMarkRow = memo(function MarkRow({
+  studentId,
+  rollNo,
+  fullName,
+  status,
+  note,
+  isReadOnly,
+  onEditMarks,
+  onEditNote,
+}) {
+  const palette = usePalette();
+  const suggestsNote = !note && !isReadOnly && Boolean(status) && status !== "present";
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`Note for ${fullName}${note ? `: ${note}` : ""}`}
+        disabled={isReadOnly}
+        onPress={() => onEditNote(studentId, fullName, note)}
+        style={styles.student}
+      >
+        <AppText variant="caption" color="muted" style={styles.rollNo}>
+          {rollNo}
+        </AppText>
+        <View style={styles.name}>
+          <AppText variant="strong">{fullName}</AppText>
+          {(Boolean(note) || suggestsNote) && (
+            <AppText variant="footnote" color={note ? "muted" : "link"}>
+              {note ?? "Add a note"}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <View role="radiogroup" aria-label={fullName} style={styles.toggles}>
+        {ATTENDANCE_STATUSES.map((option) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-label={`${capitalize(option)}, ${fullName}`}
+            aria-checked={option === status}
+            disabled={isReadOnly}
+            onPress={() => onEditMarks([studentId], { status: option })}
+            style={[
+              styles.toggle,
+              !isReadOnly && { backgroundColor: palette.paper },
+              option === status && { backgroundColor: palette[ATTENDANCE_TONES[option]] },
+            ]}
+          >
+            <AppText variant="button" color={option === status ? "card" : "muted"}>
+              {option[0].toUpperCase()}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 4,
+    paddingVertical: 6,
+  },
+  student: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 108,
+    gap: 4,
+  },
+  rollNo: { minWidth: 18, flexShrink: 0 },
+  name: { flex: 1 },
+  toggles: { flexDirection: "row", gap: 2 },
+  toggle: { alignItems: "center", justifyContent: "center", borderRadius: CONTROL_RADIUS },
+});

@@ -1,0 +1,41 @@
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/ListRow";
+import { useProfile } from "@/contexts/SessionContext";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { formatTimeOrDay } from "@/utils/formatDates";
+import { capitalize, joinDetails } from "@/utils/formatText";
+
+export function ScopeBadge({ broadcast }) {
+  return broadcast.class_id ? (
+    <Badge label={broadcast.class_label} />
+  ) : (
+    <Badge label="School" tone="info" />
+  );
+}
+
+export function BroadcastRow({ broadcast, onPress }) {
+  const { user } = useProfile();
+  const schoolTime = useSchoolTime();
+  const isUnread = !broadcast.read_at;
+  return (
+    <ListRow
+      title={broadcast.title}
+      titleVariant={isUnread ? "bold" : "body"}
+      badge={<ScopeBadge broadcast={broadcast} />}
+      onPress={onPress}
+    >
+      <AppText variant="caption" color="muted">
+        {isUnread && (
+          <AppText variant="caption" color="link">
+            {"Unread · "}
+          </AppText>
+        )}
+        {joinDetails(
+          capitalize(formatTimeOrDay(broadcast.sent_at, schoolTime)),
+          broadcast.author_id === user.id ? "You" : broadcast.author_name,
+        )}
+      </AppText>
+    </ListRow>
+  );
+}

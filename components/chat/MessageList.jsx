@@ -1,0 +1,75 @@
+import { useEffect, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { MessageBubble } from "@/components/chat/MessageBubble";
+import { SCROLL_VIEW_PROPS } from "@/components/layout/ScrollBody";
+import { Notice } from "@/components/Notice";
+import { CONTENT_COLUMN } from "@/constants/layout";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { toSchoolDate } from "@/rules/schoolTime";
+import { formatDay } from "@/utils/formatDates";
+import { capitalize } from "@/utils/formatText";
+
+const getMessageKey = (message) => `${message.sender_role} ${message.client_id}`;
+
+/** `messages` run newest first. `olderPage` is the action that loads more, or null at the start of the thread. */
+export function MessageList({ messages, olderPage }) {
+  const { today, utcOffsets } = useSchoolTime();
+  const listRef = useRef(null);
+  const newestQueuedId = messages[0].queuedItem?.id;
+
+  useEffect(() => {
+    if (newestQueuedId) listRef.current.scrollToOffset({ offset: 0 });
+  }, [newestQueuedId]);
+
+  function renderMessage({ item, index }) {
+    const date = toSchoolDate(utcOffsets, item.created_at);
+    const olderMessage = messages[index + 1];
+    const startsDay = !olderMessage || toSchoolDate(utcOffsets, olderMessage.created_at) !== date;
+    return (
+      <View>
+        {startsDay && (
+          <View style={styles.divider}>
+            <Badge label={capitalize(formatDay(date, today))} />
+          </View>
+        )}
+        <MessageBubble message={item} utcOffsets={utcOffsets} />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      {...SCROLL_VIEW_PROPS}
+      ref={listRef}
+      inverted
+      data={messages}
+      keyExtractor={getMessageKey}
+      renderItem={renderMessage}
+      initialNumToRender={15}
+      windowSize={9}
+      contentContainerStyle={styles.content}
+      onEndReached={() => olderPage && !olderPage.errorMessage && olderPage.run()}
+      ListFooterComponent={
+        olderPage && (
+          <View>
+            <Notice message={olderPage.errorMessage} />
+            <Button
+              label="Earlier messages"
+              variant="text"
+              isCompact
+              isBusy={olderPage.isPending}
+              onPress={olderPage.run}
+            />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, paddingVertical: 8 },
+  divider: { alignItems: "center", marginVertical: 6 },
+});

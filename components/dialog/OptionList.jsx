@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { FlatList } from "react-native";
+import { AppText } from "@/components/AppText";
+import { OptionRow } from "@/components/form/OptionRow";
+import { SearchField } from "@/components/form/SearchField";
+import { Divider } from "@/components/RowGroup";
+import { matchesSearch } from "@/utils/formatText";
+
+const MIN_SEARCHABLE_COUNT = 12;
+
+/** Closes with the chosen option's value. `options` are `{ value, label, description?, icon?, disabled? }`. */
+export function OptionList({ options, value, onClose }) {
+  const [search, setSearch] = useState("");
+  return (
+    <>
+      {options.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField value={search} onChange={setSearch} background="field" />
+      )}
+      <FlatList
+        data={options.filter((option) => matchesSearch(option.label, search))}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={16}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <AppText color="muted">
+            {search ? "Nothing matches that search" : "There is nothing to choose from yet"}
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <OptionRow
+            option={item}
+            role={item.icon ? "button" : "radio"}
+            isSelected={item.value === value}
+            onPress={() => onClose(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}

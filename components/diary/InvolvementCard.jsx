@@ -1,0 +1,64 @@
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { formatSeenCount } from "@/components/diary/EntryCard";
+import { ListRow } from "@/components/ListRow";
+import { Notice } from "@/components/Notice";
+import { PercentRing } from "@/components/PercentRing";
+import { RowGroup } from "@/components/RowGroup";
+import { useProfile } from "@/contexts/SessionContext";
+import { useIsOffline } from "@/hooks/useIsOffline";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { getNextReminderTime } from "@/rules/diary";
+import { formatDayAndTime } from "@/utils/formatDates";
+
+function getReminderBlocker({ entry, involvement, isOffline, schoolTime }) {
+  if (involvement.seen_count === involvement.guardian_count) return "Everyone has seen this";
+  const nextReminderAt = getNextReminderTime(entry.last_reminder_at, schoolTime.now);
+  if (nextReminderAt) return `You can remind again ${formatDayAndTime(nextReminderAt, schoolTime)}`;
+  return isOffline ? "Reminders need a connection" : null;
+}
+
+export function InvolvementCard({ entry, involvement, reminder }) {
+  const { school } = useProfile();
+  const reminderBlocker = getReminderBlocker({
+    entry,
+    involvement,
+    isOffline: useIsOffline(),
+    schoolTime: useSchoolTime(),
+  });
+  return (
+    <Card>
+      <RowGroup>
+        <ListRow
+          leading={<PercentRing percent={involvement.seen_percent} />}
+          title={formatSeenCount(involvement)}
+          titleVariant="headline"
+          subtitle={
+            entry.requires_ack &&
+            `acknowledged by ${involvement.ack_count} (${involvement.ack_percent}%)`
+          }
+        />
+      </RowGroup>
+      {!school.family_mail && (
+        <Notice
+          tone="warning"
+          message="Families are not being mailed yet. Your school admin can start this in Admin setup."
+        />
+      )}
+      <Notice message={reminder.errorMessage} />
+      <Button
+        label="Remind unseen"
+        icon="notifications-outline"
+        disabled={Boolean(reminderBlocker)}
+        isBusy={reminder.isPending}
+        onPress={reminder.run}
+      />
+      {Boolean(reminderBlocker) && (
+        <AppText variant="caption" color="muted" isCentered>
+          {reminderBlocker}
+        </AppText>
+      )}
+    </Card>
+  );
+}

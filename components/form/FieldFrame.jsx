@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Row } from "@/components/layout/Row";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
+
+/** The style of the box that holds a field's value. */
+export function useFieldBoxStyle({ error, isFocused = false, background = "field" }) {
+  const palette = usePalette();
+  const idleBorderColor = isFocused ? palette.link : palette[background];
+  return [
+    styles.box,
+    { backgroundColor: palette[background], borderColor: error ? palette.danger : idleBorderColor },
+  ];
+}
+
+/** A field's label, counter, hint and error around its control. */
+export function FieldFrame({ label, counter, hint, error, style, children }) {
+  return (
+    <View style={[styles.frame, style]}>
+      <Row isSpread>
+        <AppText variant="label" color="muted">
+          {label}
+        </AppText>
+        {counter && (
+          <AppText variant="label" color={counter.count > counter.max ? "danger" : "muted"}>
+            {counter.count} / {counter.max}
+          </AppText>
+        )}
+      </Row>
+      {children}
+      {Boolean(hint) && !error && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+      {Boolean(error) && (
+        <View role="alert" aria-live="polite" style={styles.error}>
+          <Icon name="alert-circle" size={18} color="danger" />
+          <AppText variant="caption" color="danger">
+            {error}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 4 },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderWidth: 2,
+    borderRadius: CONTROL_RADIUS,
+  },
+  error: { flexDirection: "row", gap: 4 },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { CONTENT_COLUMN } from "@/constants/layout";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useIsWide } from "@/hooks/useIsWide";
+
+function LeadingButton({ type }) {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isWide = useIsWide();
+  if (type === "back") return <IconButton icon="chevron-back" label="Back" onPress={goBack} />;
+  if (type === "close") return <IconButton icon="close" label="Close" onPress={goBack} />;
+  // The side rail has its own Home button.
+  if (type === "home" && !isWide)
+    return (
+      <IconButton icon="home-outline" label="Home" onPress={() => navigation.navigate("Home")} />
+    );
+  return null;
+}
+
+export function ScreenHeader({ title, subtitle, isTitleUserText, leading, actions }) {
+  return (
+    <View style={styles.header}>
+      <LeadingButton type={leading} />
+      <View style={styles.titles}>
+        <AppText
+          variant={isTitleUserText ? "headline" : "title"}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    minHeight: 72,
+    paddingTop: 16,
+    paddingBottom: 12,
+  },
+  titles: { flex: 1, paddingLeft: 2 },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { CountBadge } from "@/components/Badge";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { usePalette } from "@/contexts/PaletteContext";
+
+export function TabButton({ name, icon, unreadCount, isActive, onPress, style }) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={unreadCount ? `${name}, ${unreadCount} unread` : name}
+      onPress={onPress}
+      style={[styles.tab, style]}
+    >
+      <View style={[styles.icon, isActive && { backgroundColor: palette.violetHighlight }]}>
+        <Icon name={isActive ? icon : `${icon}-outline`} color="onViolet" />
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </View>
+      <AppText variant="badge" color="onViolet" maxFontSizeMultiplier={1.1} style={styles.label}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { alignItems: "center", gap: 2, paddingVertical: 8 },
+  icon: { width: 52, height: 30, borderRadius: 15, alignItems: "center", justifyContent: "center" },
+  badge: { position: "absolute", top: -4, left: 30 },
+  label: { fontSize: 12 },
+});

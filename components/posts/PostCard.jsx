@@ -1,0 +1,24 @@
+import { View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { PhotoGrid } from "@/components/photos/PhotoGrid";
+
+/** The full text of an entry, activity or broadcast. */
+export function PostCard({ header, title, details, body, photoKeys = [], children }) {
+  return (
+    <Card>
+      {header}
+      <View>
+        <AppText variant="headline" color="plum" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {details}
+        </AppText>
+      </View>
+      {Boolean(body) && <AppText selectable>{body}</AppText>}
+      <PhotoGrid photoKeys={photoKeys} />
+      {children}
+    </Card>
+  );
+}

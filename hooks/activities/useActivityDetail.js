@@ -1,0 +1,26 @@
+import { ENDPOINTS } from "@/config/endpoints";
+import { useProfile, useSession } from "@/contexts/SessionContext";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { useDeleteAction } from "@/hooks/useDeleteAction";
+import { autosaveDraft } from "@/hooks/useStoredRecords";
+
+export function useActivityDetail(activityId) {
+  const { drafts } = useSession();
+  const { user } = useProfile();
+  const path = ENDPOINTS.activity(activityId);
+  const query = useApiQuery(path, { topics: ["activities"] });
+  const kind = query.data?.kind ?? "activity";
+
+  const deletion = useDeleteAction({
+    path,
+    topics: ["activities"],
+    confirmation: {
+      title: `Delete this ${kind}?`,
+      message: "Parents will no longer see it or its photos.",
+    },
+    successMessage: "Deleted",
+    onDeleted: () => autosaveDraft(drafts, activityId, null),
+  });
+
+  return { query, kind, deletion, isAuthor: query.data?.author_id === user.id };
+}

@@ -1,0 +1,80 @@
+import { DeleteButton } from "@/components/admin/DeleteButton";
+import { FormScreen } from "@/components/admin/FormScreen";
+import { InviteButton } from "@/components/admin/Invitations";
+import { ResourceLoader } from "@/components/admin/ResourceLoader";
+import { FormField } from "@/components/form/FormField";
+import { SwitchField } from "@/components/form/SwitchField";
+import { EMAIL_INPUT_PROPS } from "@/components/form/TextField";
+import { ENDPOINTS } from "@/config/endpoints";
+import { useResourceForm } from "@/hooks/admin/useResourceForm";
+import { staffSchema } from "@/rules/roster";
+
+const PATH = ENDPOINTS.admin.staff;
+
+function StaffForm({ staff }) {
+  const { display_name = "", email = "", is_admin = false, active: isActive = false } = staff ?? {};
+  // Inviting a deactivated colleague's address reactivates them.
+  const form = useResourceForm({
+    path: PATH,
+    row: isActive ? staff : null,
+    schema: staffSchema,
+    defaultValues: { display_name, email, is_admin },
+    successMessage: isActive ? "Saved" : "Invitation sent",
+  });
+
+  const accountActions = isActive && (
+    <>
+      {!staff.has_password && (
+        <InviteButton
+          path={ENDPOINTS.admin.invite(staff.id)}
+          label={staff.invited_at ? "Send the invitation again" : "Send an invitation"}
+        />
+      )}
+      <DeleteButton
+        path={`${PATH}/${staff.id}`}
+        verb="Deactivate"
+        name="this account"
+        successMessage="Deactivated"
+        message="Their access ends at once, and their classes and periods will need another teacher. What they wrote is kept."
+      />
+    </>
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={staff ? "Edit staff" : "Invite staff"}
+      submitLabel={isActive ? "Save" : "Send invitation"}
+      after={accountActions}
+    >
+      <FormField form={form} name="display_name" label="Name" autoCapitalize="words" />
+      <FormField
+        form={form}
+        name="email"
+        label="E-mail"
+        readOnly={Boolean(staff)}
+        hint={
+          staff
+            ? "An account's address can't be changed."
+            : "They get a link to choose their own password."
+        }
+        {...EMAIL_INPUT_PROPS}
+      />
+      <FormField
+        form={form}
+        name="is_admin"
+        label="School admin"
+        hint="Can change the set-up and send to the whole school"
+        component={SwitchField}
+      />
+    </FormScreen>
+  );
+}
+
+export function StaffFormScreen({ route }) {
+  return (
+    <ResourceLoader title="Edit staff" path={PATH} id={route.params?.id}>
+      {(staff) => <StaffForm staff={staff} />}
+    </ResourceLoader>
+  );
+}

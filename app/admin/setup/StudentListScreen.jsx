@@ -1,0 +1,57 @@
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { QueryList } from "@/components/QueryList";
+import { StatusMessage } from "@/components/StatusMessage";
+import { ENDPOINTS } from "@/config/endpoints";
+import { usePagedQuery } from "@/hooks/useApiQuery";
+import { useSearch } from "@/hooks/useSearch";
+import { describeMembership } from "@/rules/roster";
+import { capitalize, joinDetails } from "@/utils/formatText";
+
+export function StudentListScreen({ route, navigation }) {
+  const classId = route.params?.classId;
+  const search = useSearch();
+  const query = usePagedQuery(ENDPOINTS.admin.students, {
+    params: { class_id: classId, search: search.term },
+  });
+  const addStudent = () => navigation.navigate("AdminStudentForm", { classId });
+
+  return (
+    <Screen
+      title="Students"
+      updatedAt={query.dataUpdatedAt}
+      addAction={{ label: "New student", onPress: addStudent }}
+    >
+      <QueryList
+        query={query}
+        search={search}
+        isGrouped
+        empty={
+          <StatusMessage
+            icon="people-outline"
+            message="No students yet."
+            actionLabel="Add the first student"
+            onAction={addStudent}
+          />
+        }
+        renderItem={(student) => (
+          <ListRow
+            leading={<Avatar name={student.full_name} />}
+            title={student.full_name}
+            subtitle={joinDetails(
+              capitalize(describeMembership(student)),
+              student.active && `No. ${student.roll_no}`,
+            )}
+            badge={
+              student.active &&
+              student.guardian_count === 0 && <Badge label="No guardian" tone="warning" />
+            }
+            onPress={() => navigation.navigate("AdminStudent", { studentId: student.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { RegisterFooter } from "@/components/attendance/RegisterFooter";
+import { RegisterNotices } from "@/components/attendance/RegisterNotices";
+import { RegisterSelector } from "@/components/attendance/RegisterSelector";
+import { StudentMarkRow } from "@/components/attendance/StudentMarkRow";
+import { Button } from "@/components/Button";
+import { ClassScope } from "@/components/layout/ClassScope";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { QueryList } from "@/components/QueryList";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useRegister } from "@/hooks/attendance/useRegister";
+import { useRegisterSelection } from "@/hooks/attendance/useRegisterSelection";
+
+function RegisterScreen({ assignedClass, selection, screenProps }) {
+  const register = useRegister(assignedClass, selection);
+  const { query, marks, readOnlyReason, hasEdits } = register;
+  const isEditable = marks.length > 0 && !readOnlyReason;
+
+  return (
+    <Screen
+      {...screenProps}
+      offlineMessage="Registers will send when you reconnect"
+      footer={marks.length > 0 && <RegisterFooter register={register} />}
+    >
+      <QueryList
+        query={query}
+        items={marks}
+        getKey={(mark) => mark.student_id}
+        isGrouped
+        bottomPadding={8}
+        header={
+          <>
+            <RegisterSelector selection={selection} />
+            <RegisterNotices register={register} />
+            {isEditable && (
+              <Button
+                label="Mark all present"
+                icon="checkmark-done"
+                variant="secondary"
+                onPress={register.markAllPresent}
+              />
+            )}
+          </>
+        }
+        footer={
+          isEditable && hasEdits ? (
+            <Button
+              label="Undo unsaved changes"
+              variant="text"
+              isCompact
+              onPress={register.discardEdits}
+            />
+          ) : null
+        }
+        empty={
+          <StatusMessage
+            icon="people-outline"
+            message={`${assignedClass.label} has no students on this date. Your school admin can add them.`}
+          />
+        }
+        renderItem={(mark) => (
+          <StudentMarkRow
+            studentId={mark.student_id}
+            rollNo={mark.roll_no}
+            fullName={mark.full_name}
+            status={mark.status}
+            note={mark.note}
+            isReadOnly={!isEditable}
+            onEditMarks={register.editMarks}
+            onEditNote={register.editNote}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function ClassAttendance({ assignedClass, screenProps }) {
+  const selection = useRegisterSelection(assignedClass);
+  if (selection.mode)
+    return (
+      <RegisterScreen
+        assignedClass={assignedClass}
+        selection={selection}
+        screenProps={screenProps}
+      />
+    );
+  return (
+    <Screen {...screenProps}>
+      <ScrollBody>
+        <RegisterSelector selection={selection} />
+        <StatusMessage
+          icon="calendar-outline"
+          message={`You have no period with ${assignedClass.label} on this day. Choose another day or class.`}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function AttendanceTab() {
+  return <ClassScope title="Attendance" component={ClassAttendance} />;
+}

@@ -1,0 +1,44 @@
+import { BrandedPage } from "@/components/auth/BrandedPage";
+import { Button } from "@/components/Button";
+import { FormField } from "@/components/form/FormField";
+import { PasswordField } from "@/components/form/PasswordField";
+import { SubmitButton } from "@/components/form/SubmitButton";
+import { Notice } from "@/components/Notice";
+import { useSetPasswordForm } from "@/hooks/auth/useAccountForms";
+import { useGoBack } from "@/hooks/useGoBack";
+
+export function SetPasswordScreen({ navigation }) {
+  const { form, isSaved } = useSetPasswordForm();
+  const goBack = useGoBack();
+
+  if (isSaved) {
+    return (
+      <BrandedPage title="Password saved">
+        <Notice
+          tone="success"
+          message="Staff can now sign in here. Parents sign in from the parent app."
+        />
+        <Button label="Go to sign in" onPress={goBack} />
+      </BrandedPage>
+    );
+  }
+  return (
+    <BrandedPage title="Choose a password">
+      <FormField
+        form={form}
+        name="password"
+        label="New password"
+        component={PasswordField}
+        isNew
+        onSubmit={form.submit}
+      />
+      <SubmitButton form={form} label="Save password" />
+      <Button
+        label="Get a new link"
+        variant="text"
+        isCompact
+        onPress={() => navigation.replace("ForgotPassword")}
+      />
+    </BrandedPage>
+  );
+}

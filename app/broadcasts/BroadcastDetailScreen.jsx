@@ -1,0 +1,38 @@
+import { ScopeBadge } from "@/components/broadcasts/BroadcastRow";
+import { Row } from "@/components/layout/Row";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { PostCard } from "@/components/posts/PostCard";
+import { QueryView } from "@/components/QueryView";
+import { useBroadcastDetail } from "@/hooks/broadcasts/useBroadcastDetail";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { formatDayAndTime } from "@/utils/formatDates";
+import { joinDetails } from "@/utils/formatText";
+
+export function BroadcastDetailScreen({ route }) {
+  const query = useBroadcastDetail(route.params.broadcastId);
+  const schoolTime = useSchoolTime();
+  return (
+    <Screen title="Broadcast">
+      <ScrollBody>
+        <QueryView query={query}>
+          {(broadcast) => (
+            <PostCard
+              header={
+                <Row>
+                  <ScopeBadge broadcast={broadcast} />
+                </Row>
+              }
+              title={broadcast.title}
+              details={joinDetails(
+                broadcast.author_name,
+                formatDayAndTime(broadcast.sent_at, schoolTime),
+              )}
+              body={broadcast.body}
+            />
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { AdminCards } from "@/components/home/AdminCards";
+import { LatestBroadcastsCard } from "@/components/home/LatestBroadcastsCard";
+import { ProfileButton } from "@/components/home/ProfileButton";
+import { TodayClassesCard } from "@/components/home/TodayClassesCard";
+import { UnsentNotice } from "@/components/home/UnsentNotice";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { LinkCard } from "@/components/LinkCard";
+import { NoClassesMessage } from "@/components/NoClassesMessage";
+import { QueryView } from "@/components/QueryView";
+import { useProfile } from "@/contexts/SessionContext";
+import { useOpenRegister } from "@/hooks/attendance/useOpenRegister";
+import { useOpenBroadcast } from "@/hooks/broadcasts/useOpenBroadcast";
+import { useHome } from "@/hooks/home/useHome";
+import { useIsOffline } from "@/hooks/useIsOffline";
+import { formatDate } from "@/rules/schoolTime";
+import { formatCount } from "@/utils/formatText";
+
+function getGreeting(time) {
+  if (time < "12:00") return "Good morning";
+  return time < "18:00" ? "Good afternoon" : "Good evening";
+}
+
+export function HomeTab({ navigation }) {
+  const { query, schoolTime, classDays, nextClassDay, unsentItems, abandonedDrafts } = useHome();
+  const { user } = useProfile();
+  const isOffline = useIsOffline();
+  const openRegister = useOpenRegister();
+  const openBroadcast = useOpenBroadcast();
+
+  return (
+    <Screen
+      title={getGreeting(schoolTime.time)}
+      subtitle={formatDate(schoolTime.today, "dddd D MMMM")}
+      leading="none"
+      updatedAt={query.dataUpdatedAt}
+      actions={
+        <ProfileButton name={user.display_name} onPress={() => navigation.navigate("Profile")} />
+      }
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        <UnsentNotice
+          items={unsentItems}
+          isOffline={isOffline}
+          onOpen={() => navigation.navigate("Unsent")}
+        />
+        {abandonedDrafts.map((draft) => (
+          <LinkCard
+            key={draft.id}
+            icon="alert"
+            title={draft.title}
+            subtitle="You started this register but didn't save it"
+            onPress={() => openRegister(draft.registerKey)}
+          />
+        ))}
+        {user.is_admin && (
+          <AdminCards onOpen={(screen) => navigation.navigate("Admin", { screen })} />
+        )}
+        <QueryView query={query}>
+          {(home) => (
+            <>
+              {classDays.length === 0 ? (
+                <NoClassesMessage />
+              ) : (
+                <TodayClassesCard
+                  classDays={classDays}
+                  nextClassDay={nextClassDay}
+                  onOpenRegister={openRegister}
+                />
+              )}
+              <LinkCard
+                icon="chatbubbles"
+                title={
+                  home.unread_chat_count > 0
+                    ? formatCount(home.unread_chat_count, "unread message")
+                    : "No unread messages"
+                }
+                subtitle={
+                  home.unread_chat_count > 0 &&
+                  `From ${formatCount(home.unread_family_count, "family", "families")}`
+                }
+                onPress={() => navigation.navigate("Chat")}
+              />
+              <LatestBroadcastsCard
+                broadcasts={home.broadcasts}
+                onOpen={openBroadcast}
+                onSeeAll={() => navigation.navigate("Broadcasts")}
+              />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

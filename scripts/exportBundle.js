@@ -1,0 +1,53 @@
+import { execFile } from "node:child_process";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+
+const ROOT_DIRECTORY = resolve(import.meta.dirname, "..");
+const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+
+async function writeCompressedCopies(path) {
+  const bytes = await readFile(path);
+  for (const [extension, compress] of Object.entries(COMPRESSORS))
+    await writeFile(`${path}.${extension}`, await compress(bytes));
+}
+
+/** Runs `expo export` and returns the bundled `sources`. Web files get the compressed copies that the server sends. */
+export async function exportBundle({
+  platform,
+  outputDirectory,
+  projectDirectory = ROOT_DIRECTORY,
+  environment = {},
+}) {
+  const args = [
+    EXPO_CLI,
+    "export",
+    "--platform",
+    platform,
+    "--output-dir",
+    outputDirectory,
+    "--source-maps",
+    "external",
+    projectDirectory,
+  ];
+  await promisify(execFile)(process.execPath, args, {
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...environment },
+  });
+
+  const paths = (await readdir(outputDirectory, { recursive: true })).map((path) =>
+    join(outputDirectory, path),
+  );
+  const sources = [];
+  for (const path of paths.filter((candidate) => candidate.endsWith(".map"))) {
+    sources.push(...JSON.parse(await readFile(path, "utf8")).sources);
+    await rm(path);
+  }
+  if (platform === "web")
+    await Promise.all(
+      paths.filter((path) => /\.(js|html|ttf)$/.test(path)).map(writeCompressedCopies),
+    );
+  return { sources };
+}

@@ -1,0 +1,39 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { startTestServer, TEST_START_TIME } from "../../support/testServer.js";
+
+// Chromium itself reports every refused or failed request, which tests cause on purpose.
+const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Adds the real `server`, and fails any test during which the app writes to the console. */
+export const test = baseTest.extend({
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.close();
+    },
+    { scope: "worker" },
+  ],
+
+  async server({ workerServer }, provide) {
+    if (!workerServer.instance) await workerServer.start();
+    await workerServer.setTime(TEST_START_TIME);
+    await provide(workerServer);
+  },
+
+  async context({ context }, provide) {
+    const messages = [];
+    context.on(
+      "console",
+      (message) =>
+        NETWORK_MESSAGE.test(message.text()) ||
+        message.type() === "verbose" ||
+        messages.push(message.text()),
+    );
+    context.on("weberror", (webError) => messages.push(webError.error().stack));
+    await provide(context);
+    expect(messages).toEqual([]);
+  },
+});
+
+export { expect };

@@ -6,8 +6,15 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+
+// Without isolation, an Arabic or Hebrew name pulls the digits that follow it out of order.
+function isolateDirection(text) {
+  return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
+}
+
 export function joinDetails(...details) {
-  return details.filter(Boolean).join(" · ");
+  return details.filter(Boolean).map(isolateDirection).join(" · ");
 }
 
 export function getInitials(name) {

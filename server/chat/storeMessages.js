@@ -4,7 +4,7 @@ import { getThreadReaderId, requireThreadReader } from "../access/policy.js";
 import { sql } from "../database/sql.js";
 import { ForbiddenError, HttpError } from "../http/errors.js";
 import { recordNotifications } from "../notifications/recordNotifications.js";
-import { attachPhotos } from "../photos/attachPhotos.js";
+import { attachMessagePhoto } from "../photos/attachPhotos.js";
 import { publishEvent } from "../realtime/publishEvent.js";
 import { MESSAGE_COLUMNS } from "./messages.js";
 import { getOtherRole } from "./sides.js";
@@ -35,7 +35,7 @@ async function findStoredMessages(tx, requests) {
 async function buildMessage(tx, { actor, input }, thread, now) {
   requireThreadReader(actor, thread);
   if (!thread.is_open) throw new ForbiddenError(CLOSED_THREAD_MESSAGE, "thread_closed");
-  if (input.photo_key) await attachPhotos(tx, { ...actor, now }, [input.photo_key]);
+  if (input.photo_key) await attachMessagePhoto(tx, { ...actor, now }, input.photo_key);
 
   thread.last_seq += 1;
   const recipientRole = getOtherRole(actor.role);

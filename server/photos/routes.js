@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { finished } from "node:stream";
 import { HOUR_MS } from "@chalkpost/rules/durations.js";
 import { photoKeySchema } from "@chalkpost/rules/fields.js";
 import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from "@chalkpost/rules/photos.js";
@@ -15,6 +16,11 @@ const UPLOAD_LIMIT = { name: "upload", maxAttempts: 600, windowMs: HOUR_MS };
 
 export const photoSizeQuerySchema = v.object({ size: v.optional(v.picklist(PHOTO_SIZES), "full") });
 
+// A 413 closes the connection. A client that is still sending would see a network error instead.
+function discardBody(request) {
+  return new Promise((resolve) => finished(request.raw.resume(), resolve));
+}
+
 export function registerPhotoRoutes(app, { db, settings }) {
   // An upload is judged by its content, so every Content-Type is read as bytes.
   app.removeAllContentTypeParsers();
@@ -29,10 +35,10 @@ export function registerPhotoRoutes(app, { db, settings }) {
       unvalidatedBody: BINARY,
       response: { 201: defineObject({ photo_key: STRING }) },
     },
-    errorHandler(error) {
-      throw error.statusCode === 413
-        ? new HttpError(413, "too_large", PHOTO_TOO_LARGE_MESSAGE)
-        : error;
+    async errorHandler(error, request) {
+      if (error.statusCode !== 413) throw error;
+      await discardBody(request);
+      throw new HttpError(413, "too_large", PHOTO_TOO_LARGE_MESSAGE);
     },
     onRequest: ({ actor }) => consumeRateLimit(db, UPLOAD_LIMIT, actor.userId, actor.now),
     async handler({ actor, body = Buffer.alloc(0) }, reply) {

@@ -5,14 +5,17 @@ import { waitUntil } from "./waitUntil.js";
 
 const PROJECT_DIRECTORY = resolve(import.meta.dirname, "../..");
 const START_TIMEOUT_MS = 60000;
+const SCRIPT_TIMEOUT_MS = 60000;
 const LISTENING_LOG_LINE = /Server listening at (http:[^"]+)"/;
 
 /** `exited` resolves to `{ exitCode, signal, output }`, where `output` is stdout and stderr. */
-function spawnScript(scriptPath, environment, args = []) {
+function spawnScript(scriptPath, environment, { args = [], timeoutMs } = {}) {
   const child = spawn(process.execPath, [scriptPath, ...args], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ["ignore", "pipe", "pipe"],
+    timeout: timeoutMs,
+    killSignal: "SIGKILL",
   });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) {
@@ -35,7 +38,7 @@ function spawnScript(scriptPath, environment, args = []) {
  * `environment` extends this process's; an undefined value unsets a variable.
  */
 export function runScript(scriptPath, environment, args) {
-  return spawnScript(scriptPath, environment, args).exited;
+  return spawnScript(scriptPath, environment, { args, timeoutMs: SCRIPT_TIMEOUT_MS }).exited;
 }
 
 /**

@@ -105,9 +105,8 @@ async function updateMembership(tx, actor, student, changes) {
     rollNo: changes.roll_no,
     startsOn: effectiveOn,
   };
-  const isMove = enrolment.classId !== state.class_id;
-  if (changes.active && (isMove || !state.active)) return enrolStudent(tx, actor, enrolment);
-  if (isMove) return moveStudent(tx, actor, enrolment);
+  if (changes.active && !state.active) return enrolStudent(tx, actor, enrolment);
+  if (enrolment.classId !== state.class_id) return moveStudent(tx, actor, enrolment);
 
   if (changes.active) await cancelWithdrawal(tx, actor, student.id);
   if (changes.roll_no && changes.roll_no !== state.roll_no)

@@ -84,7 +84,7 @@ describe("a move", () => {
   test("keeps a leaving date that is already recorded", async () => {
     const { otherClass, updateStudent, getStudentOn } = await createRoster();
     await updateStudent({ active: false, effective_on: "2027-02-01" });
-    await updateStudent({ class_id: otherClass.id });
+    await updateStudent({ class_id: otherClass.id, active: true });
 
     assertProperties(await getStudentOn("2027-01-31"), { class_id: otherClass.id, active: true });
     assertProperties(await getStudentOn("2027-02-01"), { active: false });

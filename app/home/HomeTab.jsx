@@ -59,9 +59,8 @@ export function HomeTab({ navigation }) {
         <QueryView query={query}>
           {(home) => (
             <>
-              {classDays.length === 0 ? (
-                <NoClassesMessage />
-              ) : (
+              {classDays.length === 0 && !user.is_admin && <NoClassesMessage />}
+              {classDays.length > 0 && (
                 <TodayClassesCard
                   classDays={classDays}
                   nextClassDay={nextClassDay}

@@ -7,6 +7,7 @@ const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 /** Adds the real `server`, and fails any test during which the app writes to the console. */
 export const test = baseTest.extend({
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

@@ -1,1 +1,3 @@
-export const reportsFeature = {};
+import { registerReportRoutes } from "./routes.js";
+
+export const reportsFeature = { routes: [registerReportRoutes] };

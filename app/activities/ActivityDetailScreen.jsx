@@ -2,7 +2,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Notice } from "@/components/Notice";
 import { AuthorActions } from "@/components/posts/AuthorActions";
-import { PostCard } from "@/components/posts/PostCard";
+import { FullTextCard } from "@/components/posts/FullTextCard";
 import { QueryView } from "@/components/QueryView";
 import { useActivityDetail } from "@/hooks/activities/useActivityDetail";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
@@ -32,7 +32,7 @@ export function ActivityDetailScreen({ route, navigation }) {
         <Notice message={deletion.errorMessage} />
         <QueryView query={query}>
           {(activity) => (
-            <PostCard
+            <FullTextCard
               title={activity.title}
               details={joinDetails(
                 activity.class_label,

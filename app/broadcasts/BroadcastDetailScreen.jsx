@@ -2,7 +2,7 @@ import { ScopeBadge } from "@/components/broadcasts/BroadcastRow";
 import { Row } from "@/components/layout/Row";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { PostCard } from "@/components/posts/PostCard";
+import { FullTextCard } from "@/components/posts/FullTextCard";
 import { QueryView } from "@/components/QueryView";
 import { useBroadcastDetail } from "@/hooks/broadcasts/useBroadcastDetail";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
@@ -17,7 +17,7 @@ export function BroadcastDetailScreen({ route }) {
       <ScrollBody>
         <QueryView query={query}>
           {(broadcast) => (
-            <PostCard
+            <FullTextCard
               header={
                 <Row>
                   <ScopeBadge broadcast={broadcast} />

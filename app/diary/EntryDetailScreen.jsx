@@ -4,7 +4,7 @@ import { ReceiptRow } from "@/components/diary/ReceiptRow";
 import { Screen } from "@/components/layout/Screen";
 import { Notice } from "@/components/Notice";
 import { AuthorActions } from "@/components/posts/AuthorActions";
-import { PostCard } from "@/components/posts/PostCard";
+import { FullTextCard } from "@/components/posts/FullTextCard";
 import { QueryList } from "@/components/QueryList";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { StatusMessage } from "@/components/StatusMessage";
@@ -23,7 +23,7 @@ export function EntryDetailScreen({ route, navigation }) {
   const header = entry && (
     <>
       <Notice message={deletion.errorMessage} />
-      <PostCard
+      <FullTextCard
         title={entry.title}
         details={joinDetails(
           entry.class_label,
@@ -36,7 +36,7 @@ export function EntryDetailScreen({ route, navigation }) {
         photoKeys={entry.photo_keys}
       >
         {Boolean(entry.edited_at) && <EarlierVersions entryId={entryId} schoolTime={schoolTime} />}
-      </PostCard>
+      </FullTextCard>
       {hasGuardians && (
         <InvolvementCard entry={entry} involvement={receiptsQuery.data} reminder={reminder} />
       )}

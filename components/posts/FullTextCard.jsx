@@ -4,7 +4,7 @@ import { Card } from "@/components/Card";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
 
 /** The full text of an entry, activity or broadcast. */
-export function PostCard({ header, title, details, body, photoKeys = [], children }) {
+export function FullTextCard({ header, title, details, body, photoKeys = [], children }) {
   return (
     <Card>
       {header}

@@ -9,8 +9,8 @@ export async function listReceipts(db, actor, entryId) {
   const entry = await getEntry(db, actor, entryId);
   const receipts = await db.queryRows(sql`
     SELECT g.id AS guardian_id, g.name, g.relation, s.id AS student_id, s.full_name AS student_name,
-           access.restricted AS do_not_contact, r.seen_at, r.ack_at
-    FROM current_guardians(${actor.now}) access
+           access.restricted AS do_not_contact, access.unreachable_reason, r.seen_at, r.ack_at
+    FROM guardian_reachability(${actor.now}) access
     JOIN guardians g ON g.id = access.guardian_id
     JOIN students s ON s.id = g.student_id
     LEFT JOIN diary_receipts r ON r.entry_id = ${entryId} AND r.guardian_id = g.id

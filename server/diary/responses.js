@@ -1,3 +1,4 @@
+import { UNREACHABLE_REASON } from "../families/responses.js";
 import {
   allowNull,
   BOOLEAN,
@@ -65,6 +66,7 @@ export const receiptsResponse = definePage(
     student_id: UUID,
     student_name: STRING,
     do_not_contact: BOOLEAN,
+    unreachable_reason: UNREACHABLE_REASON,
     ...receiptTimesResponse.properties,
   }),
   { ...countProperties, seen_percent: allowNull(INTEGER), ack_percent: allowNull(INTEGER) },

@@ -1,1 +1,3 @@
-export const familiesFeature = {};
+import { registerFamilyRoutes } from "./routes.js";
+
+export const familiesFeature = { routes: [registerFamilyRoutes] };

@@ -1,14 +1,23 @@
 import { applyMarks, matchesRoster } from "@chalkpost/rules/attendance.js";
-import { sql } from "../database/sql.js";
+import { joinSql, sql } from "../database/sql.js";
 import { HttpError, ValidationError } from "../http/errors.js";
+import { buildAbsenceNoticeJobsSql } from "../office/absenceNoticeJobs.js";
 import { buildDataChangeSql } from "../realtime/publishEvent.js";
 import { loadRegister, requireEditableRegister, toRegisterResponse } from "./loadRegister.js";
 
 /**
- * Writes the session, its marks and a revision in one statement, provided that saved_at is still
- * the one loaded. Returns false when another save came first.
+ * Writes the session, its marks, a revision and any jobs in one statement, provided that saved_at is
+ * still the one loaded. Returns false when another save came first.
  */
 async function writeRegister(db, actor, register, { marks, client_id: clientId }, savedAt) {
+  const sideEffects = [
+    buildDataChangeSql({
+      schoolId: actor.schoolId,
+      classId: register.class_id,
+      topics: ["attendance"],
+    }),
+    ...buildAbsenceNoticeJobsSql(actor, register, marks, savedAt),
+  ];
   const rowCount = await db.execute(sql`
     WITH input AS (SELECT ${JSON.stringify(marks)}::jsonb AS marks),
     session AS (
@@ -32,8 +41,7 @@ async function writeRegister(db, actor, register, { marks, client_id: clientId }
       INSERT INTO attendance_revisions (session_id, saved_at, saved_by, client_id, marks)
       SELECT id, saved_at, taken_by, ${clientId}, marks FROM session, input
     )
-    SELECT ${buildDataChangeSql({ schoolId: actor.schoolId, classId: register.class_id, topics: ["attendance"] })}
-    FROM session`);
+    SELECT ${joinSql(sideEffects)} FROM session`);
   return rowCount === 1;
 }
 

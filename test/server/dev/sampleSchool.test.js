@@ -13,15 +13,13 @@ const server = await startTestServer({ now: SUNDAY_MORNING });
 test.after(() => server.close());
 const seedOptions = { settings: server.parts.settings, now: SUNDAY_MORNING };
 
-// Every test runs on a database whose first seed failed at a photo upload: photoDirectory is a file.
+// Every test runs on a database whose first seed failed at its first chat message.
+await server.db.execute(sql`ALTER TABLE chat_messages ADD CONSTRAINT reject_all CHECK (false)`);
 await assert.rejects(
-  seedSampleSchool({
-    ...seedOptions,
-    settings: { ...seedOptions.settings, photoDirectory: import.meta.filename },
-    logger: pino({ level: "silent" }),
-  }),
-  /POST \/uploads/,
+  seedSampleSchool({ ...seedOptions, logger: pino({ level: "silent" }) }),
+  /Seeding failed: POST .*\/messages/,
 );
+await server.db.execute(sql`ALTER TABLE chat_messages DROP CONSTRAINT reject_all`);
 await seedSampleSchool(seedOptions);
 
 async function signIn({ email }, path = "/auth/login") {

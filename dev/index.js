@@ -1,7 +1,8 @@
 import { registerRootComponent } from "expo";
 import { createApp } from "@/app/createApp";
+import { getApiUrl } from "@/config/apiUrl";
 import { createLocalPushChannel } from "./push/createLocalPushChannel";
 
 registerRootComponent(
-  createApp({ apiUrl: process.env.EXPO_PUBLIC_API_URL, createPushChannel: createLocalPushChannel }),
+  createApp({ apiUrl: getApiUrl(), createPushChannel: createLocalPushChannel }),
 );

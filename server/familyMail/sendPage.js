@@ -1,0 +1,30 @@
+import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { Eta } from "eta";
+
+const VIEWS_DIRECTORY = join(import.meta.dirname, "views");
+const STYLESHEET = readFileSync(join(VIEWS_DIRECTORY, "page.css"), "utf8").replace(/\s+/g, " ");
+
+const PAGE_HEADERS = {
+  "Content-Security-Policy": [
+    "default-src 'none'",
+    `style-src 'sha256-${createHash("sha256").update(STYLESHEET).digest("base64")}'`,
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join("; "),
+  "X-Robots-Tag": "noindex, nofollow",
+};
+
+const templates = new Eta({ views: VIEWS_DIRECTORY, cache: true, rmWhitespace: true });
+
+/** `page` is `{ view, statusCode? }` with the values that the template views/<view>.eta reads. */
+export function sendPage(reply, page) {
+  return reply
+    .code(page.statusCode ?? 200)
+    .headers(PAGE_HEADERS)
+    .type("text/html; charset=utf-8")
+    .send(templates.render(page.view, { ...page, stylesheet: STYLESHEET }));
+}

@@ -9,6 +9,11 @@ export const UNREACHABLE_REASON_LABELS = {
   unsubscribed: "Unsubscribed from e-mails",
 };
 
+/** Whether a receipt is "not seen" for a guardian whom mail does not reach. It still counts as not seen. */
+export function isReceiptUnreachable(receipt) {
+  return !receipt.seen_at && Boolean(receipt.unreachable_reason);
+}
+
 /** The Mondays of the charted weeks, oldest first, ending with the week of `today`. */
 export function listChartWeeks(today) {
   const monday = addDays(today, 1 - getWeekday(today));

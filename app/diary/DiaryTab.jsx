@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { EntryCard } from "@/components/diary/EntryCard";
 import { ClassScope } from "@/components/layout/ClassScope";
 import { Screen } from "@/components/layout/Screen";
+import { LinkCard } from "@/components/LinkCard";
 import { LocalDrafts } from "@/components/posts/LocalDrafts";
 import { QueryList } from "@/components/QueryList";
 import { SectionHeading } from "@/components/SectionHeading";
@@ -12,6 +14,7 @@ import { capitalize } from "@/utils/formatText";
 
 function ClassDiary({ assignedClass, screenProps }) {
   const { query, search, openEntry, openDraft, addEntry } = useEntryList(assignedClass.id);
+  const navigation = useNavigation();
   const { today } = useSchoolTime();
 
   return (
@@ -23,7 +26,17 @@ function ClassDiary({ assignedClass, screenProps }) {
       <QueryList
         query={query}
         search={search}
-        header={<LocalDrafts kind="entry" classId={assignedClass.id} onOpen={openDraft} />}
+        header={
+          <>
+            <LinkCard
+              icon="people"
+              title="Families"
+              subtitle="See who you are not reaching"
+              onPress={() => navigation.navigate("Families")}
+            />
+            <LocalDrafts kind="entry" classId={assignedClass.id} onOpen={openDraft} />
+          </>
+        }
         empty={
           <StatusMessage
             icon="book-outline"

@@ -2,14 +2,15 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { formatSeenCount } from "@/components/diary/EntryCard";
+import { FamilyMailNotice } from "@/components/families/FamilyMailNotice";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { PercentRing } from "@/components/PercentRing";
 import { RowGroup } from "@/components/RowGroup";
-import { useProfile } from "@/contexts/SessionContext";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { getNextReminderTime } from "@/rules/diary";
+import { isReceiptUnreachable } from "@/rules/families";
 import { formatDayAndTime } from "@/utils/formatDates";
 
 function getReminderBlocker({ entry, involvement, isOffline, schoolTime }) {
@@ -20,13 +21,13 @@ function getReminderBlocker({ entry, involvement, isOffline, schoolTime }) {
 }
 
 export function InvolvementCard({ entry, involvement, reminder }) {
-  const { school } = useProfile();
   const reminderBlocker = getReminderBlocker({
     entry,
     involvement,
     isOffline: useIsOffline(),
     schoolTime: useSchoolTime(),
   });
+  const unreachableCount = involvement.items.filter(isReceiptUnreachable).length;
   return (
     <Card>
       <RowGroup>
@@ -38,14 +39,15 @@ export function InvolvementCard({ entry, involvement, reminder }) {
             entry.requires_ack &&
             `acknowledged by ${involvement.ack_count} (${involvement.ack_percent}%)`
           }
-        />
+        >
+          {unreachableCount > 0 && (
+            <AppText variant="caption" color="warning">
+              {unreachableCount} cannot be reached by e-mail
+            </AppText>
+          )}
+        </ListRow>
       </RowGroup>
-      {!school.family_mail && (
-        <Notice
-          tone="warning"
-          message="Families are not being mailed yet. Your school admin can start this in Admin setup."
-        />
-      )}
+      <FamilyMailNotice />
       <Notice message={reminder.errorMessage} />
       <Button
         label="Remind unseen"

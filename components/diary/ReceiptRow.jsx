@@ -1,21 +1,25 @@
-import { StyleSheet } from "react-native";
-import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
-import { IconButton } from "@/components/IconButton";
+import { ChatButton } from "@/components/families/ChatButton";
+import { ContactWarning } from "@/components/families/ContactWarning";
+import { RowActions } from "@/components/families/RowActions";
 import { ListRow } from "@/components/ListRow";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { getReceiptStatus } from "@/rules/diary";
+import { isReceiptUnreachable } from "@/rules/families";
 import { formatTimestamp } from "@/utils/formatDates";
 
-const STATUS_BADGES = {
+export const STATUS_BADGES = {
   not_seen: { tone: "danger", label: "Not seen" },
   seen: { tone: "info", label: "Seen" },
   acknowledged: { tone: "success", label: "Acknowledged" },
 };
+const UNREACHABLE_BADGE = { tone: "warning", label: "Cannot be reached" };
 
 export function ReceiptRow({ receipt, onChat }) {
   const schoolTime = useSchoolTime();
-  const { tone, label } = STATUS_BADGES[getReceiptStatus(receipt)];
+  const { tone, label } = isReceiptUnreachable(receipt)
+    ? UNREACHABLE_BADGE
+    : STATUS_BADGES[getReceiptStatus(receipt)];
   const statusTime = receipt.ack_at ?? receipt.seen_at;
   return (
     <ListRow
@@ -28,25 +32,12 @@ export function ReceiptRow({ receipt, onChat }) {
         />
       }
       trailing={
-        <IconButton
-          icon="chatbubble-outline"
-          label={`Chat with ${receipt.name}`}
-          background={null}
-          disabled={receipt.do_not_contact}
-          onPress={onChat}
-          style={styles.chat}
-        />
+        <RowActions>
+          <ChatButton guardian={receipt} onPress={onChat} />
+        </RowActions>
       }
     >
-      {receipt.do_not_contact && (
-        <AppText variant="caption" color="danger">
-          Do not contact
-        </AppText>
-      )}
+      <ContactWarning guardian={receipt} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chat: { marginHorizontal: -10 },
-});

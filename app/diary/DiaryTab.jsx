@@ -31,7 +31,7 @@ function ClassDiary({ assignedClass, screenProps }) {
             <LinkCard
               icon="people"
               title="Families"
-              subtitle="See who you are not reaching"
+              subtitle="Who you are not reaching"
               onPress={() => navigation.navigate("Families")}
             />
             <LocalDrafts kind="entry" classId={assignedClass.id} onOpen={openDraft} />

@@ -27,7 +27,7 @@ export function StudentFamilyScreen({ route, navigation }) {
       {entries.length > 0 && (
         <ListIntro
           title="Involvement"
-          summary={`Someone at home saw ${seenCount} of ${entries.length} in the last ${INVOLVEMENT_DAY_COUNT} days`}
+          summary={`${seenCount} of ${entries.length} seen at home in the last ${INVOLVEMENT_DAY_COUNT} days`}
         />
       )}
     </>

@@ -9,8 +9,8 @@ import { formatCount, joinDetails } from "@/utils/formatText";
 
 function getWarning(family) {
   if (family.guardian_count === 0) return "No guardian on record";
-  if (family.reachable_count === 0) return "Cannot be reached by e-mail";
-  return isFamilyUnreached(family) ? "Nobody at home has opened an entry" : null;
+  if (family.reachable_count === 0) return "Cannot be reached";
+  return isFamilyUnreached(family) ? "Nothing opened at home" : null;
 }
 
 export function FamilyRow({ family, onPress }) {

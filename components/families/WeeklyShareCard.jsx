@@ -9,10 +9,11 @@ export function WeeklyShareCard({ weeks }) {
     label: formatDate(week.starts_on, "D MMM"),
     percent: week.seen_percent,
   }));
-  const hasShares = bars.some((bar) => bar.percent !== null);
+  const firstShareIndex = bars.findIndex((bar) => bar.percent !== null);
+  const hasShares = firstShareIndex >= 0;
   return (
     <Card title="Seen by week">
-      {hasShares && <BarChart label="Share seen by week" bars={bars} />}
+      {hasShares && <BarChart label="Share seen by week" bars={bars.slice(firstShareIndex)} />}
       <AppText variant="caption" color="muted">
         {hasShares
           ? "The share of parents who saw each week's entries."

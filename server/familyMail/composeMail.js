@@ -26,7 +26,7 @@ export function composeMail(mail, recipient, item, linkUrl) {
         url: linkUrl,
       },
       footer: toSingleLine(
-        `Sent by ${recipient.school_name}. The link works for ${LINK_LIFETIME_DAYS} days and is only for you, so please don't forward this e-mail.`,
+        `Sent by ${recipient.school_name}. The link works for ${LINK_LIFETIME_DAYS} days and is only for you, so please don't forward this e-mail. Replies by e-mail don't reach the teacher.`,
       ),
       footerLinks: [{ label: "Stop these e-mails", url: settingsUrl }],
     }),

@@ -51,8 +51,11 @@ export async function requireItemLink(context, secret) {
   return { ...link, item };
 }
 
+/** An unsubscribed guardian's mail is kept, because its links are their way to start mail again. */
 export function deleteOldFamilyMail({ db, clock }) {
   return db.execute(sql`
-    DELETE FROM family_mails
-    WHERE coalesce(sent_at, created_at) < ${addMilliseconds(clock.now(), -RETENTION_MS)}`);
+    DELETE FROM family_mails mail
+    WHERE coalesce(sent_at, created_at) < ${addMilliseconds(clock.now(), -RETENTION_MS)}
+      AND NOT EXISTS (SELECT FROM unreachable_addresses
+                      WHERE user_id = mail.user_id AND school_id = mail.school_id AND reason = 'unsubscribed')`);
 }

@@ -5,6 +5,8 @@ import { deliverMail } from "./deliverMail.js";
 
 // The mails of a batch are sent concurrently, each on its own SMTP connection.
 const BATCH_SIZE = 4;
+// The lock's transaction is idle during a batch, so this exceeds the mailer's timeouts.
+const LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 function enqueueSender(db, key, delayMs) {
   return enqueueJob(db, "send_family_mail", {}, { key, delayMs, priority: JOB_PRIORITY.bulkMail });
@@ -62,12 +64,15 @@ async function scheduleNextBatch(context) {
  * slow mail server occupies one worker, leaving the others to password mail. A crash releases the lock.
  */
 export async function sendDueMail(context) {
-  const wasLockAcquired = await context.db.runTransaction(async (tx) => {
-    const lock = await tx.queryRow(
-      sql`SELECT pg_try_advisory_xact_lock(hashtext('chalkpost.family_mail')) AS is_acquired`,
-    );
-    if (lock.is_acquired) await sendBatch(context);
-    return lock.is_acquired;
-  });
+  const wasLockAcquired = await context.db.runTransaction(
+    async (tx) => {
+      const lock = await tx.queryRow(
+        sql`SELECT pg_try_advisory_xact_lock(hashtext('chalkpost.family_mail')) AS is_acquired`,
+      );
+      if (lock.is_acquired) await sendBatch(context);
+      return lock.is_acquired;
+    },
+    { idleTimeoutMs: LOCK_TIMEOUT_MS },
+  );
   if (wasLockAcquired) await scheduleNextBatch(context);
 }

@@ -150,6 +150,14 @@ describe("unsubscribing", () => {
     assert.deepEqual((await collectSubjects()).slice(1), ["Homework for Amir Haddad: Spelling"]);
   });
 
+  test("an unsubscribed guardian can start mail again after the retention period", async () => {
+    const { url } = await createMailedEntry();
+    await requestPage(`${url}/mail`, { intent: "stop" });
+    await server.advanceTime(365 * DAY_MS);
+    await deleteOldFamilyMail(server.instance.context);
+    assert.match((await requestPage(`${url}/mail`, { intent: "start" })).html, /E-mails are on/);
+  });
+
   test("an expired link to a deleted entry still unsubscribes", async () => {
     const { teacher, entry, url } = await createMailedEntry();
     await teacher.client.delete(`/diary/${entry.id}`);

@@ -7,6 +7,7 @@ import { ClassScope } from "@/components/layout/ClassScope";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { QueryList } from "@/components/QueryList";
+import { ClassReportLink } from "@/components/reports/ClassReportLink";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useRegister } from "@/hooks/attendance/useRegister";
 import { useRegisterSelection } from "@/hooks/attendance/useRegisterSelection";
@@ -43,14 +44,17 @@ function RegisterScreen({ assignedClass, selection, screenProps }) {
           </>
         }
         footer={
-          isEditable && hasEdits ? (
-            <Button
-              label="Undo unsaved changes"
-              variant="text"
-              isCompact
-              onPress={register.discardEdits}
-            />
-          ) : null
+          <>
+            {isEditable && hasEdits && (
+              <Button
+                label="Undo unsaved changes"
+                variant="text"
+                isCompact
+                onPress={register.discardEdits}
+              />
+            )}
+            <ClassReportLink assignedClass={assignedClass} />
+          </>
         }
         empty={
           <StatusMessage
@@ -93,6 +97,7 @@ function ClassAttendance({ assignedClass, screenProps }) {
           icon="calendar-outline"
           message={`You have no period with ${assignedClass.label} on this day. Choose another day or class.`}
         />
+        <ClassReportLink assignedClass={assignedClass} />
       </ScrollBody>
     </Screen>
   );

@@ -1,22 +1,26 @@
 import { AppText } from "@/components/AppText";
 import { LinkCard } from "@/components/LinkCard";
+import { TodayLink } from "@/components/office/TodayLink";
 import { useSetupSteps } from "@/hooks/admin/useSetupSteps";
 
 export function AdminCards({ onOpen }) {
   const { schoolQuery, nextStep } = useSetupSteps();
   const school = schoolQuery.data;
   return (
-    <LinkCard
-      icon="settings"
-      title="Admin setup"
-      subtitle={nextStep ? `Next: ${nextStep.label}` : "Classes, students, staff and the office"}
-      onPress={() => onOpen("AdminMenu")}
-    >
-      {school?.family_mail === false && (
-        <AppText variant="caption" color="warning">
-          Families are not being mailed yet
-        </AppText>
-      )}
-    </LinkCard>
+    <>
+      {school?.counts.students > 0 && <TodayLink onPress={() => onOpen("AdminToday")} />}
+      <LinkCard
+        icon="settings"
+        title="Admin setup"
+        subtitle={nextStep ? `Next: ${nextStep.label}` : "Classes, students, staff and the office"}
+        onPress={() => onOpen("AdminMenu")}
+      >
+        {school?.family_mail === false && (
+          <AppText variant="caption" color="warning">
+            Families are not being mailed yet
+          </AppText>
+        )}
+      </LinkCard>
+    </>
   );
 }

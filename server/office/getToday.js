@@ -9,8 +9,9 @@ const compareByClassLabel = (first, second) =>
   compareByLabel({ label: first.class_label }, { label: second.class_label });
 
 /**
- * Today's unsaved registers, day registers first. A class with a timetable that has no class teacher
- * and has never had a day register is a teaching group, and owes only its period registers.
+ * Today's unsaved registers, day registers first. As on Home, a class teacher owes the day register
+ * and not their own periods. A timetabled class that has no class teacher and has never had a day
+ * register is a teaching group, and owes only its periods.
  */
 async function listUnsavedRegisters(db, { schoolId, today, now }) {
   const registers = await db.queryRows(sql`
@@ -25,6 +26,7 @@ async function listUnsavedRegisters(db, { schoolId, today, now }) {
     CROSS JOIN LATERAL (
       SELECT id AS period_id, index AS period_index, subject, starts, teacher_id
       FROM periods WHERE class_id = c.id AND weekday = ${getWeekday(today)} AND archived_at IS NULL
+        AND (teacher_id = class_teacher_id) IS NOT TRUE
       UNION ALL
       SELECT NULL, NULL, NULL, NULL, class_teacher_id
       WHERE class_teacher_id IS NOT NULL

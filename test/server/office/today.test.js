@@ -47,6 +47,13 @@ describe("unsaved registers", () => {
     assert.deepEqual(await listUnsaved(classroom), [maths]);
   });
 
+  test("leave out the class teacher's own periods, as Home does", async () => {
+    const classroom = await createClassroom();
+    await classroom.school.addPeriod(classroom.schoolClass, classroom.teacher);
+
+    assert.deepEqual(await listUnsaved(classroom), [["5B", null, "Maya Okafor"]]);
+  });
+
   test("include the day register of a class whose teacher has left", async () => {
     const classroom = await createClassroom();
     const { school, admin, teacher, schoolClass } = classroom;

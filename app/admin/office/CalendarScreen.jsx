@@ -1,0 +1,63 @@
+import { Badge } from "@/components/Badge";
+import { Screen } from "@/components/layout/Screen";
+import { ListRow } from "@/components/ListRow";
+import { SchoolDaysCard } from "@/components/office/SchoolDaysCard";
+import { QueryList } from "@/components/QueryList";
+import { QueryView } from "@/components/QueryView";
+import { SectionHeading } from "@/components/SectionHeading";
+import { StatusMessage } from "@/components/StatusMessage";
+import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { useSchool } from "@/hooks/admin/useSchool";
+import { useListQuery } from "@/hooks/useApiQuery";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { formatDayRange } from "@/utils/formatReports";
+
+export function CalendarScreen({ navigation }) {
+  const { schoolQuery, updateSchool } = useSchool();
+  const closuresQuery = useListQuery(OFFICE_ENDPOINTS.closedDays);
+  const { today } = useSchoolTime();
+
+  return (
+    <Screen
+      title="School days"
+      updatedAt={closuresQuery.dataUpdatedAt}
+      addAction={{
+        label: "Add closed days",
+        onPress: () => navigation.navigate("AdminClosureForm"),
+      }}
+    >
+      <QueryList
+        query={closuresQuery}
+        isGrouped
+        header={
+          <>
+            <QueryView query={schoolQuery}>
+              {({ school_days: schoolDays }) => (
+                <SchoolDaysCard
+                  key={schoolDays.join()}
+                  schoolDays={schoolDays}
+                  onSave={updateSchool}
+                />
+              )}
+            </QueryView>
+            <SectionHeading>Closed days</SectionHeading>
+          </>
+        }
+        empty={
+          <StatusMessage
+            icon="sunny-outline"
+            message="No closed days yet. Tap + to add a holiday or a training day."
+          />
+        }
+        renderItem={(closure) => (
+          <ListRow
+            title={closure.name}
+            subtitle={formatDayRange(closure, today)}
+            badge={closure.ends_on < today && <Badge label="Past" />}
+            onPress={() => navigation.navigate("AdminClosureForm", { id: closure.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { Screen } from "@/components/layout/Screen";
+import { QueryList } from "@/components/QueryList";
+import { RevisionCard } from "@/components/reports/RevisionCard";
+import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { formatDate } from "@/rules/schoolTime";
+import { formatRegisterName } from "@/utils/formatReports";
+import { joinDetails } from "@/utils/formatText";
+
+export function RegisterHistoryScreen({ route: { params } }) {
+  const query = useApiQuery(OFFICE_ENDPOINTS.registerHistory(params.registerId), {
+    topics: ["attendance"],
+  });
+  const register = query.data;
+  const revisions = register?.revisions ?? [];
+
+  return (
+    <Screen
+      title="Register history"
+      subtitle={
+        register &&
+        joinDetails(
+          register.class_label,
+          formatRegisterName(register),
+          formatDate(register.date, "ddd D MMM YYYY"),
+        )
+      }
+      updatedAt={query.dataUpdatedAt}
+    >
+      <QueryList
+        query={query}
+        items={revisions}
+        getKey={(revision) => revision.saved_at}
+        renderItem={(revision, index) => (
+          <RevisionCard
+            revision={revision}
+            isCurrent={index === 0}
+            isFirst={index === revisions.length - 1}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

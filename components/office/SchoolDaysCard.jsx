@@ -1,0 +1,38 @@
+import { Card } from "@/components/Card";
+import { ChipsField } from "@/components/form/ChipsField";
+import { FormField } from "@/components/form/FormField";
+import { SubmitButton } from "@/components/form/SubmitButton";
+import { showToast } from "@/components/ToastHost";
+import { WEEKDAY_OPTIONS } from "@/constants/weekdays";
+import { useApiForm } from "@/hooks/useApiForm";
+import { schoolChangesSchema } from "@/rules/roster";
+
+const SHORT_WEEKDAY_OPTIONS = WEEKDAY_OPTIONS.map(({ value, label }) => ({
+  value,
+  label: label.slice(0, 3),
+}));
+
+export function SchoolDaysCard({ schoolDays, onSave }) {
+  const form = useApiForm({
+    schema: schoolChangesSchema,
+    defaultValues: { school_days: schoolDays },
+    toInput: (values) => ({ school_days: [...values.school_days].sort() }),
+    async onSubmit(changes) {
+      await onSave(changes);
+      showToast("School days saved");
+    },
+  });
+  return (
+    <Card title="Every week">
+      <FormField
+        form={form}
+        name="school_days"
+        label="School is open on"
+        hint="Nobody is asked for a register on other days or on closed days, but one can still be taken."
+        component={ChipsField}
+        options={SHORT_WEEKDAY_OPTIONS}
+      />
+      <SubmitButton form={form} label="Save school days" variant="secondary" />
+    </Card>
+  );
+}

@@ -1,11 +1,13 @@
 import { showToast } from "@/components/ToastHost";
+import { useServices } from "@/contexts/ServicesContext";
 import { useSession } from "@/contexts/SessionContext";
 import { useDialogs } from "@/hooks/useDialogs";
-import { getErrorMessage } from "@/services/errors";
+import { getErrorMessage, NetworkError } from "@/services/errors";
 
 const reportError = (error) => showToast(getErrorMessage(error), { tone: "danger" });
 
 export function useOutboxActions() {
+  const { connectivity } = useServices();
   const { outbox } = useSession();
   const { confirmAction } = useDialogs();
 
@@ -19,5 +21,12 @@ export function useOutboxActions() {
     if (isConfirmed) await outbox.remove(item.id).catch(reportError);
   }
 
-  return { discardItem, retryItem: (item) => outbox.retry(item.id).catch(reportError) };
+  async function retryItem(item) {
+    await outbox.retry(item.id).catch(reportError);
+    if (!connectivity.isOffline()) return;
+    await connectivity.probe();
+    if (connectivity.isOffline()) reportError(new NetworkError());
+  }
+
+  return { discardItem, retryItem };
 }

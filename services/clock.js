@@ -25,7 +25,9 @@ export function createClock(storage, storageKey) {
       offsetMs = Number(await storage.getItem(storageKey));
       tick();
     },
-    synchronize(serverTimeMs) {
+    synchronize(serverTimeMs, requestedAtMs) {
+      // A suspended app can read a response days after the server sent it.
+      if (Date.now() - requestedAtMs >= MIN_CORRECTION_MS) return;
       const measuredOffsetMs = serverTimeMs - Date.now();
       if (Math.abs(measuredOffsetMs - offsetMs) < MIN_CORRECTION_MS) return;
       offsetMs = measuredOffsetMs;

@@ -1,50 +1,60 @@
 import { createStore } from "zustand/vanilla";
 import { getRetryDelayMs } from "@/rules/retries";
 import { ignoreError } from "@/services/errors";
+import { createEmitter } from "@/utils/createEmitter";
 
-// A failure this soon after recovering continues the backoff, so one failing route cannot cause a tight loop.
+// A reconnect repeats every request. This soon after one, only a probe starts the next, so that
+// one failing route among working ones cannot cause a tight loop.
 const STABLE_AFTER_MS = 5000;
 
-/** Our own requests decide `isOffline`. While offline, `checkHealth` is retried with backoff. */
+/** Our own requests decide `isOffline`. After a failure, `checkHealth` is retried with backoff. */
 export function createConnectivity(checkHealth) {
   const store = createStore(() => ({ isOffline: false }));
+  const { subscribe, emit } = createEmitter();
+  let isReconnectPending = false;
+  let reconnectedAt = 0;
   let failureCount = 0;
-  let recoveredAt = 0;
   let probeTimer = null;
   let isStopped = false;
+
+  const isOffline = () => store.getState().isOffline;
+  const isStable = () => Date.now() - reconnectedAt > STABLE_AFTER_MS;
 
   function cancelProbe() {
     clearTimeout(probeTimer);
     probeTimer = null;
   }
 
-  async function probe() {
+  function emitReconnect() {
+    if (!isReconnectPending || isOffline()) return;
     cancelProbe();
-    if (!isStopped) await checkHealth().catch(ignoreError);
+    isReconnectPending = false;
+    reconnectedAt = Date.now();
+    emit("reconnect");
   }
 
-  const isOffline = () => store.getState().isOffline;
+  async function probe() {
+    cancelProbe();
+    if (!isStopped) await checkHealth().then(emitReconnect, ignoreError);
+  }
 
   return {
     store,
     isOffline,
     probe,
     /** Returns a function that unsubscribes. */
-    onReconnect: (handler) => store.subscribe((state) => state.isOffline || handler()),
+    onReconnect: (handler) => subscribe("reconnect", handler),
     reportFailure() {
-      if (!isOffline()) {
-        if (Date.now() - recoveredAt > STABLE_AFTER_MS) failureCount = 0;
-        store.setState({ isOffline: true });
-      }
+      if (!isReconnectPending && isStable()) failureCount = 0;
+      isReconnectPending = true;
+      store.setState({ isOffline: true });
       if (probeTimer || isStopped) return;
       failureCount += 1;
       probeTimer = setTimeout(probe, getRetryDelayMs(failureCount));
     },
     reportSuccess() {
-      if (!isOffline()) return;
-      cancelProbe();
-      recoveredAt = Date.now();
       store.setState({ isOffline: false });
+      if (isStable()) emitReconnect();
     },
     stop() {
       isStopped = true;

@@ -12,10 +12,11 @@ import { createMutex } from "@/utils/createMutex";
  */
 export function createSessionManager(services) {
   const { apiUrl, sendRequest, tokenStorage, connectivity } = services;
-  const { storage } = services.device;
+  const { storage, appState } = services.device;
   const accountKey = `${getServerPrefix(apiUrl)}account`;
   const store = createStore(() => ({ isRestoring: true, session: null, hasExpired: false }));
   const runExclusive = createMutex();
+  const runInBackground = (task) => runExclusive(task).catch(ignoreError);
 
   const readAccount = async () => JSON.parse(await storage.getItem(accountKey));
   const writeAccount = (account) => storage.setItem(accountKey, JSON.stringify(account));
@@ -28,7 +29,23 @@ export function createSessionManager(services) {
     return session;
   }
 
+  /** Ends the session if another browser tab has signed out, or has signed in as someone else. */
+  async function followStoredAccount() {
+    const { session } = store.getState();
+    if (!session || (await readAccount())?.profile?.user.id === session.initialProfile.user.id)
+      return;
+    await stopSession({ hasExpired: false });
+    await session.clearCachedData();
+  }
+
+  async function saveProfile(profile) {
+    await followStoredAccount();
+    if (store.getState().session?.initialProfile.user.id === profile.user.id)
+      await writeAccount({ profile });
+  }
+
   async function expireSession() {
+    await followStoredAccount();
     if (!store.getState().session) return;
     const session = await stopSession({ hasExpired: true });
     await session.clearCachedData();
@@ -39,9 +56,8 @@ export function createSessionManager(services) {
     const session = await openUserSession(services, {
       profile,
       accessToken,
-      onExpired: () => runExclusive(expireSession).catch(ignoreError),
-      onProfileChange: (changedProfile) =>
-        writeAccount({ profile: changedProfile }).catch(ignoreError),
+      onExpired: () => runInBackground(expireSession),
+      onProfileChange: (changedProfile) => runInBackground(() => saveProfile(changedProfile)),
     });
     store.setState({ session, hasExpired: false });
   }
@@ -59,10 +75,6 @@ export function createSessionManager(services) {
     await removeAccount();
   }
 
-  function reportSignOutInBackground() {
-    runExclusive(reportSignOut).catch(ignoreError);
-  }
-
   async function restoreSession() {
     try {
       const account = await readAccount();
@@ -72,7 +84,7 @@ export function createSessionManager(services) {
     } finally {
       store.setState({ isRestoring: false });
     }
-    reportSignOutInBackground();
+    runInBackground(reportSignOut);
   }
 
   async function signIn({ email, password }) {
@@ -99,13 +111,17 @@ export function createSessionManager(services) {
   async function signOut() {
     const session = await stopSession({ hasExpired: false });
     if (!session) return;
+    const signedOutUserId = session.initialProfile.user.id;
+    // A full disk refuses the write, and the stored profile would sign the user in again.
     await session
       .clearAllData()
-      .finally(() => writeAccount({ signedOutUserId: session.initialProfile.user.id }));
-    reportSignOutInBackground();
+      .finally(() => writeAccount({ signedOutUserId }).catch(removeAccount));
+    runInBackground(reportSignOut);
   }
 
-  connectivity.onReconnect(reportSignOutInBackground);
+  connectivity.onReconnect(() => runInBackground(followStoredAccount));
+  connectivity.onReconnect(() => runInBackground(reportSignOut));
+  appState.subscribe(() => runInBackground(followStoredAccount));
 
   return {
     store,

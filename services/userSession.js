@@ -6,6 +6,7 @@ import { observeQuery } from "@/services/cache/observeQuery";
 import { startOfflineDataSync } from "@/services/cache/offlineData";
 import { PROFILE_QUERY } from "@/services/cache/queries";
 import { createQueryCache } from "@/services/cache/queryCache";
+import { ignoreError } from "@/services/errors";
 import { startLiveUpdates } from "@/services/liveUpdates";
 import { createMessageQueue } from "@/services/outbox/messageQueue";
 import { createOutbox } from "@/services/outbox/outbox";
@@ -57,6 +58,7 @@ export async function openUserSession(
     observeQuery(cache.queryClient, PROFILE_QUERY, onProfileChange),
     startOfflineDataSync({ cache, preferences, clearImageCache }),
     startLiveUpdates({ socket, cache, chatCache, outbox, alerts, connectivity, clock, appState }),
+    appState.subscribe(({ isActive }) => isActive && drafts.reload().catch(ignoreError)),
     outbox.stop,
     api.close,
     socket.stop,

@@ -5,13 +5,18 @@ import { StatusMessage } from "@/components/StatusMessage";
 import { useOpenRegister } from "@/hooks/attendance/useOpenRegister";
 import { useOutboxActions } from "@/hooks/useOutboxActions";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { useOutboxItems } from "@/hooks/useStoredRecords";
 
 export function UnsentScreen({ navigation }) {
   const items = useOutboxItems();
   const schoolTime = useSchoolTime();
+  const { classes } = useSelectedClass();
   const openRegister = useOpenRegister();
   const { retryItem, discardItem } = useOutboxActions();
+
+  const canOpenItem = ({ kind, payload }) =>
+    kind !== "register" || classes.some(({ id }) => id === payload.registerKey.class_id);
 
   function openItem({ kind, payload }) {
     if (kind === "register") openRegister(payload.registerKey);
@@ -32,7 +37,7 @@ export function UnsentScreen({ navigation }) {
             key={item.id}
             item={item}
             schoolTime={schoolTime}
-            onOpen={() => openItem(item)}
+            onOpen={canOpenItem(item) ? () => openItem(item) : null}
             onRetry={() => retryItem(item)}
             onDiscard={() => discardItem(item)}
           />

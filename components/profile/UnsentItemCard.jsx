@@ -43,7 +43,7 @@ export function UnsentItemCard({ item, schoolTime, onOpen, onRetry, onDiscard })
         {explanation}
       </AppText>
       <Row>
-        <Button label="Open" variant="secondary" isCompact onPress={onOpen} />
+        {onOpen && <Button label="Open" variant="secondary" isCompact onPress={onOpen} />}
         {item.state !== "conflict" && (
           <Button label="Retry" variant="secondary" isCompact onPress={onRetry} />
         )}

@@ -102,7 +102,7 @@ export function useRegister(assignedClass, selection) {
     hasEdits: Boolean(draft),
     readOnlyReason: getReadOnlyReason(selection),
     openConflicts: (queuedItem?.payload.conflicts ?? []).filter(
-      ({ local }) => !draft?.edits[local.student_id],
+      ({ local }) => !draft?.edits[local.student_id]?.status,
     ),
     editMarks,
     editNote,

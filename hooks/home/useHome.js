@@ -38,6 +38,10 @@ export function useHome() {
     unsentItems,
     classDays,
     nextClassDay: dueClassDays.find((classDay) => classDay.isInProgress) ?? dueClassDays[0],
-    abandonedDrafts: drafts.filter((draft) => draft.registerKey.date < schoolTime.today),
+    abandonedDrafts: drafts.filter(
+      ({ registerKey }) =>
+        registerKey.date < schoolTime.today &&
+        classDays.some(({ id }) => id === registerKey.class_id),
+    ),
   };
 }

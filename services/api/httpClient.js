@@ -41,13 +41,13 @@ export function createHttpClient({ apiUrl, network, connectivity, clock }) {
     });
   }
 
-  async function readResponse(response, responseType) {
+  async function readResponse(response, responseType, requestedAtMs) {
     const serverTimeMs = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTimeMs)
       throw new Error(
         `Response with status=${response.status} lacks the ${SERVER_TIME_HEADER} header`,
       );
-    clock.synchronize(serverTimeMs);
+    clock.synchronize(serverTimeMs, requestedAtMs);
 
     const { status, ok } = response;
     if (status === 204) return { status, ok, body: null };
@@ -59,6 +59,7 @@ export function createHttpClient({ apiUrl, network, connectivity, clock }) {
   async function fetchWithTimeout(request) {
     const timeoutMs =
       request.timeoutMs ?? (request.method === "GET" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
+    const requestedAtMs = Date.now();
     const controller = new AbortController();
     let timer = null;
     const restartTimeout = () => {
@@ -70,6 +71,7 @@ export function createHttpClient({ apiUrl, network, connectivity, clock }) {
       return await readResponse(
         await startRequest(request, controller.signal, restartTimeout),
         request.responseType,
+        requestedAtMs,
       );
     } catch (error) {
       connectivity.reportFailure();

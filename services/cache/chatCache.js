@@ -1,6 +1,7 @@
 import { ENDPOINTS } from "@/config/endpoints";
 import { getLaterStatus } from "@/rules/chat";
 import { defineQuery, THREADS_QUERY } from "@/services/cache/queries";
+import { createEmitter } from "@/utils/createEmitter";
 
 /** The union of two message lists, newest first, cut at the first gap in `seq` so that paging refills it. */
 function mergeMessages(knownMessages, newMessages) {
@@ -28,11 +29,13 @@ function raiseStatus({ messages }, { seq, status }) {
 /** Threads and their messages. A thread's data is `{ messages }`: an unbroken run, newest first. */
 export function createChatCache({ api, cache }) {
   const { queryClient } = cache;
+  const { subscribe, emit } = createEmitter();
 
   function getMessagesQuery(threadId) {
     const query = defineQuery(ENDPOINTS.messages(threadId), { topics: ["messages", threadId] });
     async function fetchLatestMessages() {
       const { items } = await api.get(ENDPOINTS.messages(threadId));
+      emit("fetched", items);
       const merged = mergeMessages(queryClient.getQueryData(query.queryKey)?.messages ?? [], items);
       // A status covers all earlier messages, including those older than this page.
       const oldestOwnMessage = items.filter((message) => message.sender_role === "staff").pop();
@@ -43,6 +46,7 @@ export function createChatCache({ api, cache }) {
 
   return {
     getMessagesQuery,
+    onMessagesFetched: (handler) => subscribe("fetched", handler),
 
     async openThread(guardianId) {
       const knownThread = (await cache.read(THREADS_QUERY))?.items.find(

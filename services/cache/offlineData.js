@@ -1,6 +1,48 @@
 import { observeQuery } from "@/services/cache/observeQuery";
-import { CLASSES_QUERY, getRosterQuery, HOME_QUERY, PROFILE_QUERY } from "@/services/cache/queries";
+import {
+  CLASSES_QUERY,
+  getRegisterQuery,
+  getRosterQuery,
+  HOME_QUERY,
+  PROFILE_QUERY,
+  THREADS_QUERY,
+} from "@/services/cache/queries";
 import { ignoreError } from "@/services/errors";
+import { createRegisterKey, formatTotals } from "@/utils/registers";
+
+/** Without this, a register that Home shows as done could open blank while offline. */
+async function prefetchSavedRegisters(cache, assignedClass, date) {
+  const ownPeriodIds = assignedClass.periods.map(({ id }) => id);
+  if (assignedClass.takes_day_attendance) ownPeriodIds.push(null);
+
+  for (const { period_id: periodId, totals } of assignedClass.sessions) {
+    if (!ownPeriodIds.includes(periodId)) continue;
+    const query = getRegisterQuery(createRegisterKey(assignedClass.id, date, periodId));
+    const register = await cache.read(query);
+    if (!register || formatTotals(register.totals) !== formatTotals(totals))
+      await cache.queryClient.prefetchQuery({ ...query, staleTime: 0 });
+  }
+}
+
+/** Keeps only what the remaining classes need offline, since the network may fail before a refetch. */
+async function purgeCache(cache) {
+  const classIds = (await cache.read(CLASSES_QUERY))?.items.map(({ id }) => id) ?? [];
+  const isVisible = ({ class_id: classId }) => classId === null || classIds.includes(classId);
+  await cache.write(
+    HOME_QUERY,
+    (home) =>
+      home && {
+        ...home,
+        classes: home.classes.filter(({ id }) => classIds.includes(id)),
+        broadcasts: home.broadcasts.filter(isVisible),
+      },
+  );
+  await cache.write(
+    THREADS_QUERY,
+    (page) => page && { ...page, items: page.items.filter(isVisible) },
+  );
+  await cache.purge([CLASSES_QUERY, HOME_QUERY, THREADS_QUERY, ...classIds.map(getRosterQuery)]);
+}
 
 /**
  * Keeps the timetable and rosters of all the teacher's classes on the device, and purges the cache when
@@ -14,10 +56,10 @@ export function startOfflineDataSync({ cache, preferences, clearImageCache }) {
     const previousGrants = preferences.get(preferenceKey) ?? [];
     if (previousGrants.join() === grants.join()) return;
     const isAccessLost = previousGrants.some((grant) => !grants.includes(grant));
-    await Promise.all([
-      preferences.set(preferenceKey, grants),
-      ...(isAccessLost ? [cache.purge(), clearImageCache()] : []),
-    ]).catch(ignoreError);
+    // The grants are recorded last, so a purge that is interrupted runs again at the next launch.
+    if (isAccessLost) await Promise.allSettled([purgeCache(cache), clearImageCache()]);
+    preferences.set(preferenceKey, grants).catch(ignoreError);
+    if (isAccessLost) cache.invalidateAll();
   }
 
   function handleClasses({ items }) {
@@ -35,7 +77,9 @@ export function startOfflineDataSync({ cache, preferences, clearImageCache }) {
   }
 
   const subscriptions = [
-    observeQuery(queryClient, HOME_QUERY),
+    observeQuery(queryClient, HOME_QUERY, ({ classes, today }) =>
+      classes.forEach((assignedClass) => prefetchSavedRegisters(cache, assignedClass, today)),
+    ),
     observeQuery(queryClient, CLASSES_QUERY, handleClasses),
     observeQuery(queryClient, PROFILE_QUERY, ({ user }) =>
       purgeIfAccessLost("knownRoles", user.is_admin ? ["admin"] : []),

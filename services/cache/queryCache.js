@@ -11,6 +11,8 @@ const STORED_PAGE_COUNT = 4;
 // What a teacher needs to keep working offline.
 const PINNED_KEY = /"(\/me\/\w+|\/threads|\/classes\/[\w-]+\/roster)"/;
 
+const getStorageKey = ({ queryKey }) => `query-${hashKey(queryKey)}`;
+
 function trimForStorage(data) {
   if (data.pages)
     return {
@@ -48,7 +50,7 @@ export function createQueryCache({ api, storage, prefix }) {
   function dropForbiddenData(error, query) {
     if (!isAccessError(error)) return;
     query.setState({ data: undefined });
-    cacheStorage.removeItem(`query-${query.queryHash}`);
+    cacheStorage.removeItem(getStorageKey(query));
   }
 
   const queryClient = new QueryClient({
@@ -117,11 +119,10 @@ export function createQueryCache({ api, storage, prefix }) {
       queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
     },
 
-    /** Drops everything that is not in use and refetches the rest. */
-    async purge() {
+    /** Drops all but `keptQueries` from disk, and all that is not in use from memory. */
+    async purge(keptQueries) {
+      await cacheStorage.clearExcept(keptQueries.map(getStorageKey));
       queryClient.removeQueries({ type: "inactive" });
-      await cacheStorage.clear();
-      await invalidate({});
     },
 
     async close() {

@@ -1,8 +1,10 @@
 import { ENDPOINTS } from "@/config/endpoints";
 import { MESSAGE_EXPIRY_MS } from "@/rules/retries";
-import { ApiError } from "@/services/errors";
+import { ApiError, ignoreError } from "@/services/errors";
 
-/** Resolves to the acknowledged message, or to null if the socket closes first. */
+const ACK_TIMEOUT_MS = 10000;
+
+/** Resolves to the acknowledged message, or to null if the socket closes or times out first. */
 function sendOverSocket(socket, input) {
   const subscriptions = [];
   const answer = new Promise((resolve, reject) => {
@@ -11,7 +13,9 @@ function sendOverSocket(socket, input) {
         frameType,
         ({ type, ...frame }) => frame.client_id === input.client_id && handler(frame),
       );
+    const timer = setTimeout(() => resolve(null), ACK_TIMEOUT_MS);
     subscriptions.push(
+      () => clearTimeout(timer),
       subscribeToAnswer("message.ack", (ack) =>
         resolve({ ...input, ...ack, sender_role: "staff" }),
       ),
@@ -25,7 +29,9 @@ function sendOverSocket(socket, input) {
 
 /** Sends chat messages through the outbox. An item's id is its client_id. */
 export function createMessageQueue({ api, socket, outbox, chatCache, photos, createId }) {
+  /** Resolves to null for a message that was discarded meanwhile, as during its photo's upload. */
   async function deliverMessage(input) {
+    if (!(await outbox.read(input.client_id))) return null;
     // A repeated photo message may be stored under an earlier upload's key, which only HTTP returns.
     const acknowledged =
       socket.isReady() && !input.photo_key ? await sendOverSocket(socket, input) : null;
@@ -42,9 +48,17 @@ export function createMessageQueue({ api, socket, outbox, chatCache, photos, cre
         photo_key: photoKey,
       }),
     );
-    await chatCache.addMessage(message);
+    if (message) await chatCache.addMessage(message);
     await outbox.remove(id);
   }
+
+  // A message whose ack was lost can expire although the server has it.
+  chatCache.onMessagesFetched((messages) => {
+    for (const { client_id: clientId } of messages) {
+      if (outbox.store.getState()[clientId]?.state === "failed")
+        outbox.remove(clientId).catch(ignoreError);
+    }
+  });
 
   outbox.registerSender("message", {
     send,

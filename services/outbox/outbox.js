@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from "@/rules/retries";
-import { getErrorMessage, isTransientError, UserError } from "@/services/errors";
+import { getErrorMessage, ignoreError, isTransientError, UserError } from "@/services/errors";
 
 export function sortByQueueOrder(items) {
   return [...items].sort((first, second) => first.order - second.order);
@@ -68,6 +68,7 @@ export function createOutbox({ records, clock }) {
 
   /** Tries every queue now, without waiting for its backoff. */
   async function flush() {
+    await records.reload().catch(ignoreError);
     await Promise.all([...new Set(records.list().map((item) => item.queueKey))].map(drainQueue));
   }
 
@@ -85,6 +86,7 @@ export function createOutbox({ records, clock }) {
 
   return {
     store: records.store,
+    read: records.read,
     update: records.commit,
     flush,
     remove,
@@ -103,7 +105,9 @@ export function createOutbox({ records, clock }) {
     },
 
     async retry(id) {
-      const item = await records.commit(id, (current) => current && toWaitingItem(current));
+      const item = await records.commit(id, (current) =>
+        current?.state === "failed" ? toWaitingItem(current) : current,
+      );
       if (item) drainQueue(item.queueKey);
     },
 

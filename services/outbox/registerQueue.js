@@ -1,7 +1,7 @@
 import { ENDPOINTS } from "@/config/endpoints";
 import { mergeMarks } from "@/rules/attendanceMerge";
 import { getRegisterQuery, HOME_QUERY } from "@/services/cache/queries";
-import { isTransientError } from "@/services/errors";
+import { isTransientError, NetworkError } from "@/services/errors";
 import { getRegisterId, overlayMarks } from "@/utils/registers";
 
 const toWireMark = ({ student_id, status, note }) => ({ student_id, status, note });
@@ -9,6 +9,15 @@ const toBase = (register) => ({
   savedAt: register.saved_at,
   marks: register.marks.map(toWireMark),
 });
+
+const updatePayload = (item, changes) => ({ ...item, payload: { ...item.payload, ...changes } });
+const rebaseItem = (item, register) => updatePayload(item, { base: toBase(register) });
+
+function startAttempt(item) {
+  if (item?.state !== "waiting" || item.payload.attempt) return item;
+  const { clientId, marks } = item.payload;
+  return updatePayload(item, { attempt: { clientId, marks: marks.map(toWireMark) } });
+}
 
 function addSessionToHome(home, register) {
   if (home?.today !== register.date) return undefined;
@@ -33,7 +42,8 @@ function addSessionToHome(home, register) {
  * - `conflicts`: the students to ask about while the item's state is "conflict"
  */
 export function createRegisterQueue({ api, cache, outbox, connectivity, createId }) {
-  // Saves made online overwrite on their first attempt. Any later attempt has waited in the queue.
+  // A save made online overwrites whatever its first attempt finds. It still names its base and is
+  // rebased on the 409, because a request without one would erase newer saves if it arrived late.
   const overwritingClientIds = new Set();
 
   async function cacheRegister(registerKey, register) {
@@ -43,63 +53,55 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
     await cache.write(HOME_QUERY, (home) => addSessionToHome(home, register));
   }
 
-  function updatePayload(id, getChanges) {
-    return outbox.update(
-      id,
-      (item) => item && { ...item, payload: { ...item.payload, ...getChanges(item.payload) } },
+  function mergeItem(item, register) {
+    const { marks, conflicts } = mergeMarks({
+      baseMarks: item.payload.base.marks,
+      localMarks: item.payload.marks,
+      remoteMarks: register.marks,
+    });
+    return {
+      ...updatePayload(rebaseItem(item, register), { marks, conflicts, clientId: createId() }),
+      state: conflicts.length > 0 ? "conflict" : "waiting",
+    };
+  }
+
+  /** Applies an answer, unless the item was discarded or another browser tab has applied it. */
+  function finishAttempt({ id, payload }, getNextItem) {
+    return outbox.update(id, (current) =>
+      current?.payload.attempt?.clientId === payload.attempt.clientId
+        ? getNextItem(updatePayload(current, { attempt: null }))
+        : current,
     );
   }
 
-  function mergeWithServer(id, current) {
-    return outbox.update(id, (item) => {
-      if (!item) return null;
-      const { marks, conflicts } = mergeMarks({
-        baseMarks: item.payload.base.marks,
-        localMarks: item.payload.marks,
-        remoteMarks: current.marks,
-      });
-      const payload = {
-        ...item.payload,
-        marks,
-        conflicts,
-        base: toBase(current),
-        attempt: null,
-        clientId: createId(),
-      };
-      return { ...item, payload, state: conflicts.length > 0 ? "conflict" : "waiting" };
-    });
-  }
-
-  async function send({ id }) {
-    const item = await updatePayload(id, ({ attempt, clientId, marks }) => ({
-      attempt: attempt ?? { clientId, marks: marks.map(toWireMark) },
-    }));
-    if (!item) return;
+  async function send({ id, payload }) {
+    const shouldOverwrite = overwritingClientIds.delete(payload.clientId);
+    // Without an attempt, a newer save replaces this one, and marks since corrected are never sent.
+    if (connectivity.isOffline()) throw new NetworkError();
+    const item = await outbox.update(id, startAttempt);
+    if (item?.state !== "waiting") return;
 
     const { registerKey, attempt, base } = item.payload;
-    const baseSavedAt = overwritingClientIds.delete(attempt.clientId) ? undefined : base.savedAt;
     try {
       const saved = await api.put(ENDPOINTS.attendance, {
         ...registerKey,
         marks: attempt.marks,
         client_id: attempt.clientId,
-        base_saved_at: baseSavedAt,
+        base_saved_at: base.savedAt,
       });
       await cacheRegister(registerKey, saved);
-      await outbox.update(id, (current) => {
-        const hasNewerSave = current && current.payload.clientId !== attempt.clientId;
-        return hasNewerSave
-          ? { ...current, payload: { ...current.payload, base: toBase(saved), attempt: null } }
-          : null;
-      });
+      await finishAttempt(item, (current) =>
+        current.payload.clientId === attempt.clientId ? null : rebaseItem(current, saved),
+      );
       cache.invalidateTopics(["attendance"]);
     } catch (error) {
       if (error.code === "conflict") {
+        const resolveConflict = shouldOverwrite ? rebaseItem : mergeItem;
         await cacheRegister(registerKey, error.details.current);
-        return mergeWithServer(id, error.details.current);
+        return finishAttempt(item, (current) => resolveConflict(current, error.details.current));
       }
       if (!isTransientError(error)) {
-        await updatePayload(id, () => ({ attempt: null }));
+        await finishAttempt(item, (current) => current);
         cache.invalidateTopics(["roster"]);
       }
       throw error;

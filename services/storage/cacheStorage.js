@@ -66,7 +66,12 @@ export function createCacheStorage({ storage, prefix, isPinned }) {
       }),
     removeItem: (key) => changeCache(() => removeKey(key)),
     freeSpace: () => changeCache(() => evictDownTo(0)),
-    clear: () => changeCache(() => Promise.all([...sizesOldestFirst.keys()].map(removeKey))),
+    clearExcept: (keptKeys) =>
+      changeCache(() =>
+        Promise.all(
+          [...sizesOldestFirst.keys()].filter((key) => !keptKeys.includes(key)).map(removeKey),
+        ),
+      ),
     close: () =>
       runExclusive(() => {
         isClosed = true;

@@ -17,6 +17,7 @@ import { photosFeature } from "./photos/index.js";
 import { realtimeFeature } from "./realtime/index.js";
 import { reportsFeature } from "./reports/index.js";
 import { safeguardingFeature } from "./safeguarding/index.js";
+import { schoolYearFeature } from "./schoolYear/index.js";
 
 /**
  * A feature may define:
@@ -46,4 +47,5 @@ export const FEATURES = [
   realtimeFeature,
   reportsFeature,
   safeguardingFeature,
+  schoolYearFeature,
 ];

@@ -1,3 +1,4 @@
+import { recordArchiveRead } from "../audit/recordArchiveRead.js";
 import { sql } from "../database/sql.js";
 import { ForbiddenError, NotFoundError } from "../http/errors.js";
 import { getAssignedClassIds } from "./policy.js";
@@ -18,7 +19,21 @@ function buildVisibilitySql({ role, userId, now, ...actor }) {
   };
 }
 
-/** Passes only if the actor may see an entry, activity or message that holds `photoKey`. */
+function findArchivedClass(db, actor, photoKey) {
+  return db.queryRow(sql`
+    SELECT id FROM classes
+    WHERE school_id = ${actor.schoolId} AND archived_on IS NOT NULL AND id IN (
+      SELECT class_id FROM diary_entries
+      WHERE photo_keys @> ${[photoKey]} AND (status = 'published' OR (status = 'draft' AND author_id = ${actor.userId}))
+      UNION ALL
+      SELECT class_id FROM activities WHERE photo_keys @> ${[photoKey]} AND NOT deleted)
+    LIMIT 1`);
+}
+
+/**
+ * Passes only if the actor may see an entry, activity or message that holds `photoKey`.
+ * An admin may also see the posts of an archived class, which is logged.
+ */
 export async function requirePhotoAccess(db, actor, photoKey) {
   const isVisible = buildVisibilitySql(actor);
   const items = await db.queryRows(sql`
@@ -31,6 +46,9 @@ export async function requirePhotoAccess(db, actor, photoKey) {
     SELECT school_id, ${isVisible.thread}
     FROM chat_threads item WHERE id IN (SELECT thread_id FROM chat_messages WHERE photo_key = ${photoKey})`);
   if (items.some((item) => item.is_visible)) return;
+
+  const archivedClass = actor.isAdmin && (await findArchivedClass(db, actor, photoKey));
+  if (archivedClass) return recordArchiveRead(db, actor, archivedClass.id);
   throw items.some((item) => item.school_id === actor.schoolId)
     ? new ForbiddenError()
     : new NotFoundError();

@@ -1,1 +1,3 @@
-export const auditFeature = {};
+import { registerAuditRoutes } from "./routes.js";
+
+export const auditFeature = { routes: [registerAuditRoutes] };

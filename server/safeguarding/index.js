@@ -1,1 +1,7 @@
-export const safeguardingFeature = {};
+import { deleteErasedPhotos } from "./eraseStudent.js";
+import { registerSafeguardingRoutes } from "./routes.js";
+
+export const safeguardingFeature = {
+  routes: [registerSafeguardingRoutes],
+  jobs: { delete_erased_photos: deleteErasedPhotos },
+};

@@ -1,0 +1,65 @@
+import { formatDate } from "@chalkpost/rules/schoolTime.js";
+import { classResource } from "../admin/classes.js";
+import { recordAuditEntry } from "../audit/recordAuditEntry.js";
+import { sql } from "../database/sql.js";
+import { YEAR_END_ACTION } from "./getSchoolYear.js";
+import { planYearEnd, StalePreviewError } from "./planYearEnd.js";
+
+async function archiveClasses(tx, classIds, { last_day: lastDay, first_day: firstDay }) {
+  await tx.execute(sql`UPDATE classes SET archived_on = ${lastDay} WHERE id = ANY (${classIds})`);
+  await tx.execute(sql`
+    UPDATE enrolments SET ends_on = greatest(starts_on, ${firstDay}) - 1
+    WHERE class_id = ANY (${classIds}) AND dates && daterange(${firstDay}, NULL)`);
+}
+
+/** A student who was yet to join an old class joins the new one instead. */
+function deleteReplacedEnrolments(tx, archivedClassIds) {
+  return tx.execute(sql`
+    DELETE FROM enrolments e
+    WHERE class_id = ANY (${archivedClassIds}) AND isempty(dates)
+      AND EXISTS (SELECT FROM enrolments WHERE student_id = e.student_id AND dates @> e.starts_on)`);
+}
+
+/** Copies teachers and timetable. Cover ends with the old class. */
+async function copyStaffing(tx, sourceClassId, classId) {
+  await tx.execute(sql`
+    INSERT INTO teacher_assignments (school_id, staff_id, class_id, role)
+    SELECT school_id, staff_id, ${classId}, role
+    FROM teacher_assignments WHERE class_id = ${sourceClassId} AND covers_staff_id IS NULL`);
+  await tx.execute(sql`
+    INSERT INTO periods (school_id, class_id, weekday, index, subject, teacher_id, starts, ends)
+    SELECT school_id, ${classId}, weekday, index, subject, teacher_id, starts, ends
+    FROM periods WHERE class_id = ${sourceClassId} AND archived_at IS NULL`);
+}
+
+async function createNewClass(tx, actor, newClass) {
+  const classId = await classResource.create(tx, actor, { name: newClass.label });
+  await tx.execute(sql`
+    INSERT INTO enrolments (school_id, class_id, student_id, roll_no, starts_on, ends_on)
+    SELECT ${actor.schoolId}, ${classId}, e.*
+    FROM json_to_recordset(${JSON.stringify(newClass.enrolments)})
+      AS e (student_id uuid, roll_no integer, starts_on date, ends_on date)`);
+  if (newClass.staffing_class_id) await copyStaffing(tx, newClass.staffing_class_id, classId);
+}
+
+function summarizePlan(plan) {
+  const moves = plan.new_classes.map(
+    (newClass) => `${newClass.source_labels.join(" and ")} became ${newClass.label}`,
+  );
+  const leaverCount = plan.leavers.length;
+  const changes = [...moves, `${leaverCount} ${leaverCount === 1 ? "student" : "students"} left`];
+  return `Ended the school year on ${formatDate(plan.last_day, "D MMM YYYY")}: ${changes.join(", ")}`;
+}
+
+/** Carries out the plan that `input.preview_hash` identifies, or nothing if the plan is now different. */
+export async function applyYearEnd(tx, actor, input) {
+  const plan = await planYearEnd(tx, actor, input);
+  if (plan.preview_hash !== input.preview_hash) throw new StalePreviewError();
+
+  const archivedClassIds = plan.archived_classes.map(({ id }) => id);
+  await archiveClasses(tx, archivedClassIds, plan);
+  for (const newClass of plan.new_classes) await createNewClass(tx, actor, newClass);
+  await deleteReplacedEnrolments(tx, archivedClassIds);
+  await recordAuditEntry(tx, actor, { action: YEAR_END_ACTION, summary: summarizePlan(plan) });
+  return plan;
+}

@@ -2,13 +2,24 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { useDeleteAction } from "@/hooks/useDeleteAction";
 
-/** Asks "`verb` `name`?" with `message`, deletes the admin resource at `path` and leaves the screen. */
-export function DeleteButton({ path, name, message, verb = "Delete", successMessage = "Deleted" }) {
+/**
+ * Asks "`verb` `name`?" with `message`, deletes the admin resource at `path` and leaves the screen,
+ * unless `onDeleted` does.
+ */
+export function DeleteButton({
+  path,
+  name,
+  message,
+  verb = "Delete",
+  successMessage = "Deleted",
+  onDeleted,
+}) {
   const deletion = useDeleteAction({
     path,
     topics: ["roster"],
     confirmation: { title: `${verb} ${name}?`, message, confirmLabel: verb },
     successMessage,
+    onDeleted,
   });
   return (
     <>

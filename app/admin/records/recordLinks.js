@@ -1,1 +1,10 @@
-export const RECORD_LINKS = {};
+export const RECORD_LINKS = {
+  AdminVacancies: "vacancies",
+  AdminAuditLog: "audit-log",
+  AdminLeavers: "leavers",
+  AdminLeaver: "leaver/:studentId",
+  AdminErasure: "leaver/:studentId/erase",
+  AdminYearEnd: "year-end",
+  AdminArchivedClasses: "archived-classes",
+  AdminArchivedClass: "archived-class/:classId",
+};

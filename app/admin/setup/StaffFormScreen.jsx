@@ -11,7 +11,7 @@ import { staffSchema } from "@/rules/roster";
 
 const PATH = ENDPOINTS.admin.staff;
 
-function StaffForm({ staff }) {
+function StaffForm({ staff, onDeactivated }) {
   const { display_name = "", email = "", is_admin = false, active: isActive = false } = staff ?? {};
   // Inviting a deactivated colleague's address reactivates them.
   const form = useResourceForm({
@@ -36,6 +36,7 @@ function StaffForm({ staff }) {
         name="this account"
         successMessage="Deactivated"
         message="Their access ends at once, and their classes and periods will need another teacher. What they wrote is kept."
+        onDeleted={onDeactivated}
       />
     </>
   );
@@ -71,10 +72,12 @@ function StaffForm({ staff }) {
   );
 }
 
-export function StaffFormScreen({ route }) {
+export function StaffFormScreen({ route, navigation }) {
   return (
     <ResourceLoader title="Edit staff" path={PATH} id={route.params?.id}>
-      {(staff) => <StaffForm staff={staff} />}
+      {(staff) => (
+        <StaffForm staff={staff} onDeactivated={() => navigation.replace("AdminVacancies")} />
+      )}
     </ResourceLoader>
   );
 }

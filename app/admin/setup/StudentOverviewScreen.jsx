@@ -8,6 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
+import { SafeguardingCard } from "@/components/records/SafeguardingCard";
 import { RowGroup } from "@/components/RowGroup";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useApiQuery, useListQuery } from "@/hooks/useApiQuery";
@@ -86,10 +87,14 @@ export function StudentOverviewScreen({ route, navigation }) {
                 studentId={studentId}
                 onOpen={(id) => navigation.navigate("AdminGuardianForm", { studentId, id })}
               />
+              <SafeguardingCard
+                student={student}
+                onOpenRecords={() => navigation.navigate("AdminLeaver", { studentId })}
+              />
               <DeleteButton
                 path={path}
                 name="this student"
-                message="They leave the class today and disappear from these lists. Past attendance and chats are kept. For a leaver, use Move or leave instead."
+                message="They leave the class today and disappear from these lists. Past attendance and chats are kept under Leavers. For a leaver, use Move or leave instead."
               />
             </>
           )}

@@ -1,0 +1,15 @@
+export const RECORD_ENDPOINTS = {
+  auditLog: "/admin/audit-log",
+  conversationExport: (studentId) => `/admin/students/${studentId}/conversation-export`,
+  leavers: "/admin/leavers",
+  leaver: (studentId) => `/admin/leavers/${studentId}`,
+  leaverExport: (studentId) => `/admin/leavers/${studentId}/export`,
+  leaverErasure: (studentId) => `/admin/leavers/${studentId}/erase`,
+  vacancies: "/admin/vacancies",
+  yearEnd: "/admin/year-end",
+  yearEndPreview: "/admin/year-end/preview",
+  archivedClasses: "/admin/archived-classes",
+  archivedClass: (classId) => `/admin/archived-classes/${classId}`,
+  archivedDiary: (classId) => `/admin/archived-classes/${classId}/diary`,
+  archivedActivities: (classId) => `/admin/archived-classes/${classId}/activities`,
+};

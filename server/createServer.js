@@ -12,6 +12,8 @@ import { startEventListener } from "./realtime/eventListener.js";
 import { attachSocketServer } from "./realtime/socketServer.js";
 import { ConfigurationError } from "./runCommand.js";
 
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
+
 const systemClock = { now: () => new Date() };
 
 /**
@@ -72,8 +74,19 @@ export async function createServer({
     }
   }
 
+  // Fastify closes only the connections that are idle now. One with a request in flight would
+  // stay open after its response, until the keep-alive timeout.
+  function closeHttpApp() {
+    const timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CONNECTION_CHECK_INTERVAL_MS,
+    );
+    return app.close().finally(() => clearInterval(timer));
+  }
+
+  /** Refuses new work, and resolves once the requests, frames and jobs in flight have finished. */
   async function close() {
-    await Promise.all([socketServer.close(), app.close(), worker.stop()]);
+    await Promise.all([socketServer.close(), closeHttpApp(), worker.stop()]);
     await eventListener.close();
     await db.close();
   }

@@ -1,5 +1,6 @@
 import { isIP } from "node:net";
 import { resolve } from "node:path";
+import { SECOND_MS } from "@chalkpost/rules/durations.js";
 import { validateInput } from "@chalkpost/rules/validation.js";
 import * as v from "valibot";
 import { ConfigurationError } from "./runCommand.js";
@@ -62,6 +63,7 @@ const environmentSchema = v.object({
     v.optional(v.string(), ""),
     v.nonEmpty("must be the path of a writable directory"),
   ),
+  SHUTDOWN_TIMEOUT_SECONDS: createNumberSchema(25, 1, 3600),
   TRUSTED_PROXIES: v.pipe(
     v.optional(v.string(), "loopback"),
     v.check(
@@ -91,6 +93,7 @@ export function readSettings(environment) {
     mailPerMinute: value.MAIL_PER_MINUTE,
     photoDirectory: resolve(value.PHOTO_DIR),
     webDirectory: resolve(import.meta.dirname, "../dist/web"),
+    shutdownTimeoutMs: value.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS,
     trustedProxies: value.TRUSTED_PROXIES,
   };
 }

@@ -1,7 +1,21 @@
 import pg from "pg";
 import { ConfigurationError } from "../runCommand.js";
 
-const CONNECT_TIMEOUT_MS = 5000;
+const SESSION_SETTINGS = [
+  "jit=off",
+  "timezone=UTC",
+  // By default PostgreSQL keeps the sessions of a vanished host for over two hours.
+  "tcp_keepalives_idle=30",
+  "tcp_keepalives_interval=10",
+  "tcp_keepalives_count=3",
+];
+
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30000,
+  options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
+};
 
 function redactDatabaseUrl(databaseUrl) {
   const url = new URL(databaseUrl);
@@ -13,8 +27,8 @@ function redactDatabaseUrl(databaseUrl) {
 /** Opens one connection outside the pool, or explains why it cannot. */
 export async function connectClient(databaseUrl, options = {}) {
   const client = new pg.Client({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     ...options,
   });
   try {

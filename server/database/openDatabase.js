@@ -1,15 +1,8 @@
-import pg from "pg";
 import { connectClient } from "./connectClient.js";
+import { createPool } from "./createPool.js";
+import { throwDatabaseError } from "./errors.js";
 import { migrateDatabase } from "./migrateDatabase.js";
-
-const POOL_SIZE = 10;
-const CONNECT_TIMEOUT_MS = 5000;
-const { DATE, INT8, TIME } = pg.types.builtins;
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(DATE, (text) => text);
-types.setTypeParser(TIME, (text) => text.slice(0, "HH:MM".length));
-types.setTypeParser(INT8, Number);
+import { sql } from "./sql.js";
 
 // A named statement is parsed once per connection. Pass lists as arrays so that texts stay finite.
 const statementNames = new Map();
@@ -21,7 +14,8 @@ function toPreparedStatement({ text, values }) {
 
 /** The query methods shared by the pool and a transaction. Each takes a `sql` template. */
 function createQueryMethods(connection) {
-  const runQuery = (statement) => connection.query(toPreparedStatement(statement));
+  const runQuery = (statement) =>
+    connection.query(toPreparedStatement(statement)).catch(throwDatabaseError);
   return {
     queryRows: async (statement) => (await runQuery(statement)).rows,
     queryRow: async (statement) => (await runQuery(statement)).rows[0],
@@ -30,19 +24,7 @@ function createQueryMethods(connection) {
 }
 
 export async function openDatabase(databaseUrl, logger) {
-  const logConnectionError = (error) => logger.warn({ err: error }, "database connection failed");
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-    options: "-c jit=off -c timezone=UTC",
-    types,
-  });
-  // Without both listeners, a dropped connection is an uncaught exception.
-  pool.on("error", logConnectionError);
-  pool.on("connect", (client) => client.on("error", logConnectionError));
-
+  const pool = createPool(databaseUrl, logger);
   const migrationClient = await connectClient(databaseUrl);
   try {
     await migrateDatabase(migrationClient, pool);
@@ -50,13 +32,19 @@ export async function openDatabase(databaseUrl, logger) {
     await migrationClient.end();
   }
 
-  async function runTransaction(callback) {
-    const client = await pool.connect();
+  /** A `callback` that waits on something other than the database passes its own `idleTimeoutMs`. */
+  async function runTransaction(callback, { idleTimeoutMs } = {}) {
+    const client = await pool.connect().catch(throwDatabaseError);
+    const tx = createQueryMethods(client);
     let isConnectionBroken = false;
     try {
-      await client.query("BEGIN");
-      const result = await callback(createQueryMethods(client));
-      await client.query("COMMIT");
+      await client.query("BEGIN").catch(throwDatabaseError);
+      if (idleTimeoutMs)
+        await tx.execute(
+          sql`SELECT set_config('idle_in_transaction_session_timeout', ${idleTimeoutMs}, true)`,
+        );
+      const result = await callback(tx);
+      await client.query("COMMIT").catch(throwDatabaseError);
       return result;
     } catch (error) {
       await client.query("ROLLBACK").catch(() => {

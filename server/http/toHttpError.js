@@ -1,3 +1,4 @@
+import { DatabaseUnavailableError } from "../database/errors.js";
 import { HttpError, ValidationError } from "./errors.js";
 
 /** Maps any thrown value to what the client may see, and logs the unexpected ones. */
@@ -10,5 +11,12 @@ export function toHttpError(error, logger) {
     return new ValidationError({ request: "The request couldn't be read" });
 
   logger.error({ err: error }, "request failed");
+  // `syscall` marks a failure of the operating system, such as a full or unwritable PHOTO_DIR.
+  if (error instanceof DatabaseUnavailableError || error.syscall)
+    return new HttpError(
+      503,
+      "unavailable",
+      "Chalkpost is unavailable just now. Please try again in a moment.",
+    );
   return new HttpError(500, "server_error", "Something went wrong on our side. Please try again.");
 }

@@ -1,10 +1,19 @@
+import { EventEmitter, once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
+import { startHeartbeat } from "./heartbeat.js";
 
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 /** `jobs` maps a name to `(context, payload) => Promise`; `schedules` maps a job name to a cron pattern. */
 export function createWorker(context, { jobs, schedules }) {
-  let runner = null;
+  const parsedCronItems = parseCronItems(
+    Object.entries(schedules).map(([task, match]) => ({ task, match })),
+  );
+  const stopController = new AbortController();
+  const stopRequested = once(stopController.signal, "abort");
+  let supervision = null;
 
   function createTask(name) {
     return async (payload) => {
@@ -25,14 +34,47 @@ export function createWorker(context, { jobs, schedules }) {
     taskList: Object.fromEntries(Object.keys(jobs).map((name) => [name, createTask(name)])),
   };
 
-  async function start() {
-    const cronItems = Object.entries(schedules).map(([task, match]) => ({ task, match }));
-    runner = await run({
+  // A failed claim may have locked a job whose row never arrived. The runner therefore ends there,
+  // and the job is unlocked when that runner's heartbeat expires.
+  async function runUntilInterrupted() {
+    const events = new EventEmitter();
+    const poolCreated = once(events, "pool:create");
+    const claimFailed = new Promise((resolve) => events.once("worker:getJob:error", resolve));
+    const runner = await run({
       ...options,
+      events,
       concurrency: CONCURRENCY,
-      parsedCronItems: parseCronItems(cronItems),
+      parsedCronItems,
+      // Unbatched, a result that cannot be stored is an unhandled rejection. Batched, it ends the runner.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
+    const [{ workerPool }] = await poolCreated;
+    const stopHeartbeat = startHeartbeat(context, workerPool.id);
+    try {
+      await Promise.race([stopRequested, claimFailed, runner.promise]);
+      await runner.stop();
+    } finally {
+      await stopHeartbeat();
+    }
   }
 
-  return { start, stop: () => runner?.stop(), runDueJobs: () => runOnce(options) };
+  async function superviseRunner(signal) {
+    while (!signal.aborted) {
+      await runUntilInterrupted().catch((error) =>
+        context.logger.warn({ err: error }, "job runner failed"),
+      );
+      if (!signal.aborted) await sleep(RESTART_DELAY_MS);
+    }
+  }
+
+  function start() {
+    supervision = superviseRunner(stopController.signal);
+  }
+
+  function stop() {
+    stopController.abort();
+    return supervision;
+  }
+
+  return { start, stop, runDueJobs: () => runOnce(options) };
 }

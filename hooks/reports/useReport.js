@@ -57,7 +57,12 @@ export function useReport() {
   const { rowType } = VIEWS[view];
   const listsRegisters = rowType === "register";
 
-  const reportQuery = useApiQuery(OFFICE_ENDPOINTS.report, { ...QUERY_OPTIONS, params: filter });
+  const reportQuery = useApiQuery(OFFICE_ENDPOINTS.report, {
+    ...QUERY_OPTIONS,
+    // A few whole-school reports would evict every other list from the offline cache.
+    ...(!classId && !studentId && { persister: undefined }),
+    params: filter,
+  });
   const registersQuery = usePagedQuery(OFFICE_ENDPOINTS.reportRegisters, {
     ...QUERY_OPTIONS,
     params: { ...filter, marks: view === "not_present" ? view : "all" },

@@ -124,6 +124,18 @@ describe("an absence", () => {
   });
 });
 
+test("the notice and its all-clear are mailed while family mail is on", async () => {
+  const { admin, guardian, saveStatuses } = await createNotifyingClassroom();
+  await admin.client.patch("/admin/school", { family_mail: true });
+  await saveStatuses(["absent"]);
+  await advanceMinutes(10);
+  assert.equal(server.getMailsTo(guardian.email).length, 1);
+
+  await saveStatuses(["late"]);
+  await server.runDueJobs();
+  assert.equal(server.getMailsTo(guardian.email).length, 2);
+});
+
 describe("a save enqueues no job", () => {
   const CASES = {
     "with nobody absent": ({ saveStatuses }) => saveStatuses(["late", "excused"]),

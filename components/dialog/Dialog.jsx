@@ -26,6 +26,7 @@ export function Dialog({ title, renderContent, isVisible, onClose, onDismiss }) 
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.overlay,
           isWide && styles.centeredOverlay,

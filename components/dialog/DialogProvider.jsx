@@ -3,32 +3,33 @@ import { Keyboard, Platform } from "react-native";
 import { Dialog } from "@/components/dialog/Dialog";
 import { DialogContext } from "@/contexts/DialogContext";
 
-/** Hosts the app's only Modal, because iOS shows one at a time. */
+/** Hosts the app's only Modal, because iOS shows one at a time. Further dialogs wait in a queue. */
 export function DialogProvider({ children }) {
-  const [dialog, setDialog] = useState(null);
-  const [isVisible, setIsVisible] = useState(false);
-  const resultRef = useRef(undefined);
+  const [queue, setQueue] = useState([]);
+  const [closing, setClosing] = useState(null);
+  const nextIdRef = useRef(0);
+  const [dialog] = queue;
 
   const showDialog = useCallback(
     (options) =>
       new Promise((resolve) => {
         if (Keyboard.isVisible()) Keyboard.dismiss();
-        setDialog({ ...options, resolve });
-        setIsVisible(true);
+        const request = { ...options, id: nextIdRef.current++, resolve };
+        setQueue((requests) => [...requests, request]);
       }),
     [],
   );
 
-  function settleDialog() {
-    setDialog(null);
-    dialog.resolve(resultRef.current);
+  function settleDialog(result) {
+    setQueue((requests) => requests.filter((request) => request !== dialog));
+    setClosing(null);
+    dialog.resolve(result);
   }
 
   function closeDialog(result) {
-    resultRef.current = result;
-    setIsVisible(false);
     // iOS can freeze if a picker opens while a Modal is closing, so there the caller waits for onDismiss.
-    if (Platform.OS !== "ios") settleDialog();
+    if (Platform.OS === "ios") setClosing((current) => current ?? { result });
+    else settleDialog(result);
   }
 
   return (
@@ -36,11 +37,12 @@ export function DialogProvider({ children }) {
       {children}
       {dialog && (
         <Dialog
+          key={dialog.id}
           title={dialog.title}
           renderContent={dialog.renderContent}
-          isVisible={isVisible}
+          isVisible={!closing}
           onClose={closeDialog}
-          onDismiss={settleDialog}
+          onDismiss={() => settleDialog(closing?.result)}
         />
       )}
     </DialogContext>

@@ -4,6 +4,7 @@ import { Icon } from "@/components/Icon";
 import { Row } from "@/components/layout/Row";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 
 /** The style of the box that holds a field's value. */
 export function useFieldBoxStyle({ error, isFocused = false, background = "field" }) {
@@ -17,6 +18,7 @@ export function useFieldBoxStyle({ error, isFocused = false, background = "field
 
 /** A field's label, counter, hint and error around its control. */
 export function FieldFrame({ label, counter, hint, error, style, children }) {
+  useErrorAnnouncement(error);
   return (
     <View style={[styles.frame, style]}>
       <Row isSpread>

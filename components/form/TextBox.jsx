@@ -27,6 +27,8 @@ export function TextBox({
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.muted}
+        // Keeps the keyboard open while focus moves to the next field.
+        submitBehavior={inputProps.enterKeyHint === "next" ? "submit" : undefined}
         onChangeText={onChange}
         onSubmitEditing={onSubmit && (() => onSubmit())}
         onFocus={() => setIsFocused(true)}

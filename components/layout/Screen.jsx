@@ -36,11 +36,14 @@ export function Screen({
   const isOffline = useIsOffline();
   const isWide = useIsWide();
   const isAboveTabBar = useNavigation().getState().type === "tab" && !isWide;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
     // Edge-to-edge Android no longer resizes for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise show as a gap above it.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: palette.paper }]}
     >
       {!hasSolidBars && <HeaderBackdrop height={BACKDROP_HEIGHT + insets.top} />}
@@ -72,7 +75,7 @@ export function Screen({
         </View>
         <View
           style={[
-            { paddingBottom: isAboveTabBar ? 0 : insets.bottom },
+            { paddingBottom: bottomInset },
             hasSolidBars && { backgroundColor: palette.card },
           ]}
         >

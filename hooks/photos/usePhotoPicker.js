@@ -13,16 +13,15 @@ const SOURCE_OPTIONS = [
 
 /** Adds photos to, and removes them from, the `photos` field of a useDraftForm `form`. */
 export function usePhotoPicker(form, maxCount) {
-  const { photos, preferences } = useSession();
+  const { drafts, photos, preferences } = useSession();
   const { chooseOption } = useDialogs();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
   async function pickUris(source, freeCount) {
     // Android may kill the app while the picker is open; useInterruptedPick finishes the job.
-    await Promise.all([
-      form.saveDraft(),
-      preferences.set("openPick", { draftId: form.draftId, freeCount }),
-    ]);
+    // It gets a copy of the draft, because an editor deletes a blank draft when it unmounts.
+    await form.saveDraft();
+    await preferences.set("openPick", { draft: drafts.get(form.draftId), freeCount });
     try {
       return await pickPhotos(source, freeCount);
     } catch (error) {

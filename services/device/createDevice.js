@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { Image } from "expo-image";
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
+import { clearCachedFiles } from "@/services/device/cachedFiles";
 import { openPhotoFiles } from "@/services/device/photoFiles";
 import { openTokenStorage } from "@/services/device/tokenStorage";
 
@@ -18,6 +18,6 @@ export function createDevice() {
     createId: () => randomUUID(),
     openPhotoFiles,
     openTokenStorage,
-    clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+    clearImageCache: clearCachedFiles,
   };
 }

@@ -3,6 +3,33 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import { ENDPOINTS } from "@/config/endpoints";
 
+function rejectOnAbort(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new Error("Request aborted while reading the response body"));
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener("abort", handleAbort);
+    promise.then(resolve, reject);
+  });
+}
+
+// On Android, Expo's fetch never settles a body read once the connection drops or the request is aborted.
+async function fetchFromPhone(url, options) {
+  const response = await fetch(url, { ...options, credentials: "omit" });
+  const { ok, status, headers } = response;
+  return {
+    ok,
+    status,
+    headers,
+    json: () => rejectOnAbort(response.json(), options.signal),
+    text: () => rejectOnAbort(response.text(), options.signal),
+    arrayBuffer: () => rejectOnAbort(response.arrayBuffer(), options.signal),
+  };
+}
+
+function fetchFromBrowser(url, options) {
+  return fetch(url, { ...options, credentials: "include" });
+}
+
 async function uploadFromPhone(url, { uri, headers, signal, onProgress }) {
   const result = await new File(uri).upload(url, {
     headers,
@@ -56,8 +83,7 @@ export function createNetwork(apiUrl) {
   }
 
   return {
-    fetch: (url, options) =>
-      fetch(url, { ...options, credentials: isBrowser ? "include" : "omit" }),
+    fetch: isBrowser ? fetchFromBrowser : fetchFromPhone,
     uploadFile: isBrowser ? uploadFromBrowser : uploadFromPhone,
     openSocket: (url) => new WebSocket(url),
     onNetworkChange,

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { getResizeTarget, MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from "@/rules/photos";
 import { deleteTemporaryFile, getFileSize } from "@/services/device/photoFiles";
-import { ignoreError, UserError } from "@/services/errors";
+import { ignoreError, StorageError, UserError } from "@/services/errors";
 
 const JPEG_QUALITY = 0.8;
 
@@ -39,21 +39,42 @@ export async function getInterruptedPick() {
 
 async function encodeJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const resizeTarget = getResizeTarget(original);
-  const image = resizeTarget ? await context.resize(resizeTarget).renderAsync() : original;
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  // Ten undisposed 12-megapixel bitmaps would hold half a gigabyte until garbage collection.
-  for (const resource of new Set([context, original, image])) resource.release();
-  return saved.uri;
+  const resources = [context];
+
+  async function renderImage() {
+    const image = await context.renderAsync().catch((error) => {
+      throw new UserError("That file isn't a photo we can read", { cause: error });
+    });
+    resources.push(image);
+    return image;
+  }
+
+  try {
+    let image = await renderImage();
+    const resizeTarget = getResizeTarget(image);
+    if (resizeTarget) {
+      context.resize(resizeTarget);
+      image = await renderImage();
+    }
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .catch((error) => {
+        throw new StorageError({ cause: error });
+      });
+    return saved.uri;
+  } finally {
+    // Ten undisposed 12-megapixel bitmaps would hold half a gigabyte until garbage collection.
+    for (const resource of resources) resource.release();
+  }
 }
 
 /** Re-encodes a picked photo, which may be HEIC, as a JPEG within the size limits. Returns its URI. */
 export async function preparePhoto(pickedUri) {
-  const uri = await encodeJpeg(pickedUri).catch((error) => {
-    throw new UserError("That file isn't a photo we can read", { cause: error });
-  });
-  await deleteTemporaryFile(pickedUri).catch(ignoreError);
-  if ((await getFileSize(uri)) > MAX_PHOTO_BYTES) throw new UserError(PHOTO_TOO_LARGE_MESSAGE);
-  return uri;
+  // The picker's copy still has the photo's location metadata.
+  const uri = await encodeJpeg(pickedUri).finally(() =>
+    deleteTemporaryFile(pickedUri).catch(ignoreError),
+  );
+  if ((await getFileSize(uri)) <= MAX_PHOTO_BYTES) return uri;
+  await deleteTemporaryFile(uri).catch(ignoreError);
+  throw new UserError(PHOTO_TOO_LARGE_MESSAGE);
 }

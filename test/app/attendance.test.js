@@ -1,0 +1,187 @@
+import { createForbiddenError } from "../standIns/errors.js";
+import {
+  expectNoText,
+  expectTexts,
+  fillFields,
+  getControl,
+  press,
+  runAndFlush,
+} from "./support/actions.js";
+import { fillDisk } from "./support/device.js";
+import { pickDateTime } from "./support/pickers.js";
+import { createTestApp, DISK_FULL_MESSAGE, startTeacherApp } from "./support/testApp.js";
+
+const READ_ONLY_MESSAGE = "Attendance more than 7 days old is read-only";
+
+const takeRegister = () =>
+  press("Take attendance for 5B", "Mark all present", "Absent, Bea Ortega", "Save");
+const pickDate = (date) => pickDateTime(/^Date, /, `${date}T12:00`);
+const listSavedStatuses = (app, date) =>
+  app.db.registers.find({ date }).marks.map((mark) => mark.status);
+
+describe("Home", () => {
+  it("tells a teacher without classes to ask the admin", async () => {
+    const app = await createTestApp();
+    await app.launchAndSignIn(await app.addStaff("Tom Reid"));
+    expectTexts("No classes assigned yet — ask your school admin");
+  });
+
+  it("moves from Not taken through Partial to Done", async () => {
+    await startTeacherApp();
+    expectTexts("Not taken");
+    await press("Attendance", "Mark all present", "Home");
+    expectTexts("Partial");
+    await takeRegister();
+    await press("Home");
+    expectTexts("Done", "1 present · 1 absent");
+  });
+
+  it("gives a class without students no status", async () => {
+    const app = await createTestApp();
+    const colleague = await app.addStaff("Tom Reid");
+    await app.addRecord("classes", { name: "6A", class_teacher_id: colleague.id });
+    await app.launchAndSignIn(colleague);
+    expectTexts("No students yet");
+    expectNoText(/^(Done|Not taken)$/);
+  });
+
+  it("gives a subject teacher without a period today no status", async () => {
+    const app = await createTestApp();
+    const subjectTeacher = await app.addStaff("Tom Reid");
+    await app.addPeriod(subjectTeacher, { weekday: 2 });
+    await app.launchAndSignIn(subjectTeacher);
+    expectTexts("No period today");
+    expectNoText(/^(Done|Not taken)$/);
+  });
+});
+
+describe("Attendance", () => {
+  it("allows Save only once every student has a status", async () => {
+    await startTeacherApp("Attendance", "Late, Amir Haddad");
+    expect(getControl("Save (1 still to mark)")).toBeDisabled();
+    await press("Excused, Bea Ortega");
+    expect(getControl("Save")).toBeEnabled();
+  });
+
+  it("saves the marks and shows the totals", async () => {
+    const app = await startTeacherApp();
+    await takeRegister();
+    expectTexts("1 present", "1 absent", "Saved today at 09:00");
+    expect(listSavedStatuses(app, "2027-01-11")).toEqual(["present", "absent"]);
+  });
+
+  it("saves a student's note", async () => {
+    const app = await startTeacherApp("Attendance", "Mark all present", "Note for Amir Haddad");
+    await fillFields({ Note: "Dentist at 2" });
+    await press("Done", "Save");
+    expect(app.db.registers.list()[0].marks[0].note).toBe("Dentist at 2");
+  });
+
+  it("offers a subject teacher only their own periods", async () => {
+    const app = await createTestApp();
+    const musicTeacher = await app.addStaff("Tom Reid");
+    await app.addPeriod(app.teacher);
+    await app.addPeriod(musicTeacher, { index: 3, subject: "Music" });
+    await app.launchAndSignIn(musicTeacher);
+    await press("Attendance");
+    expectTexts("P3 Music");
+    expectNoText(/^(Day|P2 Maths)$/);
+  });
+
+  it("keeps a register refused with a 403, and shows the reason", async () => {
+    const app = await startTeacherApp();
+    app.network.setFault("PUT /attendance", createForbiddenError());
+    await takeRegister();
+    expectTexts("Not saved", "You don't have access to this");
+    expect(getControl("Absent, Bea Ortega")).toBeChecked();
+  });
+
+  it("remembers the chosen class after a restart", async () => {
+    const app = await startTeacherApp("Attendance");
+    await runAndFlush(() =>
+      app.addRecord("classes", { name: "6A", class_teacher_id: app.teacher.id }),
+    );
+    await press("Class 5B, change class", "6A");
+    await app.restart();
+    await press("Diary");
+    expectTexts("No homework or notes for 6A yet.");
+  });
+});
+
+describe("a school in Auckland and a phone in Los Angeles", () => {
+  beforeEach(async () => {
+    jest.setSystemTime(new Date("2027-03-01T20:00Z"));
+    const app = await createTestApp({ timezone: "Pacific/Auckland" });
+    await app.launchAndSignIn();
+    await press("Attendance");
+  });
+
+  it("opens on the school's date and offers no later one", () => {
+    expect(new Date().getHours()).toBe(12);
+    expectTexts("Today, 2 Mar");
+    expect(getControl("Next day")).toBeDisabled();
+  });
+
+  it("edits the register of 7 days ago", async () => {
+    await pickDate("2027-02-23");
+    await press("Mark all present", "Save");
+    expectTexts("Tue 23 Feb", "Saved today at 09:00");
+  });
+
+  it("makes the register of 8 days ago read-only", async () => {
+    await pickDate("2027-02-22");
+    expectTexts(READ_ONLY_MESSAGE);
+    expect(getControl("Absent, Bea Ortega")).toBeDisabled();
+  });
+});
+
+it("counts the editable days by the calendar across a clock change", async () => {
+  jest.setSystemTime(new Date("2027-03-29T00:30+01:00"));
+  await startTeacherApp("Attendance");
+  await pickDate("2027-03-21");
+  expectTexts(READ_ONLY_MESSAGE);
+  await press("Next day");
+  expectTexts("Mark all present");
+});
+
+describe("offline", () => {
+  async function startOfflineOnMonday() {
+    jest.setSystemTime(new Date("2027-01-08T15:00Z"));
+    const app = await startTeacherApp();
+    await takeRegister();
+    await app.restartOfflineAt("2027-01-11T08:30Z");
+    return app;
+  }
+
+  it("starts cold on Monday with Friday's lists but not Friday's Done", async () => {
+    await startOfflineOnMonday();
+    expectTexts("Monday 11 January", "Offline", "Last updated Fri 8 Jan at 15:00", "Not taken");
+  });
+
+  it("queues Monday's register from Friday's roster and sends it on reconnecting", async () => {
+    const app = await startOfflineOnMonday();
+    await takeRegister();
+    await press("Home");
+    expectTexts("Waiting");
+    await app.setOnline(true);
+    expectTexts("Done");
+    expect(listSavedStatuses(app, "2027-01-11")).toEqual(["present", "absent"]);
+  });
+
+  it("asks about the student whom another device marked differently", async () => {
+    const app = await startOfflineOnMonday();
+    await takeRegister();
+    await app.teacher.send("PUT", "/attendance", app.buildRegister(["present", "late"]));
+    await app.setOnline(true);
+    await press("Other device: late, Bea Ortega", "Save");
+    expectTexts("1 late", /^Saved today/);
+  });
+
+  it("reports a full disk instead of a waiting register", async () => {
+    await startOfflineOnMonday();
+    fillDisk();
+    await takeRegister();
+    expectTexts(DISK_FULL_MESSAGE);
+    expectNoText("Waiting to send");
+  });
+});

@@ -1,0 +1,118 @@
+import { groupBy } from "../groupBy.js";
+import { cleanText, stripZeroFraction, toNameKey } from "../read/text.js";
+
+const toClassNameKey = (classId, name) => `${classId} ${toNameKey(name)}`;
+
+/** Adds each student's guardians, and their enrolments from today on. */
+export function listExistingStudents(roster) {
+  const guardians = groupBy(
+    roster.guardians.filter((guardian) => !guardian.archived),
+    (guardian) => guardian.student_id,
+  );
+  const enrolments = groupBy(roster.enrolments, (enrolment) => enrolment.student_id);
+  return roster.students.map((student) => ({
+    ...student,
+    guardians: guardians.get(student.id) ?? [],
+    enrolments: enrolments.get(student.id) ?? [],
+    isEnrolled: enrolments.has(student.id),
+  }));
+}
+
+/** Whether `record` gives `student` no other roll number and no other guardian. */
+function agreesWithStudent(record, student) {
+  const isKnownGuardian = ({ email, name, phone }) =>
+    student.guardians.some((known) => {
+      if (email) return known.email === email;
+      return name ? toNameKey(known.name) === toNameKey(name) : known.phone === phone;
+    });
+  return (
+    (!record.rollNo || record.rollNo === student.roll_no) && record.guardians.every(isKnownGuardian)
+  );
+}
+
+/** Matches `records` and `students` that share one class and name. `isOnlyRecord` counts skipped records too. */
+function matchNamesakes(review, { records, students, isOnlyRecord }, matches) {
+  const unmatchedStudents = new Set(students);
+  const listCandidates = (record) =>
+    [...unmatchedStudents].filter((student) => !record.externalId || !student.external_id);
+  if (isOnlyRecord && records.length === 1 && listCandidates(records[0]).length === 1) {
+    matches.set(records[0], listCandidates(records[0])[0]);
+    return;
+  }
+
+  // A record with fewer guardians agrees with more students, so it chooses later.
+  for (const record of records.toSorted(
+    (first, second) => second.guardians.length - first.guardians.length,
+  )) {
+    const candidates = listCandidates(record).filter((student) =>
+      agreesWithStudent(record, student),
+    );
+    if (candidates.length === 0 || (candidates.length > 1 && record.externalId)) continue;
+    matches.set(record, candidates[0]);
+    unmatchedStudents.delete(candidates[0]);
+  }
+  for (const record of records) {
+    if (matches.has(record) || listCandidates(record).length === 0) continue;
+    for (const row of record.rows)
+      review.addError(
+        row,
+        "full_name",
+        `More than one student in this class is called ${record.name}. Give each a student ID, here and under Students.`,
+      );
+  }
+}
+
+/**
+ * Matches by the school's own id, then by class and name. Returns `matches`, a Map from record to
+ * student, and `missingStudents`: the enrolled students whom no row names, not even a skipped one.
+ */
+export function matchStudents(review, records, students) {
+  const studentsByExternalId = new Map(
+    students
+      .filter((student) => student.external_id)
+      .map((student) => [stripZeroFraction(cleanText(student.external_id)), student]),
+  );
+  const matches = new Map();
+  for (const record of records) {
+    if (studentsByExternalId.has(record.externalId))
+      matches.set(record, studentsByExternalId.get(record.externalId));
+  }
+
+  const namedStudents = new Set(matches.values());
+  const studentsByName = groupBy(
+    students.filter((student) => !student.archived && !namedStudents.has(student)),
+    (student) => toClassNameKey(student.class_id, student.full_name),
+  );
+  const recordsByName = groupBy(
+    records.filter((record) => !matches.has(record)),
+    (record) => toClassNameKey(record.classId, record.name),
+  );
+  for (const [key, namesakeRecords] of recordsByName) {
+    const namesakes = studentsByName.get(key);
+    if (!namesakes) continue;
+    const enrolledNamesakes = namesakes.filter((student) => student.isEnrolled);
+    const candidates = enrolledNamesakes.length > 0 ? enrolledNamesakes : namesakes;
+    const importedRecords = namesakeRecords.filter(
+      (record) => !record.rows.every(review.isSkipped),
+    );
+    matchNamesakes(
+      review,
+      {
+        records: importedRecords,
+        students: candidates,
+        isOnlyRecord: namesakeRecords.length === 1,
+      },
+      matches,
+    );
+    if (namesakeRecords.some((record) => record.rows.every(review.isSkipped)))
+      candidates.forEach((student) => namedStudents.add(student));
+  }
+
+  for (const student of matches.values()) namedStudents.add(student);
+  return {
+    matches,
+    missingStudents: students.filter(
+      (student) => student.isEnrolled && !namedStudents.has(student),
+    ),
+  };
+}

@@ -1,1 +1,1 @@
-export const IMPORT_LINKS = {};
+export const IMPORT_LINKS = { AdminImport: "import" };

@@ -1,1 +1,14 @@
-export const IMPORT_SCREENS = [];
+import { ImportScreen } from "@/app/admin/imports/ImportScreen";
+
+export const IMPORT_SCREENS = [
+  {
+    name: "AdminImport",
+    title: "Import",
+    component: ImportScreen,
+    menu: {
+      group: "Set-up",
+      icon: "cloud-upload-outline",
+      description: "Students, staff and timetables from a file",
+    },
+  },
+];

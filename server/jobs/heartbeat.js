@@ -13,12 +13,20 @@ async function unlockAbandonedJobs(db) {
     HAVING count(*) > 0`);
 }
 
-/** Records that `runnerId` is alive, and unlocks the jobs of runners that no longer do so. */
+/** An interrupted job that was replaced under its key has no attempts left, and would stay for good. */
+function deleteExhaustedJobs(db) {
+  return db.execute(sql`
+    SELECT FROM graphile_worker.complete_jobs(ARRAY(
+      SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_by IS NULL))`);
+}
+
+/** Records that `runnerId` is alive, and cleans up after runners that no longer do so. */
 export async function recordHeartbeat(db, runnerId) {
   await db.execute(sql`
     INSERT INTO job_runners (id, heartbeat_at) VALUES (${runnerId}, now())
     ON CONFLICT (id) DO UPDATE SET heartbeat_at = now()`);
   await unlockAbandonedJobs(db);
+  await deleteExhaustedJobs(db);
 }
 
 /** Returns a function that stops the heartbeat. */

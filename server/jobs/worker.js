@@ -34,12 +34,13 @@ export function createWorker(context, { jobs, schedules }) {
     taskList: Object.fromEntries(Object.keys(jobs).map((name) => [name, createTask(name)])),
   };
 
-  // A failed claim may have locked a job whose row never arrived. The runner therefore ends there,
-  // and the job is unlocked when that runner's heartbeat expires.
+  // A failed claim or a lost result can leave a job locked that nothing is running. The runner
+  // therefore ends there, and the job is unlocked when that runner's heartbeat expires.
   async function runUntilInterrupted() {
     const events = new EventEmitter();
     const poolCreated = once(events, "pool:create");
-    const claimFailed = new Promise((resolve) => events.once("worker:getJob:error", resolve));
+    const claimFailed = once(events, "worker:getJob:error");
+    const resultLost = once(events, "pool:fatalError");
     const runner = await run({
       ...options,
       events,
@@ -51,8 +52,9 @@ export function createWorker(context, { jobs, schedules }) {
     const [{ workerPool }] = await poolCreated;
     const stopHeartbeat = startHeartbeat(context, workerPool.id);
     try {
-      await Promise.race([stopRequested, claimFailed, runner.promise]);
-      await runner.stop();
+      await Promise.race([stopRequested, claimFailed, resultLost, runner.promise]);
+      // In graphile-worker 0.17, stop() never settles once two results have been lost.
+      await Promise.race([runner.stop(), resultLost]);
     } finally {
       await stopHeartbeat();
     }

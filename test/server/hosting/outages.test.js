@@ -111,3 +111,15 @@ test("a long job stays locked while its runner's heartbeat continues", async () 
 
   assert.equal(await getLockOwner(), "live-runner");
 });
+
+test("an abandoned job that was replaced under its key is deleted", async () => {
+  await createLockedJob("replaced-runner", "1 minute");
+  await enqueueJob(server.db, "long_job", {}, { key: "replaced-runner" });
+  const countExhaustedJobs = () =>
+    server.db.execute(sql`SELECT FROM graphile_worker.jobs WHERE attempts = max_attempts`);
+  assert.equal(await countExhaustedJobs(), 1);
+
+  await recordHeartbeat(server.db, "other-runner");
+
+  assert.equal(await countExhaustedJobs(), 0);
+});

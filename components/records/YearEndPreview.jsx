@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
@@ -20,11 +22,40 @@ function NewClassRow({ newClass }) {
   );
 }
 
-function NameListCard({ title, names, explanation }) {
-  if (names.length === 0) return null;
+function LeavingClassesCard({ classes }) {
+  const [areNamesShown, setAreNamesShown] = useState(false);
+  const toggleButton = (
+    <Button
+      label={areNamesShown ? "Hide names" : "Show names"}
+      variant="text"
+      isCompact
+      onPress={() => setAreNamesShown(!areNamesShown)}
+    />
+  );
+  return (
+    <Card title="Leaving" action={toggleButton}>
+      <RowGroup>
+        {classes.map(({ id, label, leaver_names: names }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar classLabel={label} />}
+            title={`${formatCount(names.length, "student")} of ${label}`}
+            subtitle={areNamesShown && joinDetails(...names)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" color="muted">
+        After the last day their families lose access, and their records are listed under Leavers.
+      </AppText>
+    </Card>
+  );
+}
+
+function ClassListCard({ title, classes, explanation }) {
+  if (classes.length === 0) return null;
   return (
     <Card title={title}>
-      <AppText>{names.join(", ")}</AppText>
+      <AppText>{classes.map(({ label }) => label).join(", ")}</AppText>
       <AppText variant="caption" color="muted">
         {explanation}
       </AppText>
@@ -49,19 +80,15 @@ export function YearEndPreview({ plan }) {
           </RowGroup>
         </Card>
       )}
-      <NameListCard
-        title={formatCount(plan.leavers.length, "leaver")}
-        names={plan.leavers.map((leaver) => leaver.full_name)}
-        explanation="Their families' access ends. Their records are kept under Leavers."
-      />
-      <NameListCard
+      {plan.leaving_classes.length > 0 && <LeavingClassesCard classes={plan.leaving_classes} />}
+      <ClassListCard
         title="To be archived"
-        names={plan.archived_classes.map(({ label }) => label)}
+        classes={plan.archived_classes}
         explanation="Teachers lose these classes at once, so check that their registers are in. Admins can still read them."
       />
-      <NameListCard
+      <ClassListCard
         title="Unchanged"
-        names={plan.kept_classes.map(({ label }) => label)}
+        classes={plan.kept_classes}
         explanation="These keep their students, teachers and posts."
       />
     </>

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { sql } from "../database/sql.js";
+import { getPhotoPath } from "../photos/photoFiles.js";
 import { createZipStream } from "./createZipStream.js";
 import { requireLeaver, requireStudent } from "./leavers.js";
 import { renderExport } from "./renderExport.js";
@@ -38,7 +38,7 @@ async function loadDocument(db, actor, exportType, { student, reason }) {
 
 async function readPhotoIfPresent(photoDirectory, photoKey) {
   try {
-    return await readFile(join(photoDirectory, photoKey.slice(0, 2), `${photoKey}.full.jpg`));
+    return await readFile(getPhotoPath(photoDirectory, photoKey, "full"));
   } catch (error) {
     if (error.code === "ENOENT") return null;
     throw error;

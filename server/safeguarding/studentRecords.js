@@ -72,6 +72,15 @@ function listReceipts(db, studentId) {
     WHERE g.student_id = ${studentId} ORDER BY d.entry_date, d.created_at, g.name`);
 }
 
+function listMails(db, studentId) {
+  return db.queryRows(sql`
+    SELECT m.created_at, m.kind, g.name AS guardian_name, u.email, m.sent_at
+    FROM family_mails m
+    JOIN guardians g ON g.id = m.guardian_id
+    JOIN users u ON u.id = m.user_id
+    WHERE g.student_id = ${studentId} ORDER BY m.id`);
+}
+
 function listAuditEntries(db, studentId) {
   return db.queryRows(sql`
     SELECT created_at, summary, reason, (SELECT display_name FROM staff_users WHERE id = staff_id) AS staff_name
@@ -87,6 +96,7 @@ export async function loadStudentRecords(db, studentId) {
     mark_revisions: await listMarkRevisions(db, studentId),
     absence_notices: await listAbsenceNotices(db, studentId),
     receipts: await listReceipts(db, studentId),
+    mails: await listMails(db, studentId),
     audit_entries: await listAuditEntries(db, studentId),
     conversations: await listConversations(db, studentId),
   };

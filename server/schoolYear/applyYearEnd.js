@@ -46,8 +46,7 @@ function summarizePlan(plan) {
   const moves = plan.new_classes.map(
     (newClass) => `${newClass.source_labels.join(" and ")} became ${newClass.label}`,
   );
-  const leaverCount = plan.leavers.length;
-  const changes = [...moves, `${leaverCount} ${leaverCount === 1 ? "student" : "students"} left`];
+  const changes = [...moves, ...plan.leaving_classes.map(({ label }) => `${label} left`)];
   return `Ended the school year on ${formatDate(plan.last_day, "D MMM YYYY")}: ${changes.join(", ")}`;
 }
 

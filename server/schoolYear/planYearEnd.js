@@ -54,9 +54,8 @@ function filterByClasses(enrolments, classes) {
   return enrolments.filter((enrolment) => classes.some(({ id }) => id === enrolment.class_id));
 }
 
-function listStudents(enrolments) {
-  const namesById = new Map(enrolments.map((row) => [row.student_id, row.full_name]));
-  return [...namesById].map(([id, fullName]) => ({ id, full_name: fullName }));
+function listStudentIds(enrolments) {
+  return [...new Set(enrolments.map((enrolment) => enrolment.student_id))];
 }
 
 function groupByNewLabel(movingClasses) {
@@ -78,30 +77,32 @@ function planNewClass(sourceClasses, { classes, enrolments, staffing }) {
     });
 
   const members = filterByClasses(enrolments, sourceClasses);
-  const students = listStudents(members);
-  if (students.length > MAX_CLASS_SIZE)
+  const studentIds = listStudentIds(members);
+  if (studentIds.length > MAX_CLASS_SIZE)
     throw new ValidationError({ [nameField]: `A class can hold up to ${MAX_CLASS_SIZE} students` });
 
   const renumberMember = (member) => ({
     ...member,
-    roll_no: students.findIndex(({ id }) => id === member.student_id) + 1,
+    roll_no: studentIds.indexOf(member.student_id) + 1,
   });
   const staffingClass = { same_name: namesake, same_students: sourceClasses[0] }[staffing];
   return {
     label,
     source_labels: sourceClasses.map((schoolClass) => schoolClass.label),
-    student_count: students.length,
+    student_count: studentIds.length,
     class_teacher_name: staffingClass?.class_teacher_name ?? null,
     staffing_class_id: staffingClass?.id ?? null,
     enrolments: sourceClasses.length > 1 ? members.map(renumberMember) : members,
   };
 }
 
-function listLeavers(enrolments, continuingClasses) {
-  const continuingIds = new Set(
-    filterByClasses(enrolments, continuingClasses).map((row) => row.student_id),
+/** A student who is due to move to a class that continues is not a leaver. */
+function planLeavingClass(schoolClass, enrolments, continuingStudentIds) {
+  const leavers = filterByClasses(enrolments, [schoolClass]).filter(
+    (enrolment) => !continuingStudentIds.has(enrolment.student_id),
   );
-  return listStudents(enrolments).filter(({ id }) => !continuingIds.has(id));
+  const namesById = new Map(leavers.map((leaver) => [leaver.student_id, leaver.full_name]));
+  return { id: schoolClass.id, label: schoolClass.label, leaver_names: [...namesById.values()] };
 }
 
 /** Works out what a year end would do, changing nothing. `preview_hash` identifies the result. */
@@ -117,6 +118,9 @@ export async function planYearEnd(db, actor, { last_day: lastDay, staffing, clas
   const filterByOutcome = (...outcomes) =>
     classes.filter(({ outcome }) => outcomes.includes(outcome));
   const toReference = ({ id, label }) => ({ id, label });
+  const continuingStudentIds = new Set(
+    listStudentIds(filterByClasses(enrolments, filterByOutcome("move", "keep"))),
+  );
   const plan = {
     last_day: lastDay,
     first_day: firstDay,
@@ -125,7 +129,9 @@ export async function planYearEnd(db, actor, { last_day: lastDay, staffing, clas
     new_classes: groupByNewLabel(filterByOutcome("move")).map((sourceClasses) =>
       planNewClass(sourceClasses, { classes, enrolments, staffing }),
     ),
-    leavers: listLeavers(enrolments, filterByOutcome("move", "keep")),
+    leaving_classes: filterByOutcome("leave").map((schoolClass) =>
+      planLeavingClass(schoolClass, enrolments, continuingStudentIds),
+    ),
   };
   return { ...plan, preview_hash: createHash("sha256").update(JSON.stringify(plan)).digest("hex") };
 }

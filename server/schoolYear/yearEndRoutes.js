@@ -36,7 +36,9 @@ const planResponse = defineObject({
       class_teacher_name: allowNull(STRING),
     }),
   ),
-  leavers: defineArray(defineObject({ id: UUID, full_name: STRING })),
+  leaving_classes: defineArray(
+    defineObject({ id: UUID, label: STRING, leaver_names: defineArray(STRING) }),
+  ),
 });
 
 export function registerYearEndRoutes(app, { db }) {

@@ -179,7 +179,8 @@ test("the year ends after a preview, and a stale preview is refused", async ({ p
   await expect(findText(page, "The classes have changed")).toBeVisible();
   await pressButton(page, "Change the plan");
   await pressButton(page, "Preview");
-  await expect(findText(page, "Amir Haddad, Ivo Petrov")).toBeVisible();
+  await pressButton(page, "Show names");
+  await expect(findText(page, "Amir Haddad · Ivo Petrov")).toBeVisible();
   await pressButton(page, "End the year");
   await confirmDialog(page, "End the year");
 

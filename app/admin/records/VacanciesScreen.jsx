@@ -3,7 +3,7 @@ import { QueryList } from "@/components/QueryList";
 import { VacancyCard } from "@/components/records/VacancyCard";
 import { StatusMessage } from "@/components/StatusMessage";
 import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useRecord } from "@/hooks/records/useRecordQueries";
 import { formatCount, joinDetails } from "@/utils/formatText";
 
 function summarizeVacancies(vacancies) {
@@ -16,15 +16,17 @@ function summarizeVacancies(vacancies) {
 }
 
 export function VacanciesScreen({ navigation }) {
-  const query = useListQuery(RECORD_ENDPOINTS.vacancies);
+  const query = useRecord(RECORD_ENDPOINTS.vacancies);
+  const vacancies = query.data?.items ?? [];
   return (
     <Screen
       title="Needs a teacher"
-      subtitle={summarizeVacancies(query.data ?? [])}
+      subtitle={summarizeVacancies(vacancies)}
       updatedAt={query.dataUpdatedAt}
     >
       <QueryList
         query={query}
+        items={vacancies}
         bottomPadding={24}
         empty={
           <StatusMessage icon="checkmark-done" message="Every class and period has a teacher." />

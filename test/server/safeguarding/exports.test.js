@@ -125,6 +125,20 @@ describe("exporting a leaver's records", () => {
     assert.doesNotMatch(Object.values(files).join(), /Ortega|excused/);
   });
 
+  test("lists the mail to their guardians", async () => {
+    const { admin, teacher, schoolClass, student, guardian } = await createTestChat(server);
+    await admin.client.requestBody("PATCH", "/admin/school", { family_mail: true });
+    await createEntry(teacher, schoolClass);
+    await server.runDueJobs();
+    await withdrawStudent(admin, student);
+
+    const files = await downloadFiles(admin, getRecordsPath(student));
+    assert.deepEqual(
+      JSON.parse(files["records.json"]).mails.map(({ kind, email }) => [kind, email]),
+      [["diary", guardian.email]],
+    );
+  });
+
   test("is refused while the student is at the school", async () => {
     const { admin, student } = await createTestChat(server);
     assertErrorCode(

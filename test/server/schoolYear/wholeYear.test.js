@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, getWeekday } from "@chalkpost/rules/schoolTime.js";
+import Papa from "papaparse";
 import { createEntry, createThread, listFieldValues } from "../../support/apiRequests.js";
 import { createTestSchool } from "../../support/fixtures.js";
 import {
@@ -51,6 +52,7 @@ test("a school runs for a year, and its reports equal what was marked", async (c
     teacherName: "Maya Okafor",
     studentNames: ["Amir Haddad", "Bea Ortega", "Chen Zhao"],
   });
+  const allStudents = [...lower.students, ...upper.students];
   const maths = await school.addPeriod(lower.schoolClass, upper.teacher, { weekday: WEDNESDAY });
   const lowerParent = await school.addGuardian(lower.students[0], "Sam Reid");
   const upperParent = await school.addGuardian(upper.students[0], "Farah Haddad");
@@ -197,6 +199,21 @@ test("a school runs for a year, and its reports equal what was marked", async (c
       assert.equal(totals.present + totals.absent + totals.late + totals.excused, 51 * 7 + 168 * 6);
     },
   );
+
+  await context.test("the spreadsheet equals the independent count for each student", async () => {
+    const csv = await admin.client.read("/reports/attendance/totals.csv", year);
+    const { data: rows } = Papa.parse(String(csv), { header: true, dynamicTyping: true });
+    const expected = ledger.calculateReport(year).students;
+    assert.deepEqual(
+      new Map(
+        rows.map((row) => [
+          row.Student,
+          { present: row.Present, absent: row.Absent, late: row.Late, excused: row.Excused },
+        ]),
+      ),
+      new Map(allStudents.map((student) => [student.full_name, expected[student.id].totals])),
+    );
+  });
 
   const reportQueries = {
     "the year's days": year,

@@ -77,10 +77,7 @@ describe("a preview", () => {
     assert.deepEqual(body.new_classes, [
       { label: "5B", source_labels: ["4B"], student_count: 1, class_teacher_name: "Maya Okafor" },
     ]);
-    assert.deepEqual(
-      body.leavers.map((leaver) => leaver.full_name),
-      ["Amir Haddad", "Bea Ortega"],
-    );
+    assert.deepEqual(body.leaving_classes[0].leaver_names, ["Amir Haddad", "Bea Ortega"]);
   });
 
   test("changes nothing", async () => {
@@ -147,7 +144,7 @@ describe("a year end", () => {
     const { admin, endYear } = await createTwoYearSchool();
     await endYear();
     const [{ summary }] = await listAuditEntries(admin, "year.end");
-    assert.equal(summary, "Ended the school year on 10 Jan 2027: 4B became 5B, 2 students left");
+    assert.equal(summary, "Ended the school year on 10 Jan 2027: 4B became 5B, 5B left");
   });
 
   test("merges classes that are given one name, numbering them again", async () => {

@@ -101,6 +101,10 @@ export async function eraseStudent(tx, actor, studentId, { reason, full_name: ty
   await tx.execute(sql`DELETE FROM students WHERE id = ${studentId}`);
   const accountPhotoKeys = await deleteUnusedAccounts(tx);
   await deleteUnusedPhotos(tx, [...chatPhotoKeys, ...accountPhotoKeys]);
+  // An import preview that has not been applied can hold the student's name.
+  await tx.execute(
+    sql`DELETE FROM imports WHERE school_id = ${actor.schoolId} AND plan IS NOT NULL`,
+  );
 
   await anonymizeAuditEntries(tx, student);
   await recordAuditEntry(tx, actor, {

@@ -24,6 +24,7 @@ import {
   assertStatus,
 } from "../../support/responseAssertions.js";
 import { setUpServerSuite } from "../../support/serverSuite.js";
+import { previewFile } from "../imports/requests.js";
 import { findTraces } from "./findTraces.js";
 
 const server = await setUpServerSuite();
@@ -90,6 +91,7 @@ async function createStudentWithHistory() {
   await exportConversations(admin, students[0], "A quarrel with quilla varnhagen");
   await server.advanceTime(HOUR_MS);
   await server.runDueJobs();
+  await previewFile(admin, "Student ID,Student name,Class\nUPN-X771,Quilla R Varnhagen,5B");
 
   const identifiers = [
     [student.id, student.external_id, "Quilla", "Varnhagen", "Custody hearing", ...notes],
@@ -109,9 +111,12 @@ test("erasure leaves no trace in any table or in the photo directory", async () 
   const { admin, student, identifiers } = await createStudentWithHistory();
   const locationsBefore = await findTraces(server, identifiers);
   for (const location of [
+    "absence_notices",
     "attendance_revisions",
     "audit_log",
     "diary_receipts",
+    "family_mails",
+    "imports",
     "notifications",
     "users",
     "PHOTO_DIR",

@@ -24,6 +24,15 @@ function isSchoolDay(date) {
   return getWeekday(date) <= FRIDAY && (date < HOLIDAY.starts_on || date > HOLIDAY.ends_on);
 }
 
+function toTotals(csvRow) {
+  return {
+    present: csvRow.Present,
+    absent: csvRow.Absent,
+    late: csvRow.Late,
+    excused: csvRow.Excused,
+  };
+}
+
 /** The test's own record of a class: who teaches it and who is in it. */
 async function createClassModel(school, { label, teacherName, studentNames }) {
   const teacher = await school.addStaff(teacherName);
@@ -52,7 +61,9 @@ test("a school runs for a year, and its reports equal what was marked", async (c
     teacherName: "Maya Okafor",
     studentNames: ["Amir Haddad", "Bea Ortega", "Chen Zhao"],
   });
-  const allStudents = [...lower.students, ...upper.students];
+  const namesById = new Map(
+    [...lower.students, ...upper.students].map((student) => [student.id, student.full_name]),
+  );
   const maths = await school.addPeriod(lower.schoolClass, upper.teacher, { weekday: WEDNESDAY });
   const lowerParent = await school.addGuardian(lower.students[0], "Sam Reid");
   const upperParent = await school.addGuardian(upper.students[0], "Farah Haddad");
@@ -200,20 +211,24 @@ test("a school runs for a year, and its reports equal what was marked", async (c
     },
   );
 
-  await context.test("the spreadsheet equals the independent count for each student", async () => {
-    const csv = await admin.client.read("/reports/attendance/totals.csv", year);
-    const { data: rows } = Papa.parse(String(csv), { header: true, dynamicTyping: true });
-    const expected = ledger.calculateReport(year).students;
-    assert.deepEqual(
-      new Map(
-        rows.map((row) => [
-          row.Student,
-          { present: row.Present, absent: row.Absent, late: row.Late, excused: row.Excused },
-        ]),
-      ),
-      new Map(allStudents.map((student) => [student.full_name, expected[student.id].totals])),
-    );
-  });
+  await context.test(
+    "the spreadsheet equals the independent count by class and student",
+    async () => {
+      const csv = await admin.client.read("/reports/attendance/totals.csv", year);
+      const { data: rows } = Papa.parse(String(csv), { header: true, dynamicTyping: true });
+      for (const { id, label } of [lower.schoolClass, upper.schoolClass]) {
+        const { students } = ledger.calculateReport({ ...year, class_id: id });
+        const expected = Object.entries(students).map(([studentId, { totals }]) => [
+          namesById.get(studentId),
+          totals,
+        ]);
+        const actual = rows
+          .filter((row) => row.Class === label)
+          .map((row) => [row.Student, toTotals(row)]);
+        assert.deepEqual(new Map(actual), new Map(expected));
+      }
+    },
+  );
 
   const reportQueries = {
     "the year's days": year,

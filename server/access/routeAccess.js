@@ -1,4 +1,8 @@
+import { MINUTE_MS } from "@chalkpost/rules/durations.js";
 import { ForbiddenError, UnauthorizedError } from "../http/errors.js";
+import { createRateCounter } from "./processLimits.js";
+
+const REQUEST_LIMIT = { maxAttempts: 20000, windowMs: MINUTE_MS };
 
 // "public" is open to anyone. "link" routes authorise the secret in their URL.
 const TOKENLESS_RULES = ["public", "link"];
@@ -19,6 +23,7 @@ export function requiresToken(access) {
  * `request.actor`. `app.routeTable` lists every route.
  */
 export function enforceRouteAccess(app, { tokens, loadActor }) {
+  const requestCounter = createRateCounter(REQUEST_LIMIT);
   app.decorateRequest("actor", null);
   app.decorate("routeTable", []);
 
@@ -27,6 +32,7 @@ export function enforceRouteAccess(app, { tokens, loadActor }) {
     const claims = tokens.verifyToken(token, ["access"]);
     request.actor = claims && (await loadActor(claims.sid));
     if (!request.actor) throw new UnauthorizedError();
+    requestCounter.consumeAttempt(request.actor.userId, request.actor.now);
     if (!ACTOR_RULES[access](request.actor)) throw new ForbiddenError();
   }
 

@@ -1,4 +1,8 @@
+import { HOUR_MS } from "@chalkpost/rules/durations.js";
+import { createRateCounter } from "../access/processLimits.js";
 import { storeMessages } from "./storeMessages.js";
+
+const MESSAGE_LIMIT = { maxAttempts: 20000, windowMs: HOUR_MS };
 
 // The ids of one batch must fit in an 8,000-byte NOTIFY.
 const MAX_BATCH_SIZE = 150;
@@ -12,6 +16,7 @@ const MESSAGE_FAULT_CODE = /^(22|23|40)/;
  * database-wide lock.
  */
 export function createMessageWriter(db, clock) {
+  const messageCounter = createRateCounter(MESSAGE_LIMIT);
   const queue = [];
   let isWriting = false;
 
@@ -35,7 +40,8 @@ export function createMessageWriter(db, clock) {
     isWriting = false;
   }
 
-  return function sendMessage(actor, input) {
+  return async function sendMessage(actor, input) {
+    messageCounter.consumeAttempt(actor.userId, clock.now());
     if (!isWriting) setImmediate(drainQueue);
     isWriting = true;
     return new Promise((resolve, reject) => queue.push({ actor, input, resolve, reject }));

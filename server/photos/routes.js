@@ -5,6 +5,7 @@ import { photoKeySchema } from "@chalkpost/rules/fields.js";
 import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from "@chalkpost/rules/photos.js";
 import * as v from "valibot";
 import { requirePhotoAccess } from "../access/photoPolicy.js";
+import { limitConcurrentUploads } from "../access/processLimits.js";
 import { consumeRateLimit } from "../access/rateLimits.js";
 import { sql } from "../database/sql.js";
 import { HttpError } from "../http/errors.js";
@@ -13,6 +14,7 @@ import { normalizePhoto } from "./normalizePhoto.js";
 import { PHOTO_SIZES, sendPhotoFile, writePhotoFiles } from "./photoFiles.js";
 
 const UPLOAD_LIMIT = { name: "upload", maxAttempts: 600, windowMs: HOUR_MS };
+const MAX_CONCURRENT_UPLOADS = 20;
 
 export const photoSizeQuerySchema = v.object({ size: v.optional(v.picklist(PHOTO_SIZES), "full") });
 
@@ -41,6 +43,7 @@ export function registerPhotoRoutes(app, { db, settings }) {
       throw new HttpError(413, "too_large", PHOTO_TOO_LARGE_MESSAGE);
     },
     onRequest: ({ actor }) => consumeRateLimit(db, UPLOAD_LIMIT, actor.userId, actor.now),
+    ...limitConcurrentUploads(MAX_CONCURRENT_UPLOADS),
     async handler({ actor, body = Buffer.alloc(0) }, reply) {
       const bytesBySize = await normalizePhoto(body);
       const photoKey = randomUUID();

@@ -1,11 +1,15 @@
 import { STATUS_CODES } from "node:http";
+import { MINUTE_MS } from "@chalkpost/rules/durations.js";
 import { WebSocketServer } from "ws";
+import { createRateCounter } from "../access/processLimits.js";
 import { CLOSE_CODES, sendFrame } from "./connectionRegistry.js";
 import { revalidateConnection } from "./eventHandlers.js";
 import { handleFrame } from "./handleFrame.js";
 
 const MAX_FRAME_BYTES = 32 * 1024;
 const MAX_PENDING_FRAMES = 500;
+const MAX_SOCKETS_PER_ACCOUNT = 25;
+const FRAME_LIMIT = { maxAttempts: 20000, windowMs: MINUTE_MS };
 const HEARTBEAT_INTERVAL_MS = 30000;
 const CLOSE_TIMEOUT_MS = 2000;
 
@@ -21,7 +25,8 @@ function refuseUpgrade(stream, statusCode) {
 
 /** Serves /ws?token=… on `httpServer`. */
 export function attachSocketServer(context, { httpServer, frames, eventListener }) {
-  const { tokens, loadActor, connections, logger } = context;
+  const { tokens, loadActor, connections, logger, clock } = context;
+  const frameCounter = createRateCounter(FRAME_LIMIT);
   const socketServer = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -34,7 +39,8 @@ export function attachSocketServer(context, { httpServer, frames, eventListener 
   async function receiveFrame(connection, data) {
     const { socket } = connection;
     if (isClosing || socket.readyState !== socket.OPEN) return;
-    if (connection.pendingFrameCount >= MAX_PENDING_FRAMES)
+    const isWithinRate = frameCounter.tryAttempt(connection.actor.userId, clock.now());
+    if (!isWithinRate || connection.pendingFrameCount >= MAX_PENDING_FRAMES)
       return socket.close(CLOSE_CODES.policyViolation);
 
     const handling = handleFrame(context, frames, connection, data);
@@ -73,6 +79,8 @@ export function attachSocketServer(context, { httpServer, frames, eventListener 
     ]);
     const actor = claims && (await loadActor(claims.sid));
     if (!actor) return refuseUpgrade(stream, 401);
+    if (connections.getByUser(actor.userId).length >= MAX_SOCKETS_PER_ACCOUNT)
+      return refuseUpgrade(stream, 429);
     if (isClosing || !eventListener.isSubscribed()) return refuseUpgrade(stream, 503);
     socketServer.handleUpgrade(request, stream, head, (socket) => openConnection(socket, actor));
   }

@@ -77,12 +77,13 @@ async function deactivateStaff(tx, actor, staff) {
   await tx.execute(
     sql`UPDATE staff_users SET active = false, is_admin = false WHERE id = ${staff.id}`,
   );
-  await tx.execute(
-    sql`DELETE FROM teacher_assignments WHERE ${staff.id} IN (staff_id, covers_staff_id)`,
-  );
-  await tx.execute(
-    sql`UPDATE periods SET teacher_id = NULL WHERE teacher_id = ${staff.id} AND archived_at IS NULL`,
-  );
+  // An archived class keeps its teachers as a record; current_assignments gives them no access to it.
+  const openClassIds = sql`SELECT id FROM classes WHERE school_id = ${staff.school_id} AND archived_on IS NULL`;
+  await tx.execute(sql`
+    DELETE FROM teacher_assignments WHERE ${staff.id} IN (staff_id, covers_staff_id) AND class_id IN (${openClassIds})`);
+  await tx.execute(sql`
+    UPDATE periods SET teacher_id = NULL
+    WHERE teacher_id = ${staff.id} AND archived_at IS NULL AND class_id IN (${openClassIds})`);
 }
 
 export const staffResource = {

@@ -145,3 +145,12 @@ describe("the archive is closed", () => {
     await assertAllRefused(parent, photoPaths, 404);
   });
 });
+
+test("an archived class keeps the name of a class teacher who is later deactivated", async () => {
+  const { admin, teacher, classPath, archiveClass } = await createClassWithPosts();
+  await archiveClass();
+
+  await admin.client.requestBody("DELETE", `/admin/staff/${teacher.id}`);
+
+  assertProperties(await admin.client.read(classPath), { class_teacher_name: "Maya Okafor" });
+});

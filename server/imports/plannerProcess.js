@@ -17,27 +17,25 @@ async function listTakenEmails(client, { schoolId }, emails) {
   return rows.map((row) => row.email);
 }
 
-async function planAgainstRoster(client, { actor, bytes, options }) {
+async function loadRoster(client, actor) {
   const [{ hash, roster }] = (await client.query(buildRosterSql(actor))).rows;
-  const result = await planImport({
-    bytes,
-    options,
-    roster,
-    listTakenEmails: (emails) => listTakenEmails(client, actor, emails),
-  });
-  return { ...result, hash };
+  return { ...roster, hash };
 }
 
 /** Stores the plan and resolves to the preview as JSON bytes. */
-async function createPreview(task) {
-  const { actor, databaseUrl } = task;
+async function createPreview({ actor, bytes, options, databaseUrl }) {
   const client = await connectClient(databaseUrl, { options: "-c jit=off" });
   try {
-    const { preview, plan, hash } = await planAgainstRoster(client, task);
+    const { preview, plan, rosterHash } = await planImport({
+      bytes,
+      options,
+      loadRoster: () => loadRoster(client, actor),
+      listTakenEmails: (emails) => listTakenEmails(client, actor, emails),
+    });
     const id = randomUUID();
     await client.query(sql`
       INSERT INTO imports (id, school_id, plan, counts, roster_hash, expires_at)
-      VALUES (${id}, ${actor.schoolId}, ${preview.can_apply ? plan : null}, ${preview.counts}, ${hash},
+      VALUES (${id}, ${actor.schoolId}, ${preview.can_apply ? plan : null}, ${preview.counts}, ${rosterHash},
               ${addMilliseconds(actor.now, PREVIEW_LIFETIME_MS)})`);
     return Buffer.from(JSON.stringify({ id, ...preview }));
   } finally {

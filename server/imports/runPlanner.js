@@ -4,9 +4,17 @@ import { HttpError, ValidationError } from "../http/errors.js";
 
 const PLANNER_URL = new URL("./plannerProcess.js", import.meta.url);
 
+// A heap limit, and garbage collection that runs early and leaves the other cores to the server.
+const V8_FLAGS = [
+  "--max-old-space-size=384",
+  "--max-semi-space-size=2",
+  "--heap-growing-percent=20",
+  "--single-threaded-gc",
+];
+
 // A process, because a worker thread that exceeds its heap limit in one allocation aborts the server.
 const PROCESS_OPTIONS = {
-  execArgv: ["--max-old-space-size=384", "--optimize-for-size"],
+  execArgv: V8_FLAGS,
   serialization: "advanced",
   stdio: ["ignore", "ignore", "ignore", "ipc"],
   timeout: MINUTE_MS,

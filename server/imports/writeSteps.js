@@ -116,7 +116,8 @@ async function writeEnrolments(tx, { schoolId, today }, importId) {
 function writeGuardians(tx, { schoolId }, importId) {
   return tx.execute(sql`
     INSERT INTO guardians (id, school_id, student_id, parent_user_id, name, relation, phone)
-    SELECT id, ${schoolId}, student_id, (SELECT id FROM users WHERE email = planned.email), name, relation, phone
+    SELECT coalesce(id, gen_random_uuid()), ${schoolId}, student_id,
+           (SELECT id FROM users WHERE email = planned.email), name, relation, phone
     FROM ${buildPlannedSql(importId, "guardians")}
     ON CONFLICT (id) DO UPDATE
     SET parent_user_id = excluded.parent_user_id, name = excluded.name, relation = excluded.relation, phone = excluded.phone`);

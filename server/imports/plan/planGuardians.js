@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { cleanText, isSameName, splitWords, toMatchKey, toNameKey } from "../read/text.js";
 
 const DEFAULT_TEXT = "Guardian";
@@ -129,7 +128,7 @@ export function planGuardian({ review, plan }, studentId, { guardian, known, cha
     const { email, phone } = guardian;
     const name = guardian.name ?? DEFAULT_TEXT;
     const relation = guardian.relation ?? DEFAULT_TEXT;
-    plan.guardians.push({ id: randomUUID(), student_id: studentId, name, relation, email, phone });
+    plan.guardians.push({ student_id: studentId, name, relation, email, phone });
     review.countRecord("guardians", "added");
     return `${relation}: ${[guardian.name, email ?? phone].filter(Boolean).join(", ")}`;
   }

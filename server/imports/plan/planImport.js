@@ -7,18 +7,7 @@ import { planStaff } from "./planStaff.js";
 import { planStudents } from "./planStudents.js";
 import { createReview } from "./review.js";
 
-async function readContent(context, bytes) {
-  const { sheets, oneRosterFiles } = await readFile(bytes);
-  return sheets ? readSheet(context, sheets) : readOneRoster(context, oneRosterFiles);
-}
-
-/**
- * Compares a file with `roster`, a roster snapshot. Resolves to the admin's `preview` and the `plan`
- * that WRITE_STEPS carry out. `listTakenEmails(emails)` resolves to those of other schools' staff.
- */
-export async function planImport({ bytes, options, roster, listTakenEmails }) {
-  const review = createReview(options);
-  const classes = createClassDirectory(roster.classes);
+function createContext(options, roster) {
   const plan = {
     classes: [],
     staff: [],
@@ -30,9 +19,31 @@ export async function planImport({ bytes, options, roster, listTakenEmails }) {
     leavers: [],
     guardians: [],
   };
-  const context = { options, roster, review, classes, plan };
+  return {
+    options,
+    roster,
+    plan,
+    review: createReview(options),
+    classes: createClassDirectory(roster.classes),
+  };
+}
 
-  const content = await readContent(context, bytes);
+/** The roster is loaded after parsing, and the raw cells are dropped on return, to lower peak memory. */
+async function readContent({ bytes, options, loadRoster }) {
+  const { sheets, oneRosterFiles } = await readFile(bytes);
+  const context = createContext(options, await loadRoster());
+  const content = sheets ? readSheet(context, sheets) : readOneRoster(context, oneRosterFiles);
+  return { context, content };
+}
+
+/**
+ * Compares the file in `bytes` with the snapshot that `loadRoster()` resolves to. Resolves to the
+ * admin's `preview` and the `plan` that WRITE_STEPS carry out. `listTakenEmails(emails)` resolves to
+ * those of other schools' staff.
+ */
+export async function planImport({ bytes, options, loadRoster, listTakenEmails }) {
+  const { context, content } = await readContent({ bytes, options, loadRoster });
+  const { review, classes, plan, roster } = context;
   const leavers = content.students ? planStudents(context, content) : [];
   if (content.staff) {
     const takenEmails = await listTakenEmails(content.staff.map((record) => record.email));
@@ -53,5 +64,5 @@ export async function planImport({ bytes, options, roster, listTakenEmails }) {
     ...reviewResult,
     leavers,
   };
-  return { preview, plan };
+  return { preview, plan, rosterHash: roster.hash };
 }

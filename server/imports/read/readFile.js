@@ -16,6 +16,9 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 // The height of an Excel sheet, which it can pad a CSV file to with blank rows.
 const MAX_LINE_COUNT = 2 ** 20 + 1;
+const MAX_COLUMN_COUNT = 500;
+// The most that an Excel cell holds.
+const MAX_CELL_LENGTH = 32767;
 const ONEROSTER_FILE = /^(manifest|orgs|users|roles|classes|enrollments|academicsessions)\.csv$/;
 
 const ENCODING_MESSAGE =
@@ -43,7 +46,15 @@ function findDelimiter(text) {
   return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : undefined;
 }
 
-function appendRow(rows, number, cells) {
+function appendRow(rows, number, allCells) {
+  if (allCells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT)
+    throw new FileError(
+      `This file has more than ${MAX_COLUMN_COUNT} columns. Remove those you don't need.`,
+    );
+  const cells = allCells.slice(0, MAX_COLUMN_COUNT);
+  if (cells.some((cell) => cell.length > MAX_CELL_LENGTH))
+    throw new FileError(`Row ${number} has a cell that is too long to read. Shorten or remove it.`);
+
   const cleanCells = cells.map((cell) => cell && cleanText(cell));
   const multilineIndexes = [...cells.keys()].filter((index) => cells[index].trim().includes("\n"));
   if (cleanCells.some(Boolean)) rows.push({ number, cells: cleanCells, multilineIndexes });

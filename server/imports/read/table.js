@@ -3,7 +3,6 @@ import { FileError } from "./FileError.js";
 import { countKnownHeaders, isSensitiveHeader, MAX_TITLE_ROWS, toHeaderKey } from "./headers.js";
 import { toExcerpt } from "./text.js";
 
-const MAX_COLUMN_COUNT = 500;
 const SAMPLE_COUNT = 3;
 
 const countFilledCells = (cells) => cells.filter(Boolean).length;
@@ -39,10 +38,6 @@ function listSamples(rows, columnIndex) {
 /** Splits a sheet's rows at its header. A header that is repeated on each printed page is dropped. */
 export function toTable(sheetRows, headerIndex = findHeaderIndex(sheetRows)) {
   const headerCells = sheetRows[headerIndex].cells;
-  if (headerCells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT)
-    throw new FileError(
-      `This file has more than ${MAX_COLUMN_COUNT} columns. Remove those you don't need.`,
-    );
   const rows = sheetRows
     .slice(headerIndex + 1)
     .filter(({ cells }) => headerCells.some((header, index) => header !== (cells[index] ?? "")));
@@ -51,7 +46,7 @@ export function toTable(sheetRows, headerIndex = findHeaderIndex(sheetRows)) {
   const isAsWideAsHeader = ({ cells }) =>
     countFilledCells(cells) >= Math.max(2, countFilledCells(headerCells));
   return {
-    headers: nameColumns(headerCells.slice(0, MAX_COLUMN_COUNT)),
+    headers: nameColumns(headerCells),
     rows,
     unreadRows: sheetRows.slice(0, headerIndex).filter(isAsWideAsHeader),
   };

@@ -18,7 +18,7 @@ export async function planFile(content, options = {}) {
   const { preview, plan } = await planImport({
     bytes: Buffer.from(content),
     options: v.parse(importOptionsSchema, options),
-    roster: EMPTY_ROSTER,
+    loadRoster: async () => EMPTY_ROSTER,
     listTakenEmails: async () => [],
   });
   const lines = preview.changes

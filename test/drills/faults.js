@@ -13,6 +13,17 @@ function terminateBackends({ db }, conditionSql) {
     WHERE datname = current_database() AND application_name = ${APPLICATION_NAME} AND ${conditionSql}`);
 }
 
+async function findBlockedInstance({ db }, instances, blockingPid) {
+  const session = await db.queryRow(sql`
+    SELECT client_port FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+      AND ${blockingPid} = ANY (pg_blocking_pids(pid))`);
+  return (
+    session &&
+    instances.find(({ databaseProxy }) => databaseProxy.listPorts().includes(session.client_port))
+  );
+}
+
 async function killAndRestart(instance, downtimeMs) {
   await instance.stop("SIGKILL");
   await sleep(downtimeMs);
@@ -48,12 +59,18 @@ const FAULTS = {
     for (const { databaseProxy } of instances) databaseProxy.forwardTraffic();
   },
 
-  async "database traffic dropped"({ referenceServer }, instance) {
-    // Writers queue behind these row locks, so the cut leaves some of them holding the locks.
-    const droppedPorts = await referenceServer.db.runTransaction(async (tx) => {
-      await tx.execute(sql`SELECT FROM chat_threads FOR UPDATE SKIP LOCKED`);
-      await sleep(500);
-      return instance.databaseProxy.dropTraffic();
+  async "database traffic dropped"({ referenceServer, instances }) {
+    // The process is cut off while it waits for these row locks, so its session is left holding them.
+    const { instance, droppedPorts } = await referenceServer.db.runTransaction(async (tx) => {
+      const { pid } = await tx.queryRow(
+        sql`SELECT pg_backend_pid() AS pid FROM chat_threads FOR UPDATE SKIP LOCKED`,
+      );
+      const blockedInstance = await waitUntil(() =>
+        findBlockedInstance(referenceServer, instances, pid),
+      );
+      const ports = blockedInstance.databaseProxy.listPorts();
+      blockedInstance.databaseProxy.dropTraffic();
+      return { instance: blockedInstance, droppedPorts: ports };
     });
     assert.equal(await instance.getHealthStatus(), 503);
     instance.databaseProxy.forwardTraffic();
@@ -76,8 +93,16 @@ const FAULTS = {
     smtpProxy.forwardTraffic();
   },
 
-  async "photo directory unwritable"({ setPhotoDirectoryWritable }, instance, durationMs) {
+  async "photo directory unwritable"(
+    { referenceServer, setPhotoDirectoryWritable },
+    instance,
+    durationMs,
+  ) {
+    const countUploads = () => referenceServer.db.execute(sql`SELECT FROM uploads`);
     await setPhotoDirectoryWritable(false);
+    // An upload's row precedes its files, so a new row shows that an upload has met the fault.
+    const uploadCount = await countUploads();
+    await waitUntil(async () => (await countUploads()) > uploadCount, RECOVERY_TIMEOUT_MS);
     await sleep(durationMs);
     await setPhotoDirectoryWritable(true);
   },

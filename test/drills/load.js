@@ -5,7 +5,7 @@ import { buildBroadcast, buildEntry, createImage } from "../support/apiRequests.
 import { generateEmail } from "../support/fixtures.js";
 import { createHttpClient } from "../support/httpClient.js";
 
-const MAX_ATTEMPT_COUNT = 200;
+const WRITE_TIMEOUT_MS = 90000;
 const RETRY_DELAY_MS = 250;
 const MESSAGES_PER_PHOTO = 20;
 const STATUSES = ["present", "late", "excused"];
@@ -15,7 +15,8 @@ const PHOTO_BYTES = await createImage().jpeg().toBuffer();
 function createRetryingPost(instances) {
   let requestCount = 0;
   return async function post(person, path, body) {
-    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    const deadline = Date.now() + WRITE_TIMEOUT_MS;
+    while (Date.now() < deadline) {
       requestCount += 1;
       const { url } = instances[requestCount % instances.length];
       const response = await createHttpClient(url, person.client.getAccessToken)
@@ -31,7 +32,7 @@ function createRetryingPost(instances) {
       }
       await sleep(RETRY_DELAY_MS);
     }
-    throw new Error(`POST ${path} failed ${MAX_ATTEMPT_COUNT} times`);
+    throw new Error(`POST ${path} did not succeed within ${WRITE_TIMEOUT_MS} ms`);
   };
 }
 

@@ -45,6 +45,9 @@ export async function startTcpProxy(targetUrl, defaultPort) {
   return {
     url: url.href,
 
+    /** The source ports of the open connections, as the target sees them. */
+    listPorts: () => [...links].map(({ upstream }) => upstream.localPort),
+
     /** Closes the open connections and resets new ones. */
     refuseConnections() {
       mode = "refuse";
@@ -53,17 +56,15 @@ export async function startTcpProxy(targetUrl, defaultPort) {
 
     /**
      * Discards all traffic. The open connections stay half-open for good: neither end learns that
-     * the other has closed. Returns their local ports, as the target sees them.
+     * the other has closed.
      */
     dropTraffic() {
       mode = "drop";
-      const droppedLinks = [...links];
-      links.clear();
-      for (const { client, upstream } of droppedLinks) {
+      for (const { client, upstream } of links) {
         client.unpipe().resume();
         upstream.unpipe().resume();
       }
-      return droppedLinks.map(({ upstream }) => upstream.localPort);
+      links.clear();
     },
 
     forwardTraffic() {

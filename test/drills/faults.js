@@ -24,6 +24,25 @@ async function findBlockedInstance({ db }, instances, blockingPid) {
   );
 }
 
+/** Cuts a process off while it waits for a thread's row lock, so its session is left holding it. */
+function cutOffLockHolder(referenceServer, instances) {
+  async function holdLockUntilCut(tx) {
+    const { pid } = await tx.queryRow(
+      sql`SELECT pg_backend_pid() AS pid FROM chat_threads LIMIT 1 FOR NO KEY UPDATE`,
+    );
+    const instance = await waitUntil(
+      () => findBlockedInstance(referenceServer, instances, pid),
+      RECOVERY_TIMEOUT_MS,
+    );
+    const droppedPorts = instance.databaseProxy.listPorts();
+    instance.databaseProxy.dropTraffic();
+    return { instance, droppedPorts };
+  }
+  return referenceServer.db.runTransaction(holdLockUntilCut, {
+    idleTimeoutMs: RECOVERY_TIMEOUT_MS,
+  });
+}
+
 async function killAndRestart(instance, downtimeMs) {
   await instance.stop("SIGKILL");
   await sleep(downtimeMs);
@@ -60,18 +79,7 @@ const FAULTS = {
   },
 
   async "database traffic dropped"({ referenceServer, instances }) {
-    // The process is cut off while it waits for these row locks, so its session is left holding them.
-    const { instance, droppedPorts } = await referenceServer.db.runTransaction(async (tx) => {
-      const { pid } = await tx.queryRow(
-        sql`SELECT pg_backend_pid() AS pid FROM chat_threads FOR UPDATE SKIP LOCKED`,
-      );
-      const blockedInstance = await waitUntil(() =>
-        findBlockedInstance(referenceServer, instances, pid),
-      );
-      const ports = blockedInstance.databaseProxy.listPorts();
-      blockedInstance.databaseProxy.dropTraffic();
-      return { instance: blockedInstance, droppedPorts: ports };
-    });
+    const { instance, droppedPorts } = await cutOffLockHolder(referenceServer, instances);
     assert.equal(await instance.getHealthStatus(), 503);
     instance.databaseProxy.forwardTraffic();
     // The proxy answers TCP keepalives, so idle sessions would pile up to max_connections.

@@ -19,6 +19,15 @@ const DRAIN_STEP_MS = 5 * SECOND_MS;
 const { server, createSignedInTeacher } = await setUpPhoneSuite();
 
 function createStepRunners({ phone, school, schoolClass, teacher }, chats, registerModels) {
+  async function expireSignIn() {
+    await phone.revokeSignIn();
+    phone.network.restore();
+    await phone.restart();
+    assert.equal(phone.session, null);
+    await phone.signIn(teacher);
+    registerModels.forEach((model) => model.recordClearedCache());
+  }
+
   return {
     async sendMessage({ guardianIndex, hasPhoto }) {
       const { guardian, expectedTexts } = chats[guardianIndex];
@@ -35,7 +44,12 @@ function createStepRunners({ phone, school, schoolClass, teacher }, chats, regis
     },
     goOffline: ({ outage }) => phone.goOffline(OUTAGE_HANDLERS[outage]),
     wait: ({ seconds }) => phone.advanceTime(seconds * SECOND_MS),
-    deliverDelayedRequests: phone.network.deliverDelayedRequests,
+    async deliverDelayedRequests() {
+      // A refresh that arrives after two later ones counts as token reuse, which ends the sign-in.
+      const results = await phone.network.deliverDelayedRequests();
+      if (results.some(({ route, status }) => route === "POST /auth/refresh" && status === 401))
+        await expireSignIn();
+    },
     restartApp: phone.restart,
     async killAppWhileSending({ writeCount }) {
       let outboxWriteCount = 0;
@@ -53,14 +67,7 @@ function createStepRunners({ phone, school, schoolClass, teacher }, chats, regis
       await server.start();
     },
     expireAccessToken: () => mockTime.skip(16 * MINUTE_MS),
-    async expireSignIn() {
-      await phone.revokeSignIn();
-      phone.network.restore();
-      await phone.restart();
-      assert.equal(phone.session, null);
-      await phone.signIn(teacher);
-      registerModels.forEach((model) => model.recordClearedCache());
-    },
+    expireSignIn,
     addStudent: () => school.addStudent(schoolClass, "Noor Aziz"),
   };
 }

@@ -115,11 +115,14 @@ export function createFaultyNetwork() {
       changeHandlers.forEach((handler) => handler());
     },
 
+    /** Resolves to the `{ route, status }` of each request. */
     async deliverDelayedRequests() {
+      const results = [];
       for (const request of network.requests.filter(({ isDelayed }) => isDelayed)) {
         request.isDelayed = false;
-        await request.forward();
+        results.push({ route: request.route, status: (await request.forward()).status });
       }
+      return results;
     },
 
     /** Resolves once the server has answered all it received and the app has sent nothing more. */

@@ -11,6 +11,7 @@ const formatMark = ({ status, note }) => `${status} (${note})`;
  */
 export function createRegisterModel({ phone, teacher, registerKey }) {
   const allowedMarksByStudentId = new Map();
+  const otherDeviceMarksByStudentId = new Map();
   let editCount = 0;
   let hasCacheBeenCleared = false;
   let mayConflict = false;
@@ -22,6 +23,10 @@ export function createRegisterModel({ phone, teacher, registerKey }) {
 
   function expectMarks(marks) {
     for (const mark of marks) allowedMarksByStudentId.set(mark.student_id, [formatMark(mark)]);
+  }
+
+  function allowMarks(marks) {
+    for (const mark of marks) allowedMarksByStudentId.get(mark.student_id)?.push(formatMark(mark));
   }
 
   /** Edits the student at `studentIndex` and every student without a status. */
@@ -48,17 +53,18 @@ export function createRegisterModel({ phone, teacher, registerKey }) {
       assert.ok(mayConflict || conflicts.length === 0, "The phone conflicts with itself");
       // An expired sign-in clears the cache, so a saved register can open blank while offline.
       mayConflict ||= hasCacheBeenCleared && !queuedItem && register.saved_at === null;
-      const edits = [
-        ...conflicts.map((conflict) => conflict[conflictChoice]),
-        ...buildEdits(shownMarks, edit),
-      ];
+      const chosenMarks = conflicts.map((conflict) => conflict[conflictChoice]);
+      const edits = buildEdits(shownMarks, edit);
       const mayOverwrite = !queuedItem && !phone.isOffline();
 
-      await phone.saveRegister(registerKey, edits);
-      if (mayOverwrite) {
-        for (const mark of shownMarks)
-          allowedMarksByStudentId.get(mark.student_id)?.push(formatMark(mark));
-      }
+      await phone.saveRegister(registerKey, [...chosenMarks, ...edits]);
+      if (mayOverwrite) allowMarks(shownMarks);
+      expectMarks(chosenMarks);
+      // Accepting the other device's mark is no change, so a later one from that device replaces it.
+      if (conflictChoice === "remote")
+        allowMarks(
+          chosenMarks.map((mark) => otherDeviceMarksByStudentId.get(mark.student_id) ?? mark),
+        );
       expectMarks(edits);
     },
 
@@ -66,6 +72,7 @@ export function createRegisterModel({ phone, teacher, registerKey }) {
       const marks = await readServerMarks();
       const edits = buildEdits(marks, edit);
       await saveRegister(teacher, registerKey, applyMarks(marks, edits));
+      for (const mark of edits) otherDeviceMarksByStudentId.set(mark.student_id, mark);
       mayConflict = true;
       expectMarks(edits);
     },

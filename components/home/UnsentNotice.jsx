@@ -1,11 +1,15 @@
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { MINUTE_MS } from "@/rules/durations";
 import { formatCount } from "@/utils/formatText";
 
 export function UnsentNotice({ items, isOffline, onOpen }) {
+  const { now } = useSchoolTime();
   const refusedCount = items.filter((item) => item.state !== "waiting").length;
-  // While online, a waiting item is already on its way.
-  if (refusedCount === 0 && (items.length === 0 || !isOffline)) return null;
+  // While online, an item that has only just been queued is already on its way.
+  const isDelayed = items.some((item) => isOffline || now - item.queuedAt > MINUTE_MS);
+  if (refusedCount === 0 && !isDelayed) return null;
   return (
     <Notice
       tone={refusedCount > 0 ? "danger" : "info"}

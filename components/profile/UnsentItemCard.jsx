@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -31,7 +32,9 @@ export function UnsentItemCard({ item, schoolTime, onOpen, onRetry, onDiscard })
   return (
     <Card>
       <Row isSpread>
-        <AppText variant="strong">{payload.title}</AppText>
+        <AppText variant="strong" style={styles.title}>
+          {payload.title}
+        </AppText>
         <Badge tone={tone} label={label} />
       </Row>
       <AppText selectable>
@@ -52,3 +55,7 @@ export function UnsentItemCard({ item, schoolTime, onOpen, onRetry, onDiscard })
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

@@ -67,11 +67,12 @@ export function createCacheStorage({ storage, prefix, isPinned }) {
     removeItem: (key) => changeCache(() => removeKey(key)),
     freeSpace: () => changeCache(() => evictDownTo(0)),
     clearExcept: (keptKeys) =>
-      changeCache(() =>
-        Promise.all(
-          [...sizesOldestFirst.keys()].filter((key) => !keptKeys.includes(key)).map(removeKey),
-        ),
-      ),
+      changeCache(async () => {
+        // Read again, because another browser tab may have added keys.
+        for (const [key] of await readByPrefix(storage, prefix)) {
+          if (!keptKeys.includes(key)) await removeKey(key);
+        }
+      }),
     close: () =>
       runExclusive(() => {
         isClosed = true;

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS } from "../../../rules/durations.js";
-import { buildMarks, saveRegister } from "../../support/apiRequests.js";
+import { buildMarks, createEntry, saveRegister } from "../../support/apiRequests.js";
+import { queries } from "./support/appModules.js";
 import { setUpPhoneSuite } from "./support/phoneSuite.js";
 
 const { launchPhone, createSignedInTeacher } = await setUpPhoneSuite();
@@ -60,6 +61,24 @@ test("a conflict that both tabs receive still waits for the teacher", async () =
     ["conflict", "conflict"],
   );
   assert.deepEqual(await readStatuses(), ["absent", "present"]);
+});
+
+test("a class that is no longer assigned also leaves the lists that a closed tab cached", async () => {
+  const { firstTab, secondTab, admin, teacher, schoolClass } = await createOfflineTabs();
+  await createEntry(teacher, schoolClass);
+  await secondTab.goOnline();
+  await secondTab.loadQuery(
+    queries.defineQuery("/diary", { params: { class_id: schoolClass.id } }),
+  );
+  await secondTab.kill();
+  assert.equal(firstTab.disk.includesText("Fractions"), true);
+  await admin.client.requestBody("PATCH", `/admin/classes/${schoolClass.id}`, {
+    class_teacher_id: null,
+  });
+
+  await firstTab.goOnline();
+
+  assert.equal(firstTab.disk.includesText("Fractions"), false);
 });
 
 test("signing out in one tab signs out the other when it comes to the front", async () => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { CLOSED_THREAD_MESSAGE } from "../../../rules/chat.js";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../rules/durations.js";
+import { sql } from "../../../server/database/sql.js";
 import {
   listFieldValues,
   registerPushDevice,
@@ -105,6 +106,18 @@ test("a photo stays on the phone until its message is acknowledged", async () =>
   await phone.goOnline();
 
   assert.equal(phone.disk.photoUris.size, 0);
+});
+
+test("a photo is uploaded again when the server no longer has its key", async () => {
+  const { phone, teacher, guardian, listMessageValues } = await createSignedInTeacher();
+  phone.network.handleRequest = limitToRoute(/^POST .*messages/, dropRequest);
+  await phone.sendMessage(guardian, "Sports day", { hasPhoto: true });
+  await server.db.execute(sql`DELETE FROM uploads WHERE uploader_id = ${teacher.id}`);
+
+  await phone.goOnline();
+
+  assert.equal(phone.network.listRequests(/uploads/).length, 2);
+  assert.deepEqual(await listMessageValues("text"), ["Sports day"]);
 });
 
 test("a message discarded during its photo's upload is not sent", async () => {

@@ -18,6 +18,49 @@ const PHONE_IMPORT_RESTRICTIONS = [
   },
 ];
 
+// Each of these chooses a browser implementation by Platform.OS.
+const FILES_WITH_BROWSER_CODE = [
+  "config/apiUrl.js",
+  "services/device/**",
+  "components/form/{PickerTrigger,TextBox}.jsx",
+  "hooks/auth/useAccountForms.js",
+];
+
+const INTL_RESTRICTION = { name: "Intl", message: "Hermes lacks most of Intl." };
+
+const BROWSER_GLOBAL_RESTRICTIONS = [
+  "window",
+  "document",
+  "navigator",
+  "localStorage",
+  "sessionStorage",
+  "Blob",
+  "fetch",
+  "XMLHttpRequest",
+  "WebSocket",
+].map((name) => ({ name, message: "It is missing or differs on a phone. Use services/device." }));
+
+const BROWSER_SYNTAX_RESTRICTIONS = [
+  {
+    selector: "JSXOpeningElement > JSXIdentifier[name=/^[a-z]/]",
+    message: "A phone cannot render DOM elements.",
+  },
+  {
+    selector: "JSXElement[openingElement.name.name!=/Text$|Heading$/] > JSXText[value=/\\S/]",
+    message: "A phone renders text only inside AppText.",
+  },
+  {
+    selector:
+      "JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.property.name=/^length$|_count$|Count$/], [left.name=/Count$/])",
+    message: "This renders 0 outside AppText. Compare the number with 0.",
+  },
+  {
+    selector:
+      "Property[key.name=/^(whiteSpace|wordBreak|overflow[XY]|overflowWrap|textOverflow|fieldSizing|grid[A-Z]\\w+|transition[A-Z]\\w+)$/], Property[key.name=/^(position|display)$/][value.value=/^(fixed|sticky|block|grid|inline)/]",
+    message: "This style works only in a browser.",
+  },
+];
+
 function restrictImports(files, forbiddenDirectories, { paths = [], patterns = [] } = {}) {
   const layerPattern = {
     regex: `^(@/|(\\.\\./)+|\\./)(${["dev", "test", "bench", ...forbiddenDirectories].join("|")})/`,
@@ -57,7 +100,8 @@ export default defineConfig([
     files: ["index.js", "{app,components,hooks,contexts,services,utils,config,constants,rules}/**"],
     rules: {
       "no-console": "error",
-      "no-restricted-globals": ["error", { name: "Intl", message: "Hermes lacks most of Intl." }],
+      "no-restricted-globals": ["error", INTL_RESTRICTION, ...BROWSER_GLOBAL_RESTRICTIONS],
+      "no-restricted-syntax": ["error", ...BROWSER_SYNTAX_RESTRICTIONS],
       "no-restricted-properties": [
         "error",
         { object: "crypto", property: "randomUUID", message: "Use expo-crypto." },
@@ -71,6 +115,10 @@ export default defineConfig([
         ].map((property) => ({ property, message: "Hermes may lack it." })),
       ],
     },
+  },
+  {
+    files: FILES_WITH_BROWSER_CODE,
+    rules: { "no-restricted-globals": ["error", INTL_RESTRICTION], "no-restricted-syntax": "off" },
   },
   restrictImports(["index.js", "app/**"], ["server"], phoneOptions),
   restrictImports(["{components,hooks,contexts}/**"], ["server", "app"], phoneOptions),

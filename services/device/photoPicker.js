@@ -12,6 +12,13 @@ export class PhotoPermissionError extends UserError {
   }
 }
 
+// Before Android 10 the camera also asks for storage, and rejects if that is denied.
+function launchCamera(options) {
+  return ImagePicker.launchCameraAsync(options).catch((error) => {
+    throw error.code === "ERR_USER_REJECTED_PERMISSIONS" ? new PhotoPermissionError() : error;
+  });
+}
+
 /** Opens the "camera" or "library" and returns the picked URIs. A browser may return more than `maxCount`. */
 export async function pickPhotos(source, maxCount) {
   const isCamera = source === "camera";
@@ -22,7 +29,7 @@ export async function pickPhotos(source, maxCount) {
 
   const options = { mediaTypes: ["images"] };
   const result = await (isCamera
-    ? ImagePicker.launchCameraAsync(options)
+    ? launchCamera(options)
     : ImagePicker.launchImageLibraryAsync({
         ...options,
         allowsMultipleSelection: maxCount > 1,

@@ -76,6 +76,12 @@ describe("picking", () => {
   });
 
   describeOnPlatform("android", () => {
+    it("offers Settings when the camera's storage permission is denied", async () => {
+      imagePicker.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+      await press("Add photo", "Take a photo");
+      expectTexts("Allow photo access in Settings", "Open Settings");
+    });
+
     async function interruptPick(...photos) {
       imagePicker.launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
       await press("Add photo", "Choose from library");

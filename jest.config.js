@@ -2,6 +2,8 @@ import { resolve } from "node:path";
 
 // Far from the test schools, so that code which depends on the phone's zone fails.
 process.env.TZ = "America/Los_Angeles";
+// As in an exported bundle.
+process.env.EXPO_BASE_URL = "/app";
 
 function defineProject(platform) {
   return {

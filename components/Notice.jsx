@@ -4,6 +4,7 @@ import { Icon } from "@/components/Icon";
 import { Row } from "@/components/layout/Row";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 
 export const TONE_ICONS = {
   success: "checkmark-circle",
@@ -15,6 +16,7 @@ export const TONE_ICONS = {
 /** An inline message, with optional buttons as children. Renders nothing without `message`. */
 export function Notice({ message, title, tone = "danger", children }) {
   const palette = usePalette();
+  useErrorAnnouncement(tone === "danger" && message);
   if (!message) return null;
   return (
     <View

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { usePalette } from "@/contexts/PaletteContext";
 
@@ -33,7 +33,8 @@ export function StackContainer({ screens, sideRail, ...containerProps }) {
   const linking = {
     prefixes: ["chalkpost://"],
     config: {
-      path: process.env.EXPO_BASE_URL || undefined,
+      // Expo also inlines the web build's base URL into phone bundles.
+      path: (Platform.OS === "web" && process.env.EXPO_BASE_URL) || undefined,
       initialRouteName: screens[0].name,
       screens: toLinkingScreens(screens),
     },

@@ -48,9 +48,10 @@ async function requireAvailableDates(tx, actor, cover, ownAssignmentIds) {
   if (cover.ends_on < actor.today)
     throw new ValidationError({ ends_on: "The last day can't be in the past" });
   const overlap = await tx.queryRow(sql`
-    SELECT starts_on, ends_on FROM teacher_assignments
+    SELECT starts_on, ends_on FROM teacher_assignments a
+    JOIN classes c ON c.id = a.class_id AND c.archived_on IS NULL
     WHERE staff_id = ${cover.staff_id} AND covers_staff_id = ${cover.covers_staff_id}
-      AND dates && daterange(${cover.starts_on}, ${cover.ends_on}, '[]') AND id <> ALL (${ownAssignmentIds})`);
+      AND dates && daterange(${cover.starts_on}, ${cover.ends_on}, '[]') AND a.id <> ALL (${ownAssignmentIds})`);
   if (overlap) {
     throw new ValidationError({
       staff_id: `They already cover this teacher (${describeDates(overlap)}). Change those dates instead.`,

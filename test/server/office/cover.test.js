@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   buildMarks,
   buildRegisterKey,
+  createEntry,
   listFieldValues,
   saveRegister,
 } from "../../support/apiRequests.js";
@@ -144,4 +145,13 @@ test("another school's cover and staff answer 404", async () => {
 
   assertStatus(await otherAdmin.client.delete(coverPath), 404);
   assertStatus(await postCover({ staff_id: otherAdmin.id }), 404);
+});
+
+test("cover can still be extended after one of its classes is archived", async () => {
+  const { admin, teacher, otherClass } = await createCover();
+  await createEntry(teacher, otherClass);
+  await admin.client.requestBody("DELETE", `/admin/classes/${otherClass.id}`);
+
+  const [coverId] = await listFieldValues(admin, "/admin/cover", "id");
+  assertStatus(await admin.client.patch(`/admin/cover/${coverId}`, { ends_on: "2027-01-22" }), 200);
 });

@@ -38,10 +38,12 @@ export async function renewLink({ db }, link) {
       "The school isn't sending e-mails at the moment. Please contact the school office.",
     );
   await consumeRateLimit(db, RENEWAL_LIMIT, parent.userId, parent.now);
-  await db.execute(
-    sql`UPDATE family_mails SET due_at = ${parent.now}, failure_count = 0 WHERE id = ${mail.id}`,
-  );
-  await wakeSender(db);
+  await db.runTransaction(async (tx) => {
+    await tx.execute(
+      sql`UPDATE family_mails SET due_at = ${parent.now}, failure_count = 0 WHERE id = ${mail.id}`,
+    );
+    await wakeSender(tx);
+  });
   return {
     view: "status",
     link,

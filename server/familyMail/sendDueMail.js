@@ -12,7 +12,7 @@ function enqueueSender(db, key, delayMs) {
   return enqueueJob(db, "send_family_mail", {}, { key, delayMs, priority: JOB_PRIORITY.bulkMail });
 }
 
-/** Call after the commit that queued a mail. */
+/** Call in the transaction that queues a mail, or after its commit. */
 export function wakeSender(db) {
   return enqueueSender(db, "send_family_mail:wake", 0);
 }

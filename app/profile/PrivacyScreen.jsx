@@ -7,25 +7,32 @@ const SECTIONS = [
   {
     title: "Where it is kept",
     paragraphs: [
-      "Chalkpost runs on a server that your school or district controls. It has no adverts or trackers, and this app talks to no other server. E-mail leaves through the school's own mail server.",
+      "Chalkpost runs on a server that your school or district controls. It has no adverts or trackers, and this app talks to no other server.",
     ],
   },
   {
     title: "What is held",
     paragraphs: [
       "Students: name, the school's ID, classes, attendance and its notes.",
-      "Guardians: name, relation, e-mail address, phone number, whether mail reaches them, and when they opened or acknowledged a diary entry.",
-      "Staff: name, e-mail address, classes and notification settings. Passwords are stored only as one-way hashes.",
-      "Diary entries, activities, broadcasts, chats and their photos. Location and camera details are removed from every photo.",
+      "Guardians: name, relation, e-mail address, phone number, whether they may be contacted, whether mail reaches them, and which diary entries and messages they have opened.",
+      "Staff: name, e-mail address, classes, notification settings, and which broadcasts and messages they have read. Passwords are stored only as one-way hashes.",
+      "Diary entries, activities, broadcasts, chats and their photos, and earlier versions of entries and registers. Location and camera details are removed from every photo.",
     ],
   },
   {
     title: "Who sees it",
     paragraphs: [
-      "Teachers see the classes that they are assigned to, and their own chats and drafts.",
-      "Parents see what is published to their child's class, and their own chats.",
-      "Admins see the class lists, guardians' contacts and attendance. They can export a student's chats or records only with a reason, and can read archived classes. Both are logged.",
+      "Teachers see the classes that they are assigned to, with guardians' names, phone numbers and who opened each entry, and their own chats and drafts.",
+      "Parents see what is published to their child's class or the whole school, their child's absence notices, and their own chats.",
+      "Admins see the class lists, guardians' contacts and attendance. They decide who teaches a class and who is a guardian, and can download the lists, read archived classes and, with a reason, export a student's chats. Each of those is logged.",
       "Whoever runs the server can read its database and backups. Chats are not end-to-end encrypted.",
+    ],
+  },
+  {
+    title: "In e-mail",
+    paragraphs: [
+      "E-mail leaves through the mail service that the school has chosen. If the school mails families, an e-mail gives the child's name and the title of a post, or says that the child was absent.",
+      "Full texts, chats and photos stay behind a link. It works for 7 days, for anyone who has it.",
     ],
   },
   {
@@ -37,7 +44,8 @@ const SECTIONS = [
   {
     title: "How long",
     paragraphs: [
-      "Records stay until the school removes them. Deleted entries and activities are hidden, not erased. Ask the school office for a copy of a student's data, or to erase it once they have left.",
+      "Records stay until the school removes them. Deleted entries and activities are hidden, not erased.",
+      "Once a student has left, the school office can export all their records or erase them. Erasing does not reach class posts and their photos, backups or e-mail already sent.",
     ],
   },
 ];

@@ -1,0 +1,161 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { Readable } from "node:stream";
+import { after, describe, test } from "node:test";
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_UNPACKED_BYTES,
+  IMPORT_LIMIT_MESSAGES,
+} from "@chalkpost/rules/imports.js";
+import { MAX_PHOTO_BYTES } from "@chalkpost/rules/photos.js";
+import { buildRegisterKey, createImage } from "../../support/apiRequests.js";
+import { createTestClassroom } from "../../support/fixtures.js";
+import { assertErrorCode, assertStatus } from "../../support/responseAssertions.js";
+import { waitUntil } from "../../support/waitUntil.js";
+import { toZip } from "../imports/files.js";
+import { buildUpload } from "../imports/requests.js";
+import { assertPeakMemory, startObservedProcess } from "./support/observedProcess.js";
+import { countStatuses } from "./support/repeat.js";
+import { openRequest, readResponse } from "./support/sendRequest.js";
+import { setUpSecuritySuite } from "./support/suite.js";
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+const server = await setUpSecuritySuite();
+const { admin, teacher, schoolClass, guardians } = await createTestClassroom(server);
+const serverProcess = await startObservedProcess(server);
+const teacherClient = serverProcess.createClient(teacher);
+
+/** Sends only the headers of a POST. Without `byteCount` its body is chunked. */
+function startPost(person, path, contentType, byteCount) {
+  const headers = byteCount && { "Content-Length": byteCount };
+  const request = openRequest(serverProcess.url, person, {
+    method: "POST",
+    path,
+    contentType,
+    headers,
+  });
+  request.flushHeaders();
+  return request;
+}
+
+/** Starts `count` uploads of the largest size, and returns the 20 that are not answered before their bodies. */
+async function holdUploads(person, count) {
+  const requests = Array.from({ length: count }, () =>
+    startPost(person, "/uploads", "image/jpeg", MAX_PHOTO_BYTES),
+  );
+  const refusalStatuses = [];
+  for (const request of requests) {
+    request.once("response", ({ statusCode }) => {
+      if (request.writableEnded) return;
+      refusalStatuses.push(statusCode);
+      request.destroy();
+    });
+  }
+  await waitUntil(() => refusalStatuses.length === count - 20);
+  return { refusalStatuses, heldRequests: requests.filter((request) => !request.destroyed) };
+}
+
+describe("a process with a capped heap", () => {
+  after(serverProcess.stop);
+
+  test("refuses headers over 16 kB", async () => {
+    assertStatus(await teacherClient.get("/me", { padding: "x".repeat(16 * KILOBYTE) }), 431);
+  });
+
+  for (const [path, contentType] of [
+    ["/auth/login", "application/json"],
+    ["/auth/login", "text/plain"],
+    ["/family/secret", "application/x-www-form-urlencoded"],
+    ["/family/secret/mail", "multipart/form-data"],
+  ]) {
+    test(`refuses over 256 kB of ${contentType} at ${path} before it is sent`, async () => {
+      const request = startPost({}, path, contentType, 256 * KILOBYTE + 1);
+      assert.equal((await readResponse(request)).status, 413);
+    });
+  }
+
+  test("refuses a body of undeclared length once it passes 256 kB", async () => {
+    const request = startPost({}, "/auth/login", "application/json");
+    request.write(Buffer.alloc(256 * KILOBYTE + 1, " "));
+    assert.equal((await readResponse(request)).status, 413);
+  });
+
+  for (const path of ["/uploads", "/admin/imports"]) {
+    test(`refuses a stranger's file at ${path} before it is sent`, async () => {
+      const request = startPost({}, path, "multipart/form-data; boundary=x", MEGABYTE);
+      const { status } = await readResponse(request);
+      request.destroy();
+      assert.equal(status, 401);
+    });
+  }
+
+  test("refuses 20 concurrent registers of 80,000 invalid marks each", async () => {
+    const register = { ...buildRegisterKey(schoolClass), marks: Array(80000).fill({}) };
+    assert.deepEqual(await countStatuses(20, () => teacherClient.put("/attendance", register)), {
+      422: 20,
+    });
+  });
+
+  test("refuses import options with a million invalid items", async () => {
+    const upload = buildUpload("Name", { leavers: Array(1000000).fill(0) });
+    assertStatus(await serverProcess.createClient(admin).post("/admin/imports", upload), 422);
+  });
+
+  test("closes a socket on a frame over 32 kB", async () => {
+    const { socket } = await teacherClient.openSocket();
+    socket.send(Buffer.alloc(32 * KILOBYTE + 1));
+    assert.equal((await once(socket, "close"))[0], 1009);
+  });
+
+  test("refuses a photo of 600 MB without keeping it", async () => {
+    const request = startPost(teacher, "/uploads", "image/jpeg");
+    Readable.from(Array(600).fill(Buffer.alloc(MEGABYTE))).pipe(request);
+    assert.equal((await readResponse(request)).status, 413);
+  });
+
+  test("refuses a small file of over 50 megapixels", async () => {
+    const png = await createImage({ width: 7100, height: 7100 })
+      .png({ compressionLevel: 1 })
+      .toBuffer();
+    assertErrorCode(await teacherClient.post("/uploads", png), 422, "invalid_photo");
+  });
+
+  test("reads 20 of one account's 100 concurrent photos of 10 MB", async () => {
+    const { refusalStatuses, heldRequests } = await holdUploads(guardians[0], 100);
+    const bytes = Buffer.alloc(MAX_PHOTO_BYTES);
+    const statuses = await countStatuses(20, (index) =>
+      readResponse(heldRequests[index].end(bytes)),
+    );
+
+    assert.deepEqual(new Set(refusalStatuses), new Set([429]));
+    assert.deepEqual(statuses, { 422: 20 });
+  });
+
+  test("takes an account's photos again once its stalled uploads are cut off", async () => {
+    const { heldRequests } = await holdUploads(guardians[1], 21);
+    for (const request of heldRequests) request.destroy();
+
+    const client = serverProcess.createClient(guardians[1]);
+    const photo = await createImage().jpeg().toBuffer();
+    assert.ok(await waitUntil(async () => (await client.post("/uploads", photo)).status === 201));
+  });
+
+  for (const [limitName, createFile] of Object.entries({
+    bytes: () => Buffer.alloc(MAX_IMPORT_BYTES + 1, "a"),
+    unpackedBytes: () => toZip({ "users.csv": new Uint8Array(MAX_UNPACKED_BYTES + 1) }),
+    rows: () => `Student name,Class\n${"Noor Aziz,5B\n".repeat(MAX_IMPORT_ROWS + 100)}`,
+  })) {
+    test(`refuses an import over its limit of ${limitName}`, async () => {
+      const { body } = await serverProcess
+        .createClient(admin)
+        .post("/admin/imports", buildUpload(createFile()));
+      assert.equal(body.error.message, IMPORT_LIMIT_MESSAGES[limitName]);
+    });
+  }
+
+  test("stays under 600 MB throughout", (testContext) =>
+    assertPeakMemory(testContext, serverProcess, 600));
+});

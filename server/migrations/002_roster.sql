@@ -89,7 +89,8 @@ CREATE TABLE enrolments (
   starts_on date NOT NULL,
   ends_on date,
   dates daterange NOT NULL GENERATED ALWAYS AS (daterange(starts_on, ends_on + 1)) STORED,
-  CONSTRAINT enrolments_no_overlap EXCLUDE USING gist (student_id WITH =, dates WITH &&),
+  -- Not on `dates`, or the planner would answer `dates @> day` for one class by reading every school's entries.
+  CONSTRAINT enrolments_no_overlap EXCLUDE USING gist (student_id WITH =, daterange(starts_on, ends_on + 1) WITH &&),
   FOREIGN KEY (school_id, student_id) REFERENCES students (school_id, id) ON DELETE CASCADE,
   FOREIGN KEY (school_id, class_id) REFERENCES classes (school_id, id)
 );

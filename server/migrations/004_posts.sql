@@ -42,6 +42,7 @@ CREATE TABLE broadcasts (
   FOREIGN KEY (school_id, author_id) REFERENCES staff_users (school_id, id)
 );
 CREATE INDEX ON broadcasts (school_id, sent_at, id);
+CREATE INDEX ON broadcasts (school_id, class_id, sent_at);
 
 CREATE TABLE broadcast_reads (
   broadcast_id uuid NOT NULL REFERENCES broadcasts,

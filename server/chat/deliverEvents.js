@@ -1,8 +1,9 @@
 import { sql } from "../database/sql.js";
 import { sendFrameToAll } from "../realtime/connectionRegistry.js";
 import { MESSAGE_COLUMNS } from "./messages.js";
+import { takeOwnBatch } from "./ownBatches.js";
 
-export async function deliverMessages({ db, clock, connections }, { messageIds }) {
+async function loadDeliveries({ db, clock }, messageIds) {
   const rows = await db.queryRows(sql`
     SELECT ${MESSAGE_COLUMNS}, access.staff_id, access.parent_user_id
     FROM chat_messages m
@@ -10,10 +11,20 @@ export async function deliverMessages({ db, clock, connections }, { messageIds }
     JOIN thread_access(${clock.now()}) access ON access.thread_id = t.id
     WHERE m.id = ANY (${messageIds})
     ORDER BY m.seq`);
-  for (const { staff_id: staffId, parent_user_id: parentUserId, ...message } of rows) {
+  return rows.map(({ staff_id, parent_user_id, ...message }) => ({
+    message,
+    thread: { staff_id, parent_user_id },
+  }));
+}
+
+export async function deliverMessages(context, { messageIds }) {
+  const { connections } = context;
+  const deliveries =
+    (await takeOwnBatch(messageIds)) ?? (await loadDeliveries(context, messageIds));
+  for (const { message, thread } of deliveries) {
     const readers = [
-      ...connections.getByUser(staffId, "staff"),
-      ...connections.getByUser(parentUserId, "parent"),
+      ...connections.getByUser(thread.staff_id, "staff"),
+      ...connections.getByUser(thread.parent_user_id, "parent"),
     ];
     sendFrameToAll(readers, { type: "message.new", message });
   }

@@ -27,7 +27,7 @@ export const chatFrames = {
     schema: v.object({ ...messageMarkSchema.entries, thread_id: idSchema }),
     handle({ db, clock }, connection, frame) {
       const actor = { ...connection.actor, now: clock.now() };
-      return db.runTransaction((tx) => markMessages(tx, actor, frame.thread_id, frame));
+      return markMessages(db, actor, frame.thread_id, frame);
     },
   },
 };

@@ -7,22 +7,29 @@ const MESSAGE_LIMIT = { maxAttempts: 20000, windowMs: HOUR_MS };
 // The ids of one batch must fit in an 8,000-byte NOTIFY.
 const MAX_BATCH_SIZE = 150;
 
+// With two queues, one batch is checked and inserted while the other waits for the disk.
+const QUEUE_COUNT = 2;
+
 // SQLSTATE classes that one message can cause: data exception, constraint violation, deadlock.
 const MESSAGE_FAULT_CODE = /^(22|23|40)/;
 
-/**
- * Returns `sendMessage(actor, input)`, which resolves to the committed message. Messages that arrive
- * while a transaction is in flight share the next one, because each NOTIFY's commit takes a
- * database-wide lock.
- */
-export function createMessageWriter(db, clock) {
-  const messageCounter = createRateCounter(MESSAGE_LIMIT);
+/** If another process has just stored one of the client_ids, a second attempt finds its message. */
+async function storeWithRetry(db, requests, now) {
+  try {
+    return await storeMessages(db, requests, now);
+  } catch (error) {
+    if (error.constraint !== "chat_messages_client_id_key") throw error;
+    return storeMessages(db, requests, now);
+  }
+}
+
+function createWriteQueue(db, clock) {
   const queue = [];
   let isWriting = false;
 
   async function writeBatch(requests) {
     try {
-      const results = await db.runTransaction((tx) => storeMessages(tx, requests, clock.now()));
+      const results = await storeWithRetry(db, requests, clock.now());
       results.forEach((result, index) =>
         result instanceof Error ? requests[index].reject(result) : requests[index].resolve(result),
       );
@@ -40,10 +47,26 @@ export function createMessageWriter(db, clock) {
     isWriting = false;
   }
 
-  return async function sendMessage(actor, input) {
-    messageCounter.consumeAttempt(actor.userId, clock.now());
+  return function enqueueMessage(actor, input) {
     if (!isWriting) setImmediate(drainQueue);
     isWriting = true;
     return new Promise((resolve, reject) => queue.push({ actor, input, resolve, reject }));
+  };
+}
+
+/**
+ * Returns `sendMessage(actor, input)`, which resolves to the committed message. Messages that arrive
+ * while a batch is in flight share the next commit, because each NOTIFY's commit takes a
+ * database-wide lock.
+ */
+export function createMessageWriter(db, clock) {
+  const messageCounter = createRateCounter(MESSAGE_LIMIT);
+  const queues = Array.from({ length: QUEUE_COUNT }, () => createWriteQueue(db, clock));
+
+  return async function sendMessage(actor, input) {
+    messageCounter.consumeAttempt(actor.userId, clock.now());
+    // A sender always uses the same queue, so their messages keep their order.
+    const enqueueMessage = queues[Number.parseInt(actor.userId.slice(-2), 16) % QUEUE_COUNT];
+    return enqueueMessage(actor, input);
   };
 }

@@ -1,8 +1,8 @@
 import { MESSAGE_PAGE_SIZE } from "@chalkpost/rules/chat.js";
 import { getThreadReaderId } from "../access/policy.js";
-import { emptySql, sql } from "../database/sql.js";
+import { emptySql, joinSql, sql } from "../database/sql.js";
 import { toPage } from "../http/pagination.js";
-import { publishDataChange, publishEvent } from "../realtime/publishEvent.js";
+import { buildDataChangeSql, buildEventSql } from "../realtime/publishEvent.js";
 import { getOtherRole, SIDE_COLUMNS } from "./sides.js";
 import { requireReadableThread } from "./threads.js";
 
@@ -29,30 +29,24 @@ export async function listMessages(db, actor, threadId, query) {
 }
 
 /** Records that the actor has received, or read, everything up to `seq`. A lower `seq` changes nothing. */
-export async function markMessages(tx, actor, threadId, { seq, status }) {
-  const threadAccess = await requireReadableThread(tx, actor, threadId);
+export async function markMessages(db, actor, threadId, { seq: requestedSeq, status }) {
+  const thread = await requireReadableThread(db, actor, threadId);
+  const seq = Math.min(requestedSeq, thread.last_seq);
   const { deliveredSeq, readSeq } = SIDE_COLUMNS[actor.role];
   const isRead = status === "read";
-  const markedSeq = sql`least(${seq}, last_seq)`;
-  const marked = await tx.queryRow(sql`
-    UPDATE chat_threads
-    SET ${deliveredSeq} = greatest(${deliveredSeq}, ${markedSeq}) ${isRead ? sql`, ${readSeq} = ${markedSeq}` : emptySql}
-    WHERE id = ${threadId} AND ${isRead ? readSeq : deliveredSeq} < ${markedSeq}
-    RETURNING ${markedSeq} AS seq`);
-  if (!marked) return;
 
   const senderRole = getOtherRole(actor.role);
-  await publishEvent(tx, "messages.marked", {
-    senderId: getThreadReaderId(threadAccess, senderRole),
-    senderRole,
-    threadId,
-    seq: marked.seq,
-    status,
-  });
-  if (isRead && actor.role === "staff")
-    await publishDataChange(tx, {
-      schoolId: actor.schoolId,
-      userId: actor.userId,
-      topics: ["threads"],
-    });
+  const senderId = getThreadReaderId(thread, senderRole);
+  const events = [
+    buildEventSql("messages.marked", { senderId, senderRole, threadId, seq, status }),
+  ];
+  if (isRead && actor.role === "staff") {
+    const { schoolId, userId } = actor;
+    events.push(buildDataChangeSql({ schoolId, userId, topics: ["threads"] }));
+  }
+  await db.execute(sql`
+    UPDATE chat_threads
+    SET ${deliveredSeq} = greatest(${deliveredSeq}, ${seq}) ${isRead ? sql`, ${readSeq} = ${seq}` : emptySql}
+    WHERE id = ${threadId} AND ${isRead ? readSeq : deliveredSeq} < ${seq}
+    RETURNING ${joinSql(events)}`);
 }

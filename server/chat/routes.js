@@ -91,7 +91,7 @@ export function registerChatRoutes(app, { db, sendMessage }) {
         response: { 204: NO_CONTENT },
       },
       async handler({ actor, params, body }, reply) {
-        await db.runTransaction((tx) => markMessages(tx, actor, params.id, body));
+        await markMessages(db, actor, params.id, body);
         return reply.code(204).send();
       },
     });

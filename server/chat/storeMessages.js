@@ -2,47 +2,41 @@ import { randomUUID } from "node:crypto";
 import { CLOSED_THREAD_MESSAGE } from "@chalkpost/rules/chat.js";
 import { getThreadReaderId, requireThreadReader } from "../access/policy.js";
 import { sql } from "../database/sql.js";
-import { ForbiddenError, HttpError } from "../http/errors.js";
-import { recordNotifications } from "../notifications/recordNotifications.js";
+import { ForbiddenError, HttpError, NotFoundError } from "../http/errors.js";
 import { attachMessagePhoto } from "../photos/attachPhotos.js";
-import { publishEvent } from "../realtime/publishEvent.js";
+import { insertMessages } from "./insertMessages.js";
 import { MESSAGE_COLUMNS } from "./messages.js";
 import { getOtherRole } from "./sides.js";
 
-const getDeduplicationKey = (senderId, clientId) => `${senderId} ${clientId}`;
-
-// Numbering under the thread's row lock makes seq follow commit order. Locking by id avoids deadlocks.
-async function lockThreads(tx, requests, now) {
-  const rows = await tx.queryRows(sql`
-    SELECT t.school_id, t.last_seq, access.*
-    FROM chat_threads t JOIN thread_access(${now}) access ON access.thread_id = t.id
-    WHERE t.id = ANY (${requests.map(({ input }) => input.thread_id)})
-    ORDER BY t.id
-    FOR NO KEY UPDATE OF t`);
-  return new Map(rows.map((row) => [row.thread_id, row]));
+/** For each request, its thread_access row with the `stored_message` that has its client_id, if any. */
+function loadThreads(db, requests, now) {
+  const keys = requests.map(({ actor, input }, index) => ({
+    index,
+    thread_id: input.thread_id,
+    sender_id: actor.userId,
+    client_id: input.client_id,
+  }));
+  return db.queryRows(sql`
+    SELECT access.*, (
+      SELECT to_json(stored) FROM (
+        SELECT ${MESSAGE_COLUMNS} FROM chat_messages m JOIN chat_threads t ON t.id = m.thread_id
+        WHERE m.sender_id = request.sender_id AND m.client_id = request.client_id
+      ) stored
+    ) AS stored_message
+    FROM json_to_recordset(${JSON.stringify(keys)}) AS request (index integer, thread_id uuid, sender_id uuid, client_id uuid)
+    LEFT JOIN LATERAL (SELECT * FROM thread_access(${now}) WHERE thread_id = request.thread_id LIMIT 1) access ON true
+    ORDER BY request.index`);
 }
 
-async function findStoredMessages(tx, requests) {
-  const rows = await tx.queryRows(sql`
-    SELECT ${MESSAGE_COLUMNS}
-    FROM unnest(${requests.map(({ actor }) => actor.userId)}::uuid[], ${requests.map(({ input }) => input.client_id)}::uuid[])
-      AS request (sender_id, client_id)
-    JOIN chat_messages m USING (sender_id, client_id)
-    JOIN chat_threads t ON t.id = m.thread_id`);
-  return new Map(rows.map((row) => [getDeduplicationKey(row.sender_id, row.client_id), row]));
-}
-
-async function buildMessage(tx, { actor, input }, thread, now) {
+async function buildDelivery(db, { actor, input }, thread, now) {
   requireThreadReader(actor, thread);
   if (!thread.is_open) throw new ForbiddenError(CLOSED_THREAD_MESSAGE, "thread_closed");
-  if (input.photo_key) await attachMessagePhoto(tx, { ...actor, now }, input.photo_key);
+  if (input.photo_key) await attachMessagePhoto(db, { ...actor, now }, input.photo_key);
 
-  thread.last_seq += 1;
-  const recipientRole = getOtherRole(actor.role);
-  return {
+  const message = {
     id: randomUUID(),
     thread_id: input.thread_id,
-    seq: thread.last_seq,
+    seq: null,
     sender_role: actor.role,
     sender_id: actor.userId,
     text: input.text,
@@ -50,59 +44,26 @@ async function buildMessage(tx, { actor, input }, thread, now) {
     client_id: input.client_id,
     created_at: now,
     status: "sent",
-    class_id: thread.current_class_id,
-    recipient_role: recipientRole,
-    recipient_id: getThreadReaderId(thread, recipientRole),
   };
+  const role = getOtherRole(actor.role);
+  return { message, thread, recipient: { role, id: getThreadReaderId(thread, role) } };
 }
 
-async function insertMessages(tx, messages, now) {
-  const pluck = (field) => messages.map((message) => message[field]);
-  await tx.execute(sql`
-    WITH message AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(messages)}) AS (
-        id uuid, thread_id uuid, seq integer, sender_role text, sender_id uuid, text text, photo_key text,
-        client_id uuid, class_id uuid)
-    ),
-    inserted AS (
-      INSERT INTO chat_messages (id, thread_id, seq, sender_role, sender_id, text, photo_key, client_id, created_at)
-      SELECT id, thread_id, seq, sender_role, sender_id, text, photo_key, client_id, ${now} FROM message
-    )
-    UPDATE chat_threads t SET last_seq = latest.seq, last_message_at = ${now}, class_id = latest.class_id
-    FROM (SELECT thread_id, class_id, max(seq) AS seq FROM message GROUP BY thread_id, class_id) latest
-    WHERE t.id = latest.thread_id`);
-  await recordNotifications(tx, {
-    kind: "message",
-    now,
-    recipients: sql`
-      SELECT * FROM unnest(${pluck("recipient_id")}::uuid[], ${pluck("recipient_role")}::text[], ${pluck("id")}::uuid[])
-        AS recipient (user_id, role, item_id)`,
-  });
-  await publishEvent(tx, "messages.stored", { messageIds: pluck("id") });
-}
-
-/**
- * Stores `requests`, each `{ actor, input }`, in one transaction. Returns for each the message,
- * new or previously stored under its client_id, or the HttpError that refuses it.
- */
-export async function storeMessages(tx, requests, now) {
-  const threadsById = await lockThreads(tx, requests, now);
-  const messagesByKey = await findStoredMessages(tx, requests);
-  const newMessages = [];
+async function storeBatch(db, requests, now) {
+  const threads = await loadThreads(db, requests, now);
+  const messagesByKey = new Map();
+  const deliveries = [];
   const results = [];
 
-  for (const request of requests) {
-    const key = getDeduplicationKey(request.actor.userId, request.input.client_id);
+  for (const [index, request] of requests.entries()) {
+    const key = `${request.actor.userId} ${request.input.client_id}`;
+    const stored = threads[index].stored_message;
+    if (stored) messagesByKey.set(key, { ...stored, created_at: new Date(stored.created_at) });
     try {
       if (!messagesByKey.has(key)) {
-        const message = await buildMessage(
-          tx,
-          request,
-          threadsById.get(request.input.thread_id),
-          now,
-        );
-        messagesByKey.set(key, message);
-        newMessages.push(message);
+        const delivery = await buildDelivery(db, request, threads[index], now);
+        messagesByKey.set(key, delivery.message);
+        deliveries.push(delivery);
       }
       results.push(messagesByKey.get(key));
     } catch (error) {
@@ -111,6 +72,17 @@ export async function storeMessages(tx, requests, now) {
     }
   }
 
-  if (newMessages.length > 0) await insertMessages(tx, newMessages, now);
-  return results;
+  if (deliveries.length > 0) await insertMessages(db, deliveries, now);
+  return results.map((result) => (result.seq === null ? new NotFoundError() : result));
+}
+
+/**
+ * Stores `requests`, each `{ actor, input }`, with one commit. Returns for each the message,
+ * new or previously stored under its client_id, or the HttpError that refuses it.
+ */
+export function storeMessages(db, requests, now) {
+  // Without photos to attach, a batch has a single write and needs no BEGIN or COMMIT round trip.
+  return requests.some(({ input }) => input.photo_key)
+    ? db.runTransaction((tx) => storeBatch(tx, requests, now))
+    : storeBatch(db, requests, now);
 }

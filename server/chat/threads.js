@@ -53,9 +53,8 @@ export async function listThreads(db, actor, threadId = null) {
 
 export async function requireReadableThread(db, actor, threadId) {
   const threadAccess = await db.queryRow(sql`
-    SELECT access.*, t.school_id
-    FROM chat_threads t JOIN thread_access(${actor.now}) access ON access.thread_id = t.id
-    WHERE t.id = ${threadId}`);
+    SELECT *, (SELECT last_seq FROM chat_threads WHERE id = thread_id)
+    FROM thread_access(${actor.now}) WHERE thread_id = ${threadId}`);
   return requireThreadReader(actor, threadAccess);
 }
 

@@ -34,6 +34,6 @@ CREATE TABLE chat_messages (
   created_at timestamptz(3) NOT NULL,
   CHECK (num_nonnulls(text, photo_key) > 0),
   UNIQUE (thread_id, seq),
-  UNIQUE (sender_id, client_id)
+  CONSTRAINT chat_messages_client_id_key UNIQUE (sender_id, client_id)
 );
 CREATE INDEX ON chat_messages (photo_key) WHERE photo_key IS NOT NULL;

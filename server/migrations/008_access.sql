@@ -10,10 +10,11 @@ RETURNS TABLE (school_id uuid, staff_id uuid, class_id uuid, role text, covers_s
 LANGUAGE sql STABLE AS $$
   SELECT a.school_id, a.staff_id, a.class_id, a.role, a.covers_staff_id
   FROM teacher_assignments a
-  JOIN schools s ON s.id = a.school_id
-  JOIN classes c ON c.id = a.class_id AND c.archived_on IS NULL
-  JOIN staff_users u ON u.id = a.staff_id AND u.active
-  WHERE a.covers_staff_id IS NULL OR a.dates @> school_date(instant, s.timezone)
+  -- Subqueries instead of joins, so that each is one index lookup and the school is read only for cover.
+  WHERE (SELECT archived_on IS NULL FROM classes WHERE id = a.class_id)
+    AND (SELECT active FROM staff_users WHERE id = a.staff_id)
+    AND (a.covers_staff_id IS NULL
+         OR a.dates @> (SELECT school_date(instant, timezone) FROM schools WHERE id = a.school_id))
 $$;
 
 -- Guardians of active students. A restriction extends to the same account's other children in that class.
@@ -81,9 +82,10 @@ $$;
 
 -- staff_id and parent_user_id are null for a side that may no longer read the thread.
 CREATE FUNCTION thread_access(instant timestamptz)
-RETURNS TABLE (thread_id uuid, staff_id uuid, parent_user_id uuid, current_class_id uuid, is_open boolean)
+RETURNS TABLE (thread_id uuid, school_id uuid, staff_id uuid, parent_user_id uuid,
+               current_class_id uuid, is_open boolean)
 LANGUAGE sql STABLE AS $$
-  SELECT t.id,
+  SELECT t.id, t.school_id,
          CASE WHEN assigned.class_ids && ARRAY[t.class_id, g.class_id] THEN t.staff_id END,
          g.parent_user_id,
          g.class_id,

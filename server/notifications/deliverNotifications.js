@@ -4,7 +4,7 @@ import { sendPushes } from "./sendPushes.js";
 
 export async function deliverNotifications(context, { ids }) {
   const notifications = await context.db.queryRows(
-    sql`SELECT * FROM notifications WHERE id = ANY (${ids}) ORDER BY id`,
+    sql`SELECT id, role, kind FROM notifications WHERE id = ANY (${ids}) ORDER BY id`,
   );
   await enqueueFamilyMail(context, notifications);
   if (context.pushChannel) await sendPushes(context, notifications);

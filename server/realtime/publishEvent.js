@@ -2,7 +2,7 @@ import { sql } from "../database/sql.js";
 
 export const EVENT_CHANNEL = "chalkpost_events";
 
-function buildEventSql(type, payload) {
+export function buildEventSql(type, payload) {
   return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify({ type, payload })})`;
 }
 

@@ -56,7 +56,7 @@ export function getThreadReaderId(threadAccess, role) {
   return role === "staff" ? threadAccess.staff_id : threadAccess.parent_user_id;
 }
 
-/** Returns `threadAccess`, a thread_access row with the thread's school_id, if the actor may read it. */
+/** Returns `threadAccess`, a thread_access row, if the actor may read it. */
 export function requireThreadReader(actor, threadAccess) {
   if (threadAccess && getThreadReaderId(threadAccess, actor.role) === actor.userId)
     return threadAccess;

@@ -1,5 +1,5 @@
+import { randomUUID } from "node:crypto";
 import { formatDate } from "@chalkpost/rules/schoolTime.js";
-import { classResource } from "../admin/classes.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { sql } from "../database/sql.js";
 import { YEAR_END_ACTION } from "./getSchoolYear.js";
@@ -20,26 +20,30 @@ function deleteReplacedEnrolments(tx, archivedClassIds) {
       AND EXISTS (SELECT FROM enrolments WHERE student_id = e.student_id AND dates @> e.starts_on)`);
 }
 
-/** Copies teachers and timetable. Cover ends with the old class. */
-async function copyStaffing(tx, sourceClassId, classId) {
+/** Copies teachers and timetable from each class's staffing_class_id. Cover ends with the old class. */
+async function copyStaffing(tx, newClassesSql) {
   await tx.execute(sql`
     INSERT INTO teacher_assignments (school_id, staff_id, class_id, role)
-    SELECT school_id, staff_id, ${classId}, role
-    FROM teacher_assignments WHERE class_id = ${sourceClassId} AND covers_staff_id IS NULL`);
+    SELECT school_id, staff_id, new_class.id, role
+    FROM ${newClassesSql} JOIN teacher_assignments ON class_id = staffing_class_id AND covers_staff_id IS NULL`);
   await tx.execute(sql`
     INSERT INTO periods (school_id, class_id, weekday, index, subject, teacher_id, starts, ends)
-    SELECT school_id, ${classId}, weekday, index, subject, teacher_id, starts, ends
-    FROM periods WHERE class_id = ${sourceClassId} AND archived_at IS NULL`);
+    SELECT school_id, new_class.id, weekday, index, subject, teacher_id, starts, ends
+    FROM ${newClassesSql} JOIN periods ON class_id = staffing_class_id AND archived_at IS NULL`);
 }
 
-async function createNewClass(tx, actor, newClass) {
-  const classId = await classResource.create(tx, actor, { name: newClass.label });
+async function createNewClasses(tx, actor, newClasses) {
+  const rows = newClasses.map((newClass) => ({ ...newClass, id: randomUUID() }));
+  const newClassesSql = sql`
+    json_to_recordset(${JSON.stringify(rows)}) AS new_class (id uuid, label text, staffing_class_id uuid, enrolments json)`;
+  await tx.execute(sql`
+    INSERT INTO classes (id, school_id, name, label) SELECT id, ${actor.schoolId}, label, label FROM ${newClassesSql}`);
   await tx.execute(sql`
     INSERT INTO enrolments (school_id, class_id, student_id, roll_no, starts_on, ends_on)
-    SELECT ${actor.schoolId}, ${classId}, e.*
-    FROM json_to_recordset(${JSON.stringify(newClass.enrolments)})
-      AS e (student_id uuid, roll_no integer, starts_on date, ends_on date)`);
-  if (newClass.staffing_class_id) await copyStaffing(tx, newClass.staffing_class_id, classId);
+    SELECT ${actor.schoolId}, new_class.id, e.*
+    FROM ${newClassesSql},
+         json_to_recordset(new_class.enrolments) AS e (student_id uuid, roll_no integer, starts_on date, ends_on date)`);
+  await copyStaffing(tx, newClassesSql);
 }
 
 function summarizePlan(plan) {
@@ -57,7 +61,7 @@ export async function applyYearEnd(tx, actor, input) {
 
   const archivedClassIds = plan.archived_classes.map(({ id }) => id);
   await archiveClasses(tx, archivedClassIds, plan);
-  for (const newClass of plan.new_classes) await createNewClass(tx, actor, newClass);
+  await createNewClasses(tx, actor, plan.new_classes);
   await deleteReplacedEnrolments(tx, archivedClassIds);
   await recordAuditEntry(tx, actor, { action: YEAR_END_ACTION, summary: summarizePlan(plan) });
   return plan;

@@ -30,6 +30,7 @@ CREATE TABLE teacher_assignments (
   FOREIGN KEY (school_id, covers_staff_id) REFERENCES staff_users (school_id, id),
   FOREIGN KEY (school_id, class_id) REFERENCES classes (school_id, id) ON DELETE CASCADE
 );
+CREATE INDEX ON teacher_assignments (school_id);
 CREATE INDEX ON teacher_assignments (class_id);
 CREATE UNIQUE INDEX teacher_assignments_class_teacher_key ON teacher_assignments (class_id)
   WHERE role = 'class' AND covers_staff_id IS NULL;
@@ -89,11 +90,13 @@ CREATE TABLE enrolments (
   starts_on date NOT NULL,
   ends_on date,
   dates daterange NOT NULL GENERATED ALWAYS AS (daterange(starts_on, ends_on + 1)) STORED,
-  -- Not on `dates`, or the planner would answer `dates @> day` for one class by reading every school's entries.
-  CONSTRAINT enrolments_no_overlap EXCLUDE USING gist (student_id WITH =, daterange(starts_on, ends_on + 1) WITH &&),
+  -- On expressions, so that the planner cannot pick this index: it is several times slower than those below.
+  CONSTRAINT enrolments_no_overlap
+    EXCLUDE USING gist (uuid_send(student_id) WITH =, daterange(starts_on, ends_on + 1) WITH &&),
   FOREIGN KEY (school_id, student_id) REFERENCES students (school_id, id) ON DELETE CASCADE,
   FOREIGN KEY (school_id, class_id) REFERENCES classes (school_id, id)
 );
+CREATE INDEX ON enrolments (school_id);
 CREATE INDEX ON enrolments (class_id);
 CREATE INDEX ON enrolments (student_id, starts_on);
 

@@ -5,6 +5,7 @@ CREATE TABLE uploads (
   created_at timestamptz NOT NULL,
   attached_at timestamptz
 );
+CREATE INDEX ON uploads (uploader_id);
 
 CREATE TABLE activities (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

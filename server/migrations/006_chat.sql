@@ -21,6 +21,8 @@ CREATE TABLE chat_threads (
   FOREIGN KEY (school_id, class_id) REFERENCES classes (school_id, id)
 ) WITH (fillfactor = 70);
 CREATE INDEX ON chat_threads (guardian_id);
+CREATE INDEX ON chat_threads (student_id);
+CREATE INDEX ON chat_threads (class_id);
 
 CREATE TABLE chat_messages (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

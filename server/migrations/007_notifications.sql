@@ -10,6 +10,8 @@ CREATE TABLE notifications (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (user_id, id);
+-- For erasure: the kinds whose item is about one student.
+CREATE INDEX ON notifications (item_id) WHERE kind IN ('message', 'absence', 'absence_cleared');
 
 CREATE TABLE absence_notices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -22,7 +22,7 @@ CREATE FUNCTION current_guardians(instant timestamptz)
 RETURNS TABLE (school_id uuid, timezone text, guardian_id uuid, parent_user_id uuid,
                student_id uuid, class_id uuid, joined_on date, restricted boolean)
 LANGUAGE sql STABLE AS $$
-  SELECT g.school_id, s.timezone, g.id, g.parent_user_id, g.student_id, e.class_id, e.starts_on,
+  SELECT e.school_id, s.timezone, g.id, g.parent_user_id, g.student_id, e.class_id, e.starts_on,
          g.restricted OR EXISTS (
            SELECT FROM guardians other
            JOIN enrolments other_enrolment ON other_enrolment.student_id = other.student_id

@@ -21,7 +21,7 @@ async function deleteMarks(tx, studentId) {
 
 async function deleteNotifications(tx, studentId) {
   await tx.execute(sql`
-    DELETE FROM notifications WHERE item_id IN (
+    DELETE FROM notifications WHERE kind IN ('message', 'absence', 'absence_cleared') AND item_id IN (
       SELECT m.id FROM chat_messages m JOIN chat_threads t ON t.id = m.thread_id WHERE t.student_id = ${studentId}
       UNION ALL
       SELECT id FROM absence_notices WHERE student_id = ${studentId})`);

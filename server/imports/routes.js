@@ -2,6 +2,7 @@ import { HOUR_MS } from "@chalkpost/rules/durations.js";
 import { importKindSchema } from "@chalkpost/rules/imports.js";
 import multipart from "@fastify/multipart";
 import * as v from "valibot";
+import { limitConcurrentUploads } from "../access/processLimits.js";
 import { consumeRateLimit } from "../access/rateLimits.js";
 import { sendCsv } from "../http/downloads.js";
 import { idParamsSchema } from "../http/requestSchemas.js";
@@ -14,6 +15,7 @@ import { importResponse, previewResponse } from "./responses.js";
 import { runPlanner } from "./runPlanner.js";
 
 const PREVIEW_LIMIT = { name: "import_preview", maxAttempts: 600, windowMs: HOUR_MS };
+const MAX_CONCURRENT_PREVIEWS = 8;
 
 const downloadSchema = {
   querystring: v.object({ kind: v.optional(importKindSchema, "students") }),
@@ -33,6 +35,7 @@ export async function registerImportRoutes(app, context) {
       response: { 201: previewResponse },
     },
     onRequest: ({ actor }) => consumeRateLimit(db, PREVIEW_LIMIT, actor.userId, actor.now),
+    ...limitConcurrentUploads(MAX_CONCURRENT_PREVIEWS),
     async handler(request, reply) {
       const upload = await readUpload(request);
       const previewJson = await runPlanner({

@@ -9,7 +9,12 @@ import {
   IMPORT_LIMIT_MESSAGES,
 } from "@chalkpost/rules/imports.js";
 import { MAX_PHOTO_BYTES } from "@chalkpost/rules/photos.js";
-import { buildRegisterKey, createImage } from "../../support/apiRequests.js";
+import {
+  buildMessageFrame,
+  buildRegisterKey,
+  createImage,
+  createThread,
+} from "../../support/apiRequests.js";
 import { createTestClassroom } from "../../support/fixtures.js";
 import { assertErrorCode, assertStatus } from "../../support/responseAssertions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -108,6 +113,23 @@ describe("a process with a capped heap", () => {
     const { socket } = await teacherClient.openSocket();
     socket.send(Buffer.alloc(32 * KILOBYTE + 1));
     assert.equal((await once(socket, "close"))[0], 1009);
+  });
+
+  test("disconnects a client that leaves 16 MB of messages unread", async () => {
+    const thread = await createThread(teacher, guardians[2]);
+    const sender = await teacherClient.openSocket();
+    const recipient = await serverProcess.createClient(guardians[2]).openSocket();
+    recipient.socket.pause();
+
+    for (let sentCount = 1; sentCount <= 2000; sentCount += 1) {
+      sender.send(buildMessageFrame(thread, { text: "😀".repeat(2000) }));
+      if (sentCount % 100 === 0)
+        await waitUntil(() => sender.getFrames("message.new").length === sentCount);
+    }
+    recipient.socket.resume();
+
+    await recipient.waitForClose();
+    assert.ok(recipient.getFrames("message.new").length < 2000);
   });
 
   test("refuses a photo of 600 MB without keeping it", async () => {

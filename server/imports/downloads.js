@@ -20,12 +20,13 @@ const TEMPLATE_HEADERS = {
 };
 
 // A restricted guardian is omitted, because an exported list gets used for contacting families.
-function listStudentRows(db, { schoolId, today }) {
+function listStudentRows(db, { schoolId, today, now }) {
   return db.queryRows(sql`
     SELECT s.external_id, s.full_name, (SELECT label FROM classes WHERE id = s.class_id) AS label, s.roll_no,
            g.name, g.relation, (SELECT email FROM users WHERE id = g.parent_user_id) AS email, g.phone
     FROM students_on(${today}) s
     LEFT JOIN guardians g ON g.student_id = s.id AND g.archived_at IS NULL AND NOT g.restricted
+      AND g.id NOT IN (SELECT guardian_id FROM current_guardians(${now}) WHERE school_id = ${schoolId} AND restricted)
     WHERE s.school_id = ${schoolId} AND s.archived_at IS NULL
       AND coalesce(s.ends_on, 'infinity') >= greatest(s.starts_on, ${today})
     ORDER BY label, s.roll_no, s.id, g.name`);

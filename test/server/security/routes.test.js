@@ -142,3 +142,14 @@ test("an import cannot make another school's student a leaver", async (testConte
   const student = await otherSchool.admin.client.read(`/admin/students/${otherSchool.child.id}`);
   assertProperties(student, { active: true, ends_on: null });
 });
+
+test("the roster download omits a guardian who is restricted through a twin", async (testContext) => {
+  testContext.after(changeLog.restoreSnapshot);
+  const { email, name } = school.restrictedGuardian;
+  await school.builder.addGuardian(school.classmate, name, { email });
+
+  const csv = String(await school.admin.client.read("/admin/imports/export"));
+
+  assert.ok(csv.includes(school.classmateParent.email));
+  assert.ok(!csv.includes(email));
+});

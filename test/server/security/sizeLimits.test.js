@@ -27,6 +27,9 @@ import { setUpSecuritySuite } from "./support/suite.js";
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const MULTIPART_TYPE = "multipart/form-data; boundary=x";
+const UNFINISHED_BODY =
+  '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nName';
 
 const server = await setUpSecuritySuite();
 const { admin, teacher, schoolClass, guardians } = await createTestClassroom(server);
@@ -46,10 +49,10 @@ function startPost(person, path, contentType, byteCount) {
   return request;
 }
 
-/** Starts `count` uploads of the largest size, and returns the 20 that are not answered before their bodies. */
-async function holdUploads(person, count) {
+/** Starts `count` uploads of 10 MB, and waits until all but `heldCount` are answered without their bodies. */
+async function holdUploads(person, path, { count, heldCount }) {
   const requests = Array.from({ length: count }, () =>
-    startPost(person, "/uploads", "image/jpeg", MAX_PHOTO_BYTES),
+    startPost(person, path, MULTIPART_TYPE, MAX_PHOTO_BYTES),
   );
   const refusalStatuses = [];
   for (const request of requests) {
@@ -59,7 +62,7 @@ async function holdUploads(person, count) {
       request.destroy();
     });
   }
-  await waitUntil(() => refusalStatuses.length === count - 20);
+  await waitUntil(() => refusalStatuses.length === count - heldCount);
   return { refusalStatuses, heldRequests: requests.filter((request) => !request.destroyed) };
 }
 
@@ -90,7 +93,7 @@ describe("a process with a capped heap", () => {
 
   for (const path of ["/uploads", "/admin/imports"]) {
     test(`refuses a stranger's file at ${path} before it is sent`, async () => {
-      const request = startPost({}, path, "multipart/form-data; boundary=x", MEGABYTE);
+      const request = startPost({}, path, MULTIPART_TYPE, MEGABYTE);
       const { status } = await readResponse(request);
       request.destroy();
       assert.equal(status, 401);
@@ -146,7 +149,10 @@ describe("a process with a capped heap", () => {
   });
 
   test("reads 20 of one account's 100 concurrent photos of 10 MB", async () => {
-    const { refusalStatuses, heldRequests } = await holdUploads(guardians[0], 100);
+    const { refusalStatuses, heldRequests } = await holdUploads(guardians[0], "/uploads", {
+      count: 100,
+      heldCount: 20,
+    });
     const bytes = Buffer.alloc(MAX_PHOTO_BYTES);
     const statuses = await countStatuses(20, (index) =>
       readResponse(heldRequests[index].end(bytes)),
@@ -156,14 +162,21 @@ describe("a process with a capped heap", () => {
     assert.deepEqual(statuses, { 422: 20 });
   });
 
-  test("takes an account's photos again once its stalled uploads are cut off", async () => {
-    const { heldRequests } = await holdUploads(guardians[1], 21);
-    for (const request of heldRequests) request.destroy();
+  for (const [path, heldCount] of [
+    ["/uploads", 20],
+    ["/admin/imports", 8],
+  ]) {
+    test(`reads files at ${path} again once ${heldCount} stalled ones are cut off`, async () => {
+      const { heldRequests } = await holdUploads(admin, path, { count: heldCount + 1, heldCount });
+      for (const request of heldRequests) request.write(UNFINISHED_BODY, () => request.destroy());
 
-    const client = serverProcess.createClient(guardians[1]);
-    const photo = await createImage().jpeg().toBuffer();
-    assert.ok(await waitUntil(async () => (await client.post("/uploads", photo)).status === 201));
-  });
+      const response = await waitUntil(async () => {
+        const attempt = await serverProcess.createClient(admin).post(path);
+        return attempt.status !== 429 && attempt;
+      });
+      assertStatus(response, 422);
+    });
+  }
 
   for (const [limitName, createFile] of Object.entries({
     bytes: () => Buffer.alloc(MAX_IMPORT_BYTES + 1, "a"),

@@ -6,6 +6,17 @@ import { startHeartbeat } from "./heartbeat.js";
 const CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
 
+// While a job or a stopping runner hangs, the heartbeat goes on and keeps its jobs locked.
+const JOB_TIMEOUT_MS = 90000;
+
+function limitDuration(promise, timeoutMs) {
+  let timer = null;
+  const timeout = new Promise((resolve, reject) => {
+    timer = setTimeout(() => reject(new Error(`Exceeded timeoutMs=${timeoutMs}`)), timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
+
 /** `jobs` maps a name to `(context, payload) => Promise`; `schedules` maps a job name to a cron pattern. */
 export function createWorker(context, { jobs, schedules }) {
   const parsedCronItems = parseCronItems(
@@ -18,7 +29,7 @@ export function createWorker(context, { jobs, schedules }) {
   function createTask(name) {
     return async (payload) => {
       try {
-        await jobs[name](context, payload);
+        await limitDuration(jobs[name](context, payload), JOB_TIMEOUT_MS);
       } catch (error) {
         context.logger.warn({ err: error, job: name }, "job failed and will be retried");
         throw error;
@@ -54,7 +65,7 @@ export function createWorker(context, { jobs, schedules }) {
     try {
       await Promise.race([stopRequested, claimFailed, resultLost, runner.promise]);
       // In graphile-worker 0.17, stop() never settles once two results have been lost.
-      await Promise.race([runner.stop(), resultLost]);
+      await limitDuration(Promise.race([runner.stop(), resultLost]), JOB_TIMEOUT_MS);
     } finally {
       await stopHeartbeat();
     }

@@ -149,7 +149,7 @@ async function checkViews({ teacher, phones }) {
 
 async function checkJobQueue({ db }) {
   const jobs = await db.queryRows(sql`
-    SELECT task_identifier, attempts, locked_by FROM graphile_worker.jobs
+    SELECT task_identifier, attempts, (now() - locked_at)::text AS lock_age FROM graphile_worker.jobs
     WHERE attempts > 0 OR run_at <= now()`);
   return jobs.map((job) => `unfinished job: ${JSON.stringify(job)}`);
 }

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { SignedInNavigator } from "@/app/navigation/SignedInNavigator";
 import { SignedOutNavigator } from "@/app/navigation/SignedOutNavigator";
 import { DialogProvider } from "@/components/dialog/DialogProvider";
+import { ICON_FONT } from "@/components/Icon";
 import { ToastHost } from "@/components/ToastHost";
 import { FONT_FILES } from "@/constants/typography";
 import { PaletteProvider } from "@/contexts/PaletteContext";
@@ -19,6 +20,8 @@ import { createNetwork } from "@/services/device/createNetwork";
 function AppContent() {
   const { isRestoring, session } = useStore(useServices().sessionManager.store);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // Started now but not awaited: in a browser it is the largest download after the script.
+  useFonts(ICON_FONT);
   const isReady = !isRestoring && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SearchField } from "@/components/form/SearchField";
 import { PullToRefresh } from "@/components/layout/PullToRefresh";
@@ -27,9 +28,20 @@ function GroupedItem({ isFirst, isLast, children }) {
   );
 }
 
+// Memoised, because in a browser FlatList calls renderItem for every mounted row as it scrolls.
+const ListItem = memo(function Item({ item, index, isLast, isGrouped, renderItem }) {
+  if (!isGrouped) return <View style={styles.cardItem}>{renderItem(item, index)}</View>;
+  return (
+    <GroupedItem isFirst={index === 0} isLast={isLast}>
+      {renderItem(item, index)}
+    </GroupedItem>
+  );
+});
+
 /**
  * A screen's virtualised list with its loading, error and `empty` states, paging and pull to refresh.
  * `items` default to `query.data`. `isGrouped` draws the rows as one card. `search` comes from useSearch.
+ * With a memoised `renderItem`, only the rows whose items change are redrawn.
  */
 export function QueryList({
   query,
@@ -51,14 +63,15 @@ export function QueryList({
     empty
   );
 
-  function renderListItem({ item, index }) {
-    if (!isGrouped) return <View style={styles.cardItem}>{renderItem(item, index)}</View>;
-    return (
-      <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
-        {renderItem(item, index)}
-      </GroupedItem>
-    );
-  }
+  const renderListItem = ({ item, index }) => (
+    <ListItem
+      item={item}
+      index={index}
+      isLast={index === items.length - 1}
+      isGrouped={isGrouped}
+      renderItem={renderItem}
+    />
+  );
 
   return (
     <FlatList

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { showToast } from "@/components/ToastHost";
@@ -5,8 +7,24 @@ import { useSession } from "@/contexts/SessionContext";
 import { getErrorMessage } from "@/services/errors";
 import { sortByQueueOrder } from "@/services/outbox/outbox";
 
+/** As useStore, except that a screen in the background skips changes and catches up when it is focused. */
+function useStoreWhileFocused(store, selector) {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange) => {
+      const subscriptions = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener("focus", onChange),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
 export function useOutboxItems(matches = () => true) {
-  return useStore(
+  return useStoreWhileFocused(
     useSession().outbox.store,
     useShallow((items) => sortByQueueOrder(Object.values(items).filter(matches))),
   );
@@ -14,9 +32,17 @@ export function useOutboxItems(matches = () => true) {
 
 /** A draft is `{ id, kind, ... }`, where `kind` is "entry", "activity", "broadcast", "message" or "register". */
 export function useDrafts(matches = () => true) {
-  return useStore(
+  return useStoreWhileFocused(
     useSession().drafts.store,
     useShallow((drafts) => Object.values(drafts).filter(matches)),
+  );
+}
+
+/** The key of each register that has a draft. Marking a student leaves the result unchanged. */
+export function useDraftRegisterKeys() {
+  return useStoreWhileFocused(
+    useSession().drafts.store,
+    useShallow((drafts) => Object.values(drafts).flatMap((draft) => draft.registerKey ?? [])),
   );
 }
 

@@ -27,10 +27,9 @@ export function buildBlankRegister(roster, date) {
 
 /** The server's marks, under a queued save, under `edits` (`{ [studentId]: { status?, note? } }`). */
 export function overlayMarks(register, queuedItem, edits = {}) {
-  return applyMarks(register.marks, queuedItem?.payload.marks ?? []).map((mark) => ({
-    ...mark,
-    ...edits[mark.student_id],
-  }));
+  return applyMarks(register.marks, queuedItem?.payload.marks ?? []).map((mark) =>
+    edits[mark.student_id] ? { ...mark, ...edits[mark.student_id] } : mark,
+  );
 }
 
 export function formatTotals(totals) {

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { RegisterFooter } from "@/components/attendance/RegisterFooter";
 import { RegisterNotices } from "@/components/attendance/RegisterNotices";
 import { RegisterSelector } from "@/components/attendance/RegisterSelector";
@@ -14,8 +15,23 @@ import { useRegisterSelection } from "@/hooks/attendance/useRegisterSelection";
 
 function RegisterScreen({ assignedClass, selection, screenProps }) {
   const register = useRegister(assignedClass, selection);
-  const { query, marks, readOnlyReason, hasEdits } = register;
+  const { query, marks, readOnlyReason, hasEdits, editMarks, editNote } = register;
   const isEditable = marks.length > 0 && !readOnlyReason;
+  const renderMark = useCallback(
+    (mark) => (
+      <StudentMarkRow
+        studentId={mark.student_id}
+        rollNo={mark.roll_no}
+        fullName={mark.full_name}
+        status={mark.status}
+        note={mark.note}
+        isReadOnly={!isEditable}
+        onEditMarks={editMarks}
+        onEditNote={editNote}
+      />
+    ),
+    [isEditable, editMarks, editNote],
+  );
 
   return (
     <Screen
@@ -62,18 +78,7 @@ function RegisterScreen({ assignedClass, selection, screenProps }) {
             message={`${assignedClass.label} has no students on this date. Your school admin can add them.`}
           />
         }
-        renderItem={(mark) => (
-          <StudentMarkRow
-            studentId={mark.student_id}
-            rollNo={mark.roll_no}
-            fullName={mark.full_name}
-            status={mark.status}
-            note={mark.note}
-            isReadOnly={!isEditable}
-            onEditMarks={register.editMarks}
-            onEditNote={register.editNote}
-          />
-        )}
+        renderItem={renderMark}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { ThreadRow } from "@/components/chat/ThreadRow";
 import { ThreadView } from "@/components/chat/ThreadView";
 import { Button } from "@/components/Button";
@@ -14,10 +15,15 @@ export function ChatTab({ route, navigation }) {
   const isWide = useIsWide();
   const selectedGuardianId = route.params?.guardianId;
 
-  function openThread({ guardian_id: guardianId }) {
-    if (isWide) navigation.setParams({ guardianId });
-    else navigation.navigate("Thread", { guardianId });
-  }
+  const renderThread = useCallback(
+    (thread) => {
+      const params = { guardianId: thread.guardian_id };
+      const openThread = () =>
+        isWide ? navigation.setParams(params) : navigation.navigate("Thread", params);
+      return <ThreadRow thread={thread} onPress={openThread} />;
+    },
+    [isWide, navigation],
+  );
 
   const list = (
     <Screen
@@ -46,7 +52,7 @@ export function ChatTab({ route, navigation }) {
             message="No chats yet. Choose New chat to message a parent."
           />
         }
-        renderItem={(thread) => <ThreadRow thread={thread} onPress={() => openThread(thread)} />}
+        renderItem={renderThread}
       />
     </Screen>
   );

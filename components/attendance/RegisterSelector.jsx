@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { DateStepper } from "@/components/DateStepper";
 import { Row } from "@/components/layout/Row";
 import { SegmentedControl } from "@/components/SegmentedControl";
 
-export function RegisterSelector({
+export const RegisterSelector = memo(function Selector({
   selection: { date, today, modes, mode, selectDate, selectMode },
 }) {
   return (
@@ -20,7 +21,7 @@ export function RegisterSelector({
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   modes: { flexGrow: 1, flexShrink: 1 },

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -52,7 +51,7 @@ function FailureNotice({ item }) {
   );
 }
 
-export const MessageBubble = memo(function Bubble({ message, utcOffsets }) {
+export function MessageBubble({ message, utcOffsets }) {
   const palette = usePalette();
   const isOwn = message.sender_role === "staff";
   const detailColor = isOwn ? "onVioletMuted" : "muted";
@@ -92,7 +91,7 @@ export const MessageBubble = memo(function Bubble({ message, utcOffsets }) {
       {message.status === "failed" && <FailureNotice item={message.queuedItem} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   message: { gap: 4, marginVertical: 4 },

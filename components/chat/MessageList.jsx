@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -13,6 +13,21 @@ import { capitalize } from "@/utils/formatText";
 
 const getMessageKey = (message) => `${message.sender_role} ${message.client_id}`;
 
+const MessageRow = memo(function DatedMessage({ message, previousCreatedAt, today, utcOffsets }) {
+  const date = toSchoolDate(utcOffsets, message.created_at);
+  const startsDay = !previousCreatedAt || toSchoolDate(utcOffsets, previousCreatedAt) !== date;
+  return (
+    <View>
+      {startsDay && (
+        <View style={styles.divider}>
+          <Badge label={capitalize(formatDay(date, today))} />
+        </View>
+      )}
+      <MessageBubble message={message} utcOffsets={utcOffsets} />
+    </View>
+  );
+});
+
 /** `messages` run newest first. `olderPage` is the action that loads more, or null at the start of the thread. */
 export function MessageList({ messages, olderPage }) {
   const { today, utcOffsets } = useSchoolTime();
@@ -23,21 +38,14 @@ export function MessageList({ messages, olderPage }) {
     if (newestQueuedId) listRef.current.scrollToOffset({ offset: 0 });
   }, [newestQueuedId]);
 
-  function renderMessage({ item, index }) {
-    const date = toSchoolDate(utcOffsets, item.created_at);
-    const olderMessage = messages[index + 1];
-    const startsDay = !olderMessage || toSchoolDate(utcOffsets, olderMessage.created_at) !== date;
-    return (
-      <View>
-        {startsDay && (
-          <View style={styles.divider}>
-            <Badge label={capitalize(formatDay(date, today))} />
-          </View>
-        )}
-        <MessageBubble message={item} utcOffsets={utcOffsets} />
-      </View>
-    );
-  }
+  const renderMessage = ({ item, index }) => (
+    <MessageRow
+      message={item}
+      previousCreatedAt={messages[index + 1]?.created_at}
+      today={today}
+      utcOffsets={utcOffsets}
+    />
+  );
 
   return (
     <FlatList

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/contexts/PaletteContext";
 
-export function HeaderBackdrop({ height }) {
+export const HeaderBackdrop = memo(function Backdrop({ height }) {
   return (
     <View aria-hidden style={[styles.backdrop, { height }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
@@ -10,7 +11,7 @@ export function HeaderBackdrop({ height }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   backdrop: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },

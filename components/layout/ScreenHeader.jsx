@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
@@ -20,7 +21,13 @@ function LeadingButton({ type }) {
   return null;
 }
 
-export function ScreenHeader({ title, subtitle, isTitleUserText, leading, actions }) {
+export const ScreenHeader = memo(function Header({
+  title,
+  subtitle,
+  isTitleUserText,
+  leading,
+  actions,
+}) {
   return (
     <View style={styles.header}>
       <LeadingButton type={leading} />
@@ -42,7 +49,7 @@ export function ScreenHeader({ title, subtitle, isTitleUserText, leading, action
       {actions}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

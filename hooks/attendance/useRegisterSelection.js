@@ -4,7 +4,7 @@ import { useProfile } from "@/contexts/SessionContext";
 import { DAY_MODE } from "@/hooks/attendance/useOpenRegister";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { useDrafts, useOutboxItems } from "@/hooks/useStoredRecords";
+import { useDraftRegisterKeys, useOutboxItems } from "@/hooks/useStoredRecords";
 import { getPeriodsOnDate } from "@/rules/attendanceStatus";
 
 const isRegister = ({ kind }) => kind === "register";
@@ -20,9 +20,9 @@ export function useRegisterSelection(assignedClass) {
   const { data: sessions = [] } = useListQuery(ENDPOINTS.attendanceSessions, {
     params: { class_id: assignedClass.id, date },
   });
-  const localRegisters = [
-    ...useOutboxItems(isRegister).map((item) => item.payload),
-    ...useDrafts(isRegister),
+  const localRegisterKeys = [
+    ...useOutboxItems(isRegister).map((item) => item.payload.registerKey),
+    ...useDraftRegisterKeys(),
   ];
 
   const candidates = [
@@ -41,11 +41,11 @@ export function useRegisterSelection(assignedClass) {
         value: session.period_id ?? DAY_MODE,
         label: session.period_id ? formatPeriodLabel(session.period_index, session.subject) : "Day",
       })),
-    ...localRegisters
+    ...localRegisterKeys
       .filter(
-        ({ registerKey }) => registerKey.class_id === assignedClass.id && registerKey.date === date,
+        (registerKey) => registerKey.class_id === assignedClass.id && registerKey.date === date,
       )
-      .map(({ registerKey }) => ({
+      .map((registerKey) => ({
         value: registerKey.period_id ?? DAY_MODE,
         label: registerKey.period_id ? "Removed period" : "Day",
       })),

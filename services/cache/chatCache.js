@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { ENDPOINTS } from "@/config/endpoints";
 import { getLaterStatus } from "@/rules/chat";
 import { defineQuery, THREADS_QUERY } from "@/services/cache/queries";
@@ -7,22 +8,21 @@ import { createEmitter } from "@/utils/createEmitter";
 function mergeMessages(knownMessages, newMessages) {
   const messagesBySeq = new Map(knownMessages.map((message) => [message.seq, message]));
   for (const message of newMessages) {
-    messagesBySeq.set(message.seq, {
-      ...message,
-      status: getLaterStatus(messagesBySeq.get(message.seq)?.status, message.status),
-    });
+    const knownMessage = messagesBySeq.get(message.seq);
+    const status = getLaterStatus(knownMessage?.status, message.status);
+    messagesBySeq.set(message.seq, replaceEqualDeep(knownMessage, { ...message, status }));
   }
   const messages = [...messagesBySeq.values()].sort((first, second) => second.seq - first.seq);
   return { messages: messages.filter((message, index) => message.seq === messages[0].seq - index) };
 }
 
 function raiseStatus({ messages }, { seq, status }) {
-  const isCovered = (message) =>
-    message.sender_role === "staff" && message.seq <= seq && message.status !== "read";
+  const isRaised = (message) =>
+    message.sender_role === "staff" &&
+    message.seq <= seq &&
+    getLaterStatus(message.status, status) !== message.status;
   return {
-    messages: messages.map((message) =>
-      isCovered(message) ? { ...message, status: getLaterStatus(message.status, status) } : message,
-    ),
+    messages: messages.map((message) => (isRaised(message) ? { ...message, status } : message)),
   };
 }
 
@@ -30,6 +30,7 @@ function raiseStatus({ messages }, { seq, status }) {
 export function createChatCache({ api, cache }) {
   const { queryClient } = cache;
   const { subscribe, emit } = createEmitter();
+  let lastAddedMessageId = null;
 
   function getMessagesQuery(threadId) {
     const query = defineQuery(ENDPOINTS.messages(threadId), { topics: ["messages", threadId] });
@@ -41,7 +42,8 @@ export function createChatCache({ api, cache }) {
       const oldestOwnMessage = items.filter((message) => message.sender_role === "staff").pop();
       return oldestOwnMessage ? raiseStatus(merged, oldestOwnMessage) : merged;
     }
-    return { ...query, queryFn: fetchLatestMessages };
+    // Structural sharing compares by index, so one new message would copy and redraw all the others.
+    return { ...query, queryFn: fetchLatestMessages, structuralSharing: false };
   }
 
   return {
@@ -69,6 +71,9 @@ export function createChatCache({ api, cache }) {
         isContiguous = message.seq <= (messages[0]?.seq ?? 0) + 1;
         return mergeMessages(messages, [message]);
       });
+      // A sent message arrives twice, as its ack and as message.new. One refetch covers both.
+      if (message.id === lastAddedMessageId) return;
+      lastAddedMessageId = message.id;
       cache.invalidateTopics(isContiguous ? ["threads"] : ["threads", message.thread_id]);
     },
 

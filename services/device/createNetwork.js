@@ -59,6 +59,16 @@ async function uploadFromBrowser(url, { uri, headers, signal, onProgress }) {
   return new Response(request.responseText, { status: request.status, headers: responseHeaders });
 }
 
+/** NetInfo repeats its state at launch, and each report would cost a request. */
+function subscribeToNetInfo(handler) {
+  let previousState = null;
+  return NetInfo.addEventListener(({ type, isConnected, details }) => {
+    const state = JSON.stringify({ type, isConnected, details });
+    if (state !== previousState) handler();
+    previousState = state;
+  });
+}
+
 /** The real network. `uploadFile` resolves to a Response, as `fetch` does. */
 export function createNetwork(apiUrl) {
   const isBrowser = Platform.OS === "web";
@@ -69,7 +79,7 @@ export function createNetwork(apiUrl) {
   });
 
   function onNetworkChange(handler) {
-    const unsubscribe = NetInfo.addEventListener(() => handler());
+    const unsubscribe = subscribeToNetInfo(handler);
     if (!isBrowser) return unsubscribe;
 
     // In Chromium NetInfo watches only navigator.connection, which can miss these events.

@@ -1,5 +1,5 @@
 import { toSchoolDate } from "@chalkpost/rules/schoolTime.js";
-import DataLoader from "dataloader";
+import { createQueuedBatcher } from "../database/createBatcher.js";
 import { sql } from "../database/sql.js";
 import { getUtcOffsets } from "../schools/timeZones.js";
 
@@ -39,9 +39,5 @@ async function loadActors(db, sessionIds, now) {
  * Nothing is cached, so revoked access ends at the next request; concurrent lookups share one query.
  */
 export function createActorLoader(db, clock) {
-  const loader = new DataLoader((sessionIds) => loadActors(db, sessionIds, clock.now()), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-  return (sessionId) => loader.load(sessionId);
+  return createQueuedBatcher((sessionIds) => loadActors(db, sessionIds, clock.now()));
 }

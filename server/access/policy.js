@@ -21,6 +21,16 @@ export function getActingTeacherIds(actor, classId) {
     .map((assignment) => assignment.coversStaffId ?? actor.userId);
 }
 
+/** What scopes the actor's own lists. A query builder takes these values, or SQL fragments in their place. */
+export function getStaffScope(actor) {
+  const { userId, schoolId, today, now } = actor;
+  const classIds = getAssignedClassIds(actor);
+  const teacherIds = [
+    ...new Set(classIds.flatMap((classId) => getActingTeacherIds(actor, classId))),
+  ];
+  return { userId, schoolId, classIds, teacherIds, today, now };
+}
+
 /** Returns `row` if it exists and its school_id is the actor's. */
 export function requireSchoolRow(actor, row) {
   if (!row || row.school_id !== actor.schoolId) throw new NotFoundError();

@@ -5,11 +5,13 @@ import { requireClassAccess } from "../access/policy.js";
 import { sql } from "../database/sql.js";
 import { toSinglePage } from "../http/pagination.js";
 import { definePage } from "../http/responseSchemas.js";
-import { loadRegister, toRegisterResponse } from "./loadRegister.js";
+import { createRegisterLoader, toRegisterResponse } from "./loadRegister.js";
 import { registerResponse, sessionResponse } from "./responses.js";
 import { saveRegister } from "./saveRegister.js";
 
 export function registerAttendanceRoutes(app, { db }) {
+  const loadRegister = createRegisterLoader(db);
+
   app.get("/attendance", {
     access: "staff",
     schema: {
@@ -19,7 +21,7 @@ export function registerAttendanceRoutes(app, { db }) {
     },
     async handler({ actor, query }) {
       await requireClassAccess(db, actor, query.class_id);
-      return toRegisterResponse(actor, await loadRegister(db, actor, query));
+      return toRegisterResponse(actor, await loadRegister(actor, query));
     },
   });
 
@@ -32,7 +34,7 @@ export function registerAttendanceRoutes(app, { db }) {
     },
     async handler({ actor, body }) {
       await requireClassAccess(db, actor, body.class_id);
-      return saveRegister(db, actor, body);
+      return saveRegister({ db, loadRegister }, actor, body);
     },
   });
 

@@ -1,9 +1,14 @@
 import { applyMarks, matchesRoster } from "@chalkpost/rules/attendance.js";
-import { joinSql, sql } from "../database/sql.js";
+import { emptySql, joinSql, sql } from "../database/sql.js";
 import { HttpError, ValidationError } from "../http/errors.js";
 import { buildAbsenceNoticeJobsSql } from "../office/absenceNoticeJobs.js";
 import { buildDataChangeSql } from "../realtime/publishEvent.js";
-import { loadRegister, requireEditableRegister, toRegisterResponse } from "./loadRegister.js";
+import { requireEditableRegister, toRegisterResponse } from "./loadRegister.js";
+
+// A first save has no marks to replace, and a plain insert is cheaper.
+const REPLACE_MARKS_SQL = sql`
+  ON CONFLICT (session_id, student_id) DO UPDATE SET status = excluded.status, note = excluded.note
+  WHERE (existing.status, existing.note) IS DISTINCT FROM (excluded.status, excluded.note)`;
 
 /**
  * Writes the session, its marks, a revision and any jobs in one statement, provided that saved_at is
@@ -24,7 +29,7 @@ async function writeRegister(db, actor, register, { marks, client_id: clientId }
       INSERT INTO attendance_sessions AS existing
         (school_id, class_id, date, mode, period_id, period_index, subject, taken_by, saved_at)
       VALUES (${actor.schoolId}, ${register.class_id}, ${register.date}, ${register.mode}, ${register.period_id},
-              (SELECT index FROM periods WHERE id = ${register.period_id}), ${register.subject}, ${actor.userId}, ${savedAt})
+              ${register.period_index}, ${register.subject}, ${actor.userId}, ${savedAt})
       ON CONFLICT ON CONSTRAINT attendance_sessions_key
       DO UPDATE SET taken_by = excluded.taken_by, saved_at = excluded.saved_at
       WHERE existing.saved_at = ${register.saved_at}
@@ -34,8 +39,7 @@ async function writeRegister(db, actor, register, { marks, client_id: clientId }
       INSERT INTO attendance_marks AS existing (session_id, student_id, status, note)
       SELECT session.id, mark.student_id, mark.status, mark.note
       FROM session, input, jsonb_to_recordset(input.marks) AS mark (student_id uuid, status text, note text)
-      ON CONFLICT (session_id, student_id) DO UPDATE SET status = excluded.status, note = excluded.note
-      WHERE (existing.status, existing.note) IS DISTINCT FROM (excluded.status, excluded.note)
+      ${register.saved_at ? REPLACE_MARKS_SQL : emptySql}
     ),
     revision AS (
       INSERT INTO attendance_revisions (session_id, saved_at, saved_by, client_id, marks)
@@ -62,8 +66,8 @@ function toSavedResponse(actor, register, { marks, saved_at: savedAt, saved_by: 
   });
 }
 
-export async function saveRegister(db, actor, input) {
-  const register = await loadRegister(db, actor, input);
+export async function saveRegister({ db, loadRegister }, actor, input) {
+  const register = await loadRegister(actor, input);
   if (register.repeated_save) return toSavedResponse(actor, register, register.repeated_save);
 
   requireEditableRegister(actor, register);
@@ -78,7 +82,7 @@ export async function saveRegister(db, actor, input) {
   // saved_at is the register's version, so it increases even if the clock does not.
   const savedAt = new Date(Math.max(actor.now.getTime(), (register.saved_at?.getTime() ?? 0) + 1));
   if (!(await writeRegister(db, actor, register, input, savedAt)))
-    return saveRegister(db, actor, input);
+    return saveRegister({ db, loadRegister }, actor, input);
   return toSavedResponse(actor, register, {
     marks: input.marks,
     saved_at: savedAt,

@@ -1,34 +1,33 @@
-import { addMilliseconds, DAY_MS } from "@chalkpost/rules/durations.js";
-import { getAssignedClassIds, requireClassRow, requireSchoolRow } from "../access/policy.js";
+import { getStaffScope, requireClassRow, requireSchoolRow } from "../access/policy.js";
 import { buildSearchSql } from "../database/search.js";
 import { emptySql, sql } from "../database/sql.js";
 import { PAGE_SIZE, toPage } from "../http/pagination.js";
 
 // Older unread broadcasts stay unread in the list, but a new colleague does not start with a badge of hundreds.
-const UNREAD_BADGE_WINDOW_MS = 30 * DAY_MS;
+const UNREAD_BADGE_WINDOW = sql`interval '30 days'`;
 
 export const BROADCAST_COLUMNS = sql`
   b.id, b.school_id, b.class_id, b.author_id, b.title, b.body, b.sent_at,
   (SELECT label FROM classes WHERE id = b.class_id) AS class_label,
   (SELECT display_name FROM staff_users WHERE id = b.author_id) AS author_name`;
 
-function buildReadAtSql(actor) {
-  return sql`(SELECT read_at FROM broadcast_reads WHERE staff_id = ${actor.userId} AND broadcast_id = b.id)`;
+function buildReadAtSql({ userId }) {
+  return sql`(SELECT read_at FROM broadcast_reads WHERE staff_id = ${userId} AND broadcast_id = b.id)`;
 }
 
-function buildStaffScopeSql(actor) {
-  return sql`b.school_id = ${actor.schoolId} AND (b.class_id IS NULL OR b.class_id = ANY (${getAssignedClassIds(actor)}))`;
+function buildStaffScopeSql({ schoolId, classIds }) {
+  return sql`b.school_id = ${schoolId} AND (b.class_id IS NULL OR b.class_id = ANY (${classIds}))`;
 }
 
-export function buildStaffBroadcastsSql(actor) {
-  return sql`SELECT ${BROADCAST_COLUMNS}, ${buildReadAtSql(actor)} FROM broadcasts b WHERE ${buildStaffScopeSql(actor)}`;
+export function buildStaffBroadcastsSql(scope) {
+  return sql`SELECT ${BROADCAST_COLUMNS}, ${buildReadAtSql(scope)} FROM broadcasts b WHERE ${buildStaffScopeSql(scope)}`;
 }
 
-export function buildUnreadBroadcastCountSql(actor) {
+export function buildUnreadBroadcastCountSql(scope) {
   return sql`(
     SELECT count(*) FROM broadcasts b
-    WHERE ${buildStaffScopeSql(actor)} AND b.sent_at > ${addMilliseconds(actor.now, -UNREAD_BADGE_WINDOW_MS)}
-      AND ${buildReadAtSql(actor)} IS NULL)`;
+    WHERE ${buildStaffScopeSql(scope)} AND b.sent_at > ${scope.now}::timestamptz - ${UNREAD_BADGE_WINDOW}
+      AND ${buildReadAtSql(scope)} IS NULL)`;
 }
 
 function buildParentBroadcastsSql(parent) {
@@ -51,7 +50,7 @@ export function buildBroadcastRecipientsSql(broadcastId, now) {
 
 export async function listBroadcasts(db, actor, { search, cursor }) {
   const rows = await db.queryRows(sql`
-    ${actor.role === "staff" ? buildStaffBroadcastsSql(actor) : buildParentBroadcastsSql(actor)}
+    ${actor.role === "staff" ? buildStaffBroadcastsSql(getStaffScope(actor)) : buildParentBroadcastsSql(actor)}
       AND ${buildSearchSql(sql`b.title || ' ' || b.body`, search)}
       ${cursor ? sql`AND (b.sent_at, b.id) < (${new Date(cursor[0])}, ${cursor[1]})` : emptySql}
     ORDER BY b.sent_at DESC, b.id DESC

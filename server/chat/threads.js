@@ -12,15 +12,15 @@ function buildUnreadCountSql(role) {
     WHERE thread_id = t.id AND seq > t.${SIDE_COLUMNS[role].readSeq} AND sender_role = ${getOtherRole(role)})`;
 }
 
-export function buildUnreadChatsSql(actor) {
+export function buildUnreadChatsSql({ userId, now }) {
   return sql`
     WITH unread AS MATERIALIZED (
       SELECT t.id, t.student_id, ${buildUnreadCountSql("staff")} AS message_count
-      FROM chat_threads t WHERE t.staff_id = ${actor.userId} AND t.last_seq > t.staff_read_seq
+      FROM chat_threads t WHERE t.staff_id = ${userId} AND t.last_seq > t.staff_read_seq
     )
     SELECT coalesce(sum(message_count), 0)::integer AS unread_chat_count, count(DISTINCT student_id) AS unread_family_count
     FROM unread
-    WHERE message_count > 0 AND (SELECT staff_id FROM thread_access(${actor.now}) WHERE thread_id = unread.id) IS NOT NULL`;
+    WHERE message_count > 0 AND (SELECT staff_id FROM thread_access(${now}) WHERE thread_id = unread.id) IS NOT NULL`;
 }
 
 /** The actor's readable threads, latest first; only `threadId` if given. */

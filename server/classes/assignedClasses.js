@@ -1,5 +1,5 @@
 import { compareByLabel } from "@chalkpost/rules/classes.js";
-import { getActingTeacherIds, getAssignedClassIds } from "../access/policy.js";
+import { getActingTeacherIds } from "../access/policy.js";
 import { sql } from "../database/sql.js";
 import {
   allowNull,
@@ -34,16 +34,12 @@ export const assignedClassResponse = defineObject({
   ),
 });
 
-/** Selects the actor's classes. Pass the rows to toAssignedClasses. */
-export function buildAssignedClassesSql(actor) {
-  const classIds = getAssignedClassIds(actor);
-  const teacherIds = [
-    ...new Set(classIds.flatMap((classId) => getActingTeacherIds(actor, classId))),
-  ];
+/** Selects the classes of a getStaffScope result. Pass the rows to toAssignedClasses. */
+export function buildAssignedClassesSql({ classIds, teacherIds, today }) {
   return sql`
     SELECT c.id, c.school_id, c.name, c.section, c.label,
            (SELECT class_teacher_id FROM class_teachers WHERE class_id = c.id),
-           (SELECT count(*) FROM enrolments WHERE class_id = c.id AND dates @> ${actor.today}::date) AS student_count,
+           (SELECT count(*) FROM enrolments WHERE class_id = c.id AND dates @> ${today}::date) AS student_count,
            (SELECT coalesce(json_agg(period), '[]') FROM (
               SELECT id, weekday, index, subject, teacher_id, left(starts::text, 5) AS starts, left(ends::text, 5) AS ends
               FROM periods WHERE class_id = c.id AND archived_at IS NULL AND teacher_id = ANY (${teacherIds})

@@ -1,4 +1,4 @@
-import { requireClassAccess } from "../access/policy.js";
+import { getStaffScope, requireClassAccess } from "../access/policy.js";
 import { toSinglePage } from "../http/pagination.js";
 import { idParamsSchema } from "../http/requestSchemas.js";
 import { definePage } from "../http/responseSchemas.js";
@@ -18,7 +18,9 @@ export function registerClassRoutes(app, { db }) {
       response: { 200: definePage(assignedClassResponse) },
     },
     handler: async ({ actor }) =>
-      toSinglePage(toAssignedClasses(actor, await db.queryRows(buildAssignedClassesSql(actor)))),
+      toSinglePage(
+        toAssignedClasses(actor, await db.queryRows(buildAssignedClassesSql(getStaffScope(actor)))),
+      ),
   });
 
   app.get("/classes/:id/roster", {

@@ -1,12 +1,23 @@
 import { getAttendanceStatus } from "@chalkpost/rules/attendanceStatus.js";
+import { getStaffScope } from "../access/policy.js";
 import { buildStaffBroadcastsSql, buildUnreadBroadcastCountSql } from "../broadcasts/queries.js";
 import { buildUnreadChatsSql } from "../chat/threads.js";
 import { buildAssignedClassesSql, toAssignedClasses } from "../classes/assignedClasses.js";
+import { createBatcher } from "../database/createBatcher.js";
 import { sql } from "../database/sql.js";
 import { buildCalendarSql } from "../schools/calendar.js";
 
-export async function getHome(db, actor) {
-  const home = await db.queryRow(sql`
+const SCOPE = {
+  userId: sql`scope."userId"`,
+  schoolId: sql`scope."schoolId"`,
+  classIds: sql`scope."classIds"`,
+  teacherIds: sql`scope."teacherIds"`,
+  today: sql`scope.today`,
+  now: sql`scope.now`,
+};
+
+function selectHomes(db, scopes) {
+  return db.queryRows(sql`
     SELECT
       (SELECT coalesce(json_agg(class), '[]') FROM (
          SELECT assigned.*, (
@@ -16,17 +27,23 @@ export async function getHome(db, actor) {
                     count(*) FILTER (WHERE status = 'late') AS late, count(*) FILTER (WHERE status = 'excused') AS excused
              FROM attendance_marks WHERE session_id = session.id
            ) totals
-           WHERE session.class_id = assigned.id AND session.date = ${actor.today}
+           WHERE session.class_id = assigned.id AND session.date = ${SCOPE.today}
          ) AS sessions
-         FROM (${buildAssignedClassesSql(actor)}) assigned
+         FROM (${buildAssignedClassesSql(SCOPE)}) assigned
        ) class) AS classes,
       (SELECT coalesce(json_agg(broadcast), '[]')
-       FROM (${buildStaffBroadcastsSql(actor)} ORDER BY b.sent_at DESC, b.id DESC LIMIT 3) broadcast) AS broadcasts,
-      ${buildUnreadBroadcastCountSql(actor)} AS unread_broadcast_count,
-      ${buildCalendarSql(actor.schoolId, actor.today)} AS calendar,
+       FROM (${buildStaffBroadcastsSql(SCOPE)} ORDER BY b.sent_at DESC, b.id DESC LIMIT 3) broadcast) AS broadcasts,
+      ${buildUnreadBroadcastCountSql(SCOPE)} AS unread_broadcast_count,
+      ${buildCalendarSql(SCOPE.schoolId, SCOPE.today)} AS calendar,
       chats.*
-    FROM (${buildUnreadChatsSql(actor)}) chats`);
+    FROM ROWS FROM (
+      json_to_recordset(${JSON.stringify(scopes)})
+        AS ("userId" uuid, "schoolId" uuid, "classIds" uuid[], "teacherIds" uuid[], today date, now timestamptz)
+    ) WITH ORDINALITY scope, LATERAL (${buildUnreadChatsSql(SCOPE)}) chats
+    ORDER BY scope.ordinality`);
+}
 
+function toHomeResponse(actor, home) {
   const classes = toAssignedClasses(actor, home.classes).map((assignedClass) => ({
     ...assignedClass,
     attendance_status: getAttendanceStatus({
@@ -42,4 +59,10 @@ export async function getHome(db, actor) {
     read_at: broadcast.read_at && new Date(broadcast.read_at),
   }));
   return { ...home, today: actor.today, classes, broadcasts };
+}
+
+/** Returns `getHome(actor)`. */
+export function createHomeLoader(db) {
+  const selectHome = createBatcher((scopes) => selectHomes(db, scopes));
+  return async (actor) => toHomeResponse(actor, await selectHome(getStaffScope(actor)));
 }

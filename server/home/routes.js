@@ -11,7 +11,7 @@ import {
   UUID,
 } from "../http/responseSchemas.js";
 import { calendarResponse } from "../schools/calendar.js";
-import { getHome } from "./getHome.js";
+import { createHomeLoader } from "./getHome.js";
 
 const homeResponse = defineObject({
   today: DATE,
@@ -30,9 +30,11 @@ const homeResponse = defineObject({
 });
 
 export function registerHomeRoutes(app, { db }) {
+  const getHome = createHomeLoader(db);
+
   app.get("/me/home", {
     access: "staff",
     schema: { summary: "Get everything that Home shows", response: { 200: homeResponse } },
-    handler: ({ actor }) => getHome(db, actor),
+    handler: ({ actor }) => getHome(actor),
   });
 }

@@ -49,11 +49,16 @@ async function writeRegister(db, actor, register, { marks, client_id: clientId }
   return rowCount === 1;
 }
 
-function requireCurrentBase(actor, register, baseSavedAt) {
-  if (baseSavedAt === undefined || baseSavedAt === (register.saved_at?.toISOString() ?? null))
-    return;
-  throw new HttpError(409, "conflict", "This register was changed on another device", {
-    current: toRegisterResponse(actor, register),
+function isBaseStale(register, baseSavedAt) {
+  return baseSavedAt !== undefined && baseSavedAt !== (register.saved_at?.toISOString() ?? null);
+}
+
+async function buildConflictError(db, actor, register) {
+  const staff = await db.queryRow(
+    sql`SELECT display_name FROM staff_users WHERE id = ${register.taken_by}`,
+  );
+  return new HttpError(409, "conflict", "This register was changed on another device", {
+    current: { ...toRegisterResponse(actor, register), taken_by_name: staff?.display_name ?? null },
   });
 }
 
@@ -71,7 +76,8 @@ export async function saveRegister({ db, loadRegister }, actor, input) {
   if (register.repeated_save) return toSavedResponse(actor, register, register.repeated_save);
 
   requireEditableRegister(actor, register);
-  requireCurrentBase(actor, register, input.base_saved_at);
+  if (isBaseStale(register, input.base_saved_at))
+    throw await buildConflictError(db, actor, register);
   if (!matchesRoster(input.marks, register.marks)) {
     throw new ValidationError(
       { marks: "The class list has changed. Check the marks and save again." },

@@ -10,7 +10,7 @@ import {
   UUID,
 } from "../http/responseSchemas.js";
 
-export const threadResponse = defineObject({
+export const parentThreadResponse = defineObject({
   id: UUID,
   staff_id: UUID,
   staff_name: STRING,
@@ -31,6 +31,11 @@ export const threadResponse = defineObject({
   last_seq: INTEGER,
   delivered_seq: INTEGER,
   unread_count: INTEGER,
+});
+
+export const staffThreadResponse = defineObject({
+  ...parentThreadResponse.properties,
+  do_not_contact: BOOLEAN,
 });
 
 export const messageResponse = defineObject({

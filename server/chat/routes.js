@@ -6,7 +6,7 @@ import { createCursorSchema, toSinglePage } from "../http/pagination.js";
 import { idParamsSchema } from "../http/requestSchemas.js";
 import { definePage, NO_CONTENT } from "../http/responseSchemas.js";
 import { listMessages, markMessages } from "./messages.js";
-import { messageResponse, threadResponse } from "./responses.js";
+import { messageResponse, parentThreadResponse, staffThreadResponse } from "./responses.js";
 import { listThreads, openParentThread, openStaffThread } from "./threads.js";
 
 const SIDES = [
@@ -14,12 +14,14 @@ const SIDES = [
     access: "staff",
     path: "/threads",
     openThread: openStaffThread,
+    threadResponse: staffThreadResponse,
     newThreadSchema: v.object({ guardian_id: idSchema }),
   },
   {
     access: "parent",
     path: "/parent/threads",
     openThread: openParentThread,
+    threadResponse: parentThreadResponse,
     newThreadSchema: v.partial(
       v.object({ guardian_id: idSchema, student_id: idSchema, staff_id: idSchema }),
     ),
@@ -32,7 +34,7 @@ const messagesQuerySchema = v.object({
 });
 
 export function registerChatRoutes(app, { db, sendMessage }) {
-  for (const { access, path, openThread, newThreadSchema } of SIDES) {
+  for (const { access, path, openThread, threadResponse, newThreadSchema } of SIDES) {
     app.get(path, {
       access,
       schema: {

@@ -32,6 +32,9 @@ export async function listThreads(db, actor, threadId = null) {
            t.${side.deliveredSeq} AS delivered_seq, ${buildUnreadCountSql(actor.role)} AS unread_count,
            c.id AS class_id, c.label AS class_label, s.full_name AS student_name,
            g.name AS guardian_name, g.relation, g.parent_user_id IS NOT NULL AS has_account,
+           NOT access.is_open AND coalesce(
+             (SELECT restricted FROM current_guardians(${actor.now}) WHERE guardian_id = g.id), g.restricted
+           ) AS do_not_contact,
            staff.display_name AS staff_name, staff.quiet_starts, staff.quiet_ends, school.timezone,
            (SELECT json_build_object('sender_role', sender_role, 'text', left(text, 120), 'has_photo', photo_key IS NOT NULL)
             FROM chat_messages WHERE thread_id = t.id AND seq = t.last_seq) AS last_message

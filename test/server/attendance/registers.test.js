@@ -218,7 +218,10 @@ describe("a save with base_saved_at", () => {
     const response = await requestSave({ base_saved_at: null });
 
     assertErrorCode(response, 409, "conflict");
-    assert.deepEqual(response.body.error.current, savedRegister);
+    assert.deepEqual(response.body.error.current, {
+      ...savedRegister,
+      taken_by_name: "Maya Okafor",
+    });
     assert.deepEqual(await readRegister(), savedRegister);
   });
 

@@ -121,6 +121,29 @@ describe("closing a thread", () => {
     assert.deepEqual(await listMessageValues("text"), ["Hello"]);
   });
 
+  test("a restricted guardian's thread says do_not_contact, also through a twin", async () => {
+    const { school, admin, teacher, students, guardian } = await createTestChat(server);
+    await createThread(
+      teacher,
+      await school.addGuardian(students[1], guardian.name, { email: guardian.email }),
+    );
+    await admin.client.patch(`/admin/guardians/${guardian.id}`, { restricted: true });
+    assert.deepEqual(await listFieldValues(teacher, "/threads", "do_not_contact"), [true, true]);
+  });
+
+  test("a thread closed by a move does not say do_not_contact", async () => {
+    const chat = await createTestChat(server);
+    await moveStudentToNewClass(chat);
+    assert.deepEqual(await listFieldValues(chat.teacher, "/threads", "do_not_contact"), [false]);
+  });
+
+  test("a parent's thread has no do_not_contact field", async () => {
+    const { guardian } = await createTestChat(server);
+    assert.deepEqual(await listFieldValues(guardian, "/parent/threads", "do_not_contact"), [
+      undefined,
+    ]);
+  });
+
   test("it stays open when the student moves to another of the teacher's classes", async () => {
     const chat = await createTestChat(server);
     await moveStudentToNewClass(chat, { class_teacher_id: chat.teacher.id });

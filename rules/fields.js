@@ -47,6 +47,7 @@ export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, "Enter a nam
 
 export const emailSchema = v.pipe(
   createRequiredTextSchema(MAX_EMAIL_LENGTH, "Enter an e-mail address"),
+  // A pipe with an issue stops at a transformation, so the patterns never run on over-long text.
   v.toLowerCase(),
   v.rfcEmail("That doesn't look like an e-mail address"),
   v.regex(/@.+\./, "That doesn't look like an e-mail address"),

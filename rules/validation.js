@@ -24,7 +24,6 @@ export function validateInput(schema, input) {
   const result = v.safeParse(schema, input, {
     // An issue takes hundreds of bytes, so one for each item of a huge list could exhaust the heap.
     abortEarly: hasLargeField(input),
-    abortPipeEarly: true,
     message: describeIssue,
   });
   if (result.success) return { value: result.output };

@@ -13,7 +13,7 @@ function createUrlSchema(protocols) {
   const message = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}`;
   return v.pipe(
     v.optional(v.string(), ""),
-    v.check((text) => URL.canParse(text) && protocols.includes(new URL(text).protocol), message),
+    v.check((text) => protocols.includes(URL.parse(text)?.protocol), message),
   );
 }
 
@@ -44,7 +44,7 @@ const environmentSchema = v.object({
   PORT: createNumberSchema(4000, 0, 65535),
   PUBLIC_URL: v.pipe(
     createUrlSchema(["https:", "http:"]),
-    v.check((text) => new URL(text).pathname === "/", "must have no path"),
+    v.check((text) => URL.parse(text)?.pathname === "/", "must have no path"),
   ),
   TOKEN_SECRET: v.pipe(
     v.optional(v.string(), ""),

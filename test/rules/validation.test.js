@@ -100,6 +100,14 @@ describe("rules across fields", () => {
     });
   });
 
+  test("a wrong due date is reported together with another field's error", () => {
+    for (const title of ["x".repeat(125), undefined])
+      assert.deepEqual(
+        listInvalidFields(entrySchema, { ...ENTRY, title, due_date: "2027-01-09" }),
+        ["title", "due_date"],
+      );
+  });
+
   test("a message needs text or a photo", () => {
     assert.deepEqual(listInvalidFields(messageSchema, { text: "  " }), ["text"]);
     assert.equal(isValid(messageSchema, { photo_key: ID }), true);

@@ -5,6 +5,7 @@ import { insertOnce } from "../database/insertOnce.js";
 import { sql } from "../database/sql.js";
 import { RateLimitError, ValidationError } from "../http/errors.js";
 import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
+import { buildIsReachableSql } from "../notifications/reachableSql.js";
 import { recordNotifications } from "../notifications/recordNotifications.js";
 import { attachPhotos } from "../photos/attachPhotos.js";
 import { publishDataChange } from "../realtime/publishEvent.js";
@@ -28,14 +29,24 @@ export function publishDiaryChange(tx, entry) {
   });
 }
 
-function notifyUnseenParents(tx, kind, entryId, now) {
-  const recipients = sql`
+function buildUnseenParentsSql(entryId, now) {
+  return sql`
     SELECT parent_user_id AS user_id, 'parent' AS role, item_id
     FROM diary_audience(${now}) audience
     WHERE item_id = ${entryId} AND NOT EXISTS (
       SELECT FROM diary_receipts WHERE entry_id = item_id AND guardian_id = audience.guardian_id AND seen_at IS NOT NULL
     )`;
-  return recordNotifications(tx, { kind, recipients, now });
+}
+
+function notifyUnseenParents(tx, kind, entryId, now) {
+  return recordNotifications(tx, { kind, recipients: buildUnseenParentsSql(entryId, now), now });
+}
+
+async function countReachableUnseenParents(tx, entry, now) {
+  const row = await tx.queryRow(sql`
+    SELECT count(DISTINCT user_id) AS parent_count FROM (${buildUnseenParentsSql(entry.id, now)}) parent
+    WHERE ${buildIsReachableSql(entry.school_id, sql`parent.user_id`)}`);
+  return row.parent_count;
 }
 
 export async function createEntry(tx, actor, input) {
@@ -103,11 +114,14 @@ export async function remindUnseenParents(tx, actor, entryId) {
   if (nextAllowedAt)
     throw new RateLimitError("A reminder went out less than 12 hours ago", nextAllowedAt, now);
 
-  const remindedCount = await notifyUnseenParents(tx, "reminder", entryId, now);
-  if (remindedCount === 0)
+  const notificationCount = await notifyUnseenParents(tx, "reminder", entryId, now);
+  if (notificationCount === 0)
     throw new ValidationError({ id: "There is nobody to remind" }, "nobody_to_remind");
 
   await tx.execute(sql`UPDATE diary_entries SET last_reminder_at = ${now} WHERE id = ${entryId}`);
   await publishDiaryChange(tx, entry);
-  return { reminded_count: remindedCount, next_allowed_at: getNextReminderTime(now, now) };
+  return {
+    reminded_count: await countReachableUnseenParents(tx, entry, now),
+    next_allowed_at: getNextReminderTime(now, now),
+  };
 }

@@ -2,6 +2,7 @@ import { findClosure, isSchoolDay } from "@chalkpost/rules/attendanceStatus.js";
 import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { getWeekday } from "@chalkpost/rules/schoolTime.js";
 import { sql } from "../database/sql.js";
+import { buildIsReachableSql } from "../notifications/reachableSql.js";
 import { TOTALS_SQL } from "../reports/totalsSql.js";
 import { buildCalendarSql } from "../schools/calendar.js";
 
@@ -56,7 +57,7 @@ async function listAbsentOrLateStudents(db, { schoolId, today, now }) {
                        SELECT FROM absence_notices notice JOIN notifications n ON n.item_id = notice.id
                        WHERE notice.student_id = student.id AND notice.date = ${today} AND notice.status = 'sent'
                          AND n.user_id = g.parent_user_id
-                     ) AS was_notified
+                     ) AND ${buildIsReachableSql(schoolId, sql`g.parent_user_id`)} AS was_notified
               FROM current_guardians(${now}) access JOIN guardians g ON g.id = access.guardian_id
               WHERE access.student_id = student.id
             ) contact) AS guardians

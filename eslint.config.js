@@ -23,7 +23,7 @@ const FILES_WITH_BROWSER_CODE = [
   "config/apiUrl.js",
   "services/device/**",
   "components/form/{PickerTrigger,TextBox}.jsx",
-  "hooks/auth/useAccountForms.js",
+  "hooks/auth/useSetPasswordForm.js",
 ];
 
 const INTL_RESTRICTION = { name: "Intl", message: "Hermes lacks most of Intl." };

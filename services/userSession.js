@@ -31,7 +31,7 @@ export async function openUserSession(
     clock,
     createPushChannel,
   } = services;
-  const { storage, createId, appState, clearImageCache } = device;
+  const { storage, createId, appState, clearCachedFiles } = device;
   const userId = profile.user.id;
   const userPrefix = getUserPrefix(apiUrl, userId);
   const cachePrefix = `${userPrefix}cache/`;
@@ -56,7 +56,7 @@ export async function openUserSession(
   cache.queryClient.setQueryData(PROFILE_QUERY.queryKey, profile, { updatedAt: 0 });
   const stopFunctions = [
     observeQuery(cache.queryClient, PROFILE_QUERY, onProfileChange),
-    startOfflineDataSync({ cache, preferences, clearImageCache }),
+    startOfflineDataSync({ cache, preferences, clearCachedFiles }),
     startLiveUpdates({ socket, cache, chatCache, outbox, alerts, connectivity, clock, appState }),
     appState.subscribe(({ isActive }) => isActive && drafts.reload().catch(ignoreError)),
     outbox.stop,
@@ -94,8 +94,8 @@ export async function openUserSession(
     saveRegister,
     sendMessage,
     stop,
-    clearCachedData: () => Promise.all([removeByPrefix(storage, cachePrefix), clearImageCache()]),
+    clearCachedData: () => Promise.all([removeByPrefix(storage, cachePrefix), clearCachedFiles()]),
     clearAllData: () =>
-      Promise.all([removeByPrefix(storage, userPrefix), photoFiles.clear(), clearImageCache()]),
+      Promise.all([removeByPrefix(storage, userPrefix), photoFiles.clear(), clearCachedFiles()]),
   };
 }

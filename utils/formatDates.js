@@ -1,4 +1,5 @@
 import { countDaysBetween, formatDate, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
+import { capitalize } from "@/utils/formatText";
 
 const RELATIVE_DAY_NAMES = { "-1": "yesterday", 0: "today", 1: "tomorrow" };
 
@@ -9,6 +10,16 @@ export function formatDay(date, today) {
     RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
     formatDate(date, isSameYear ? "ddd D MMM" : "ddd D MMM YYYY")
   );
+}
+
+export function formatFullDate(date) {
+  return formatDate(date, "D MMM YYYY");
+}
+
+/** "Today – Fri 15 Jan", or one day when `range` starts and ends on it. */
+export function formatDayRange(range, today) {
+  const dates = new Set([range.starts_on, range.ends_on]);
+  return capitalize([...dates].map((date) => formatDay(date, today)).join(" – "));
 }
 
 /** "today at 09:02". `schoolTime` is the result of useSchoolTime. */

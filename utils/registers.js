@@ -2,13 +2,21 @@ import { applyMarks, ATTENDANCE_STATUSES } from "@/rules/attendance";
 import { isDateInRange } from "@/rules/roster";
 import { joinDetails } from "@/utils/formatText";
 
+/** Stands for the day register wherever a period's id stands for that period's register. */
+export const DAY_MODE = "day";
+
+/** Whether a draft or an outbox item holds a register. */
+export function isRegisterRecord({ kind }) {
+  return kind === "register";
+}
+
 export function createRegisterKey(classId, date, periodId) {
   return { class_id: classId, date, mode: periodId ? "period" : "day", period_id: periodId };
 }
 
 /** The id of a register's draft and of its outbox item. */
 export function getRegisterId({ class_id: classId, date, period_id: periodId }) {
-  return `register:${classId}:${date}:${periodId ?? "day"}`;
+  return `register:${classId}:${date}:${periodId ?? DAY_MODE}`;
 }
 
 /** The register for `date` as far as the stored roster can tell, for use without a connection. */
@@ -38,4 +46,8 @@ export function formatTotals(totals) {
       (status) => `${totals[status]} ${status}`,
     ),
   );
+}
+
+export function formatRegisterName({ period_index: periodIndex, subject }) {
+  return subject ? `P${periodIndex} ${subject}` : "Day register";
 }

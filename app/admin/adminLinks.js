@@ -1,6 +1,5 @@
-import { IMPORT_LINKS } from "@/app/admin/imports/importLinks";
-import { OFFICE_LINKS } from "@/app/admin/office/officeLinks";
-import { RECORD_LINKS } from "@/app/admin/records/recordLinks";
+import { toLinkingScreens } from "@/app/navigation/StackContainer";
+import { REPORT_SCREENS } from "@/app/reports/reportScreens";
 
 // Apart from the screens, because those load on demand and the linking table is needed at start.
 export const ADMIN_LINKS = {
@@ -19,7 +18,23 @@ export const ADMIN_LINKS = {
   AdminStudent: "student/:studentId",
   AdminMembershipForm: "student/:studentId/membership",
   AdminGuardianForm: "student/:studentId/guardian/:id?",
-  ...IMPORT_LINKS,
-  ...OFFICE_LINKS,
-  ...RECORD_LINKS,
+  AdminImport: "import",
+
+  AdminToday: "today",
+  AdminCover: "cover",
+  AdminCoverForm: "cover/edit/:id?",
+  AdminCalendar: "school-days",
+  AdminClosureForm: "school-days/closed/:id?",
+  AdminAbsenceNotices: "absence-notices",
+  AdminUnreachableGuardians: "unreachable",
+  ...toLinkingScreens(REPORT_SCREENS),
+
+  AdminVacancies: "vacancies",
+  AdminAuditLog: "audit-log",
+  AdminLeavers: "leavers",
+  AdminLeaver: "leaver/:studentId",
+  AdminErasure: "leaver/:studentId/erase",
+  AdminYearEnd: "year-end",
+  AdminArchivedClasses: "archived-classes",
+  AdminArchivedClass: "archived-class/:classId",
 };

@@ -5,7 +5,7 @@ import { FormField } from "@/components/form/FormField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { EMAIL_INPUT_PROPS } from "@/components/form/TextField";
 import { Notice } from "@/components/Notice";
-import { useForgotPasswordForm } from "@/hooks/auth/useAccountForms";
+import { useForgotPasswordForm } from "@/hooks/auth/useForgotPasswordForm";
 import { useGoBack } from "@/hooks/useGoBack";
 
 export function ForgotPasswordScreen() {

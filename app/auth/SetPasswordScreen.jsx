@@ -4,7 +4,7 @@ import { FormField } from "@/components/form/FormField";
 import { PasswordField } from "@/components/form/PasswordField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { Notice } from "@/components/Notice";
-import { useSetPasswordForm } from "@/hooks/auth/useAccountForms";
+import { useSetPasswordForm } from "@/hooks/auth/useSetPasswordForm";
 import { useGoBack } from "@/hooks/useGoBack";
 
 export function SetPasswordScreen({ navigation }) {

@@ -5,7 +5,7 @@ import { PasswordField } from "@/components/form/PasswordField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { EMAIL_INPUT_PROPS } from "@/components/form/TextField";
 import { Notice } from "@/components/Notice";
-import { useSignInForm } from "@/hooks/auth/useAccountForms";
+import { useSignInForm } from "@/hooks/auth/useSignInForm";
 
 export function SignInScreen({ navigation }) {
   const { form, hasExpired } = useSignInForm();

@@ -1,4 +1,4 @@
-import { ScopeBadge } from "@/components/broadcasts/BroadcastRow";
+import { ScopeBadge } from "@/components/broadcasts/ScopeBadge";
 import { Row } from "@/components/layout/Row";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";

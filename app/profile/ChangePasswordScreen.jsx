@@ -5,7 +5,7 @@ import { PasswordField } from "@/components/form/PasswordField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { useChangePasswordForm } from "@/hooks/auth/useAccountForms";
+import { useChangePasswordForm } from "@/hooks/auth/useChangePasswordForm";
 
 export function ChangePasswordScreen() {
   const form = useChangePasswordForm();

@@ -1,14 +1,14 @@
 import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { RevisionCard } from "@/components/reports/RevisionCard";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { formatDate } from "@/rules/schoolTime";
-import { formatRegisterName } from "@/utils/formatReports";
 import { joinDetails } from "@/utils/formatText";
+import { formatRegisterName } from "@/utils/registers";
 
 export function RegisterHistoryScreen({ route: { params } }) {
-  const query = useApiQuery(OFFICE_ENDPOINTS.registerHistory(params.registerId), {
+  const query = useApiQuery(ENDPOINTS.registerHistory(params.registerId), {
     topics: ["attendance"],
   });
   const register = query.data;

@@ -1,18 +1,11 @@
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { showToast } from "@/components/ToastHost";
 import { ENDPOINTS } from "@/config/endpoints";
-import { useSession } from "@/contexts/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import { useInvitation } from "@/hooks/admin/useInvitation";
 import { formatCount } from "@/utils/formatText";
 
 export function InviteButton({ path, ...buttonProps }) {
-  const { api, cache } = useSession();
-  const invitation = useAction(async () => {
-    const { invited_count: invitedCount } = await api.post(path);
-    cache.invalidateTopics(["roster"]);
-    showToast(`${formatCount(invitedCount, "invitation")} sent`);
-  });
+  const invitation = useInvitation(path);
   return (
     <>
       <Notice message={invitation.errorMessage} />

@@ -1,18 +1,10 @@
 import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
+import { ScopeBadge } from "@/components/broadcasts/ScopeBadge";
 import { ListRow } from "@/components/ListRow";
 import { useProfile } from "@/contexts/SessionContext";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { formatTimeOrDay } from "@/utils/formatDates";
 import { capitalize, joinDetails } from "@/utils/formatText";
-
-export function ScopeBadge({ broadcast }) {
-  return broadcast.class_id ? (
-    <Badge label={broadcast.class_label} />
-  ) : (
-    <Badge label="School" tone="info" />
-  );
-}
 
 export function BroadcastRow({ broadcast, onPress }) {
   const { user } = useProfile();

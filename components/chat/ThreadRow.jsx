@@ -5,11 +5,8 @@ import { CountBadge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { formatTimeOrDay } from "@/utils/formatDates";
+import { describeContact } from "@/utils/formatPeople";
 import { capitalize, joinDetails } from "@/utils/formatText";
-
-export function describeContact(thread) {
-  return joinDetails(`${thread.relation} of ${thread.student_name}`, thread.class_label);
-}
 
 export function ThreadRow({ thread, onPress }) {
   const schoolTime = useSchoolTime();

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MessageComposer } from "@/components/chat/MessageComposer";
 import { MessageList } from "@/components/chat/MessageList";
-import { describeContact } from "@/components/chat/ThreadRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Notice } from "@/components/Notice";
@@ -9,6 +8,7 @@ import { QueryView } from "@/components/QueryView";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useThread } from "@/hooks/chat/useThread";
 import { CLOSED_THREAD_MESSAGE } from "@/rules/chat";
+import { describeContact } from "@/utils/formatPeople";
 
 export function ThreadView({ guardianId, leading }) {
   const { contact, query, messages, olderPage } = useThread(guardianId);

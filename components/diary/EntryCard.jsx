@@ -7,15 +7,12 @@ import { Meter } from "@/components/Meter";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
 import { calculatePercent } from "@/rules/diary";
 import { formatDay } from "@/utils/formatDates";
+import { formatSeenCount } from "@/utils/formatPeople";
 
 const TYPE_BADGES = {
   homework: { label: "Homework", icon: "pencil", tone: "warning" },
   note: { label: "Note", icon: "document-text-outline", tone: "info" },
 };
-
-export function formatSeenCount({ seen_count: seenCount, guardian_count: guardianCount }) {
-  return `seen by ${seenCount} of ${guardianCount} parents`;
-}
 
 export function EntryCard({ entry, today, onPress }) {
   return (

@@ -1,7 +1,6 @@
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { formatSeenCount } from "@/components/diary/EntryCard";
 import { FamilyMailNotice } from "@/components/families/FamilyMailNotice";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
@@ -12,6 +11,7 @@ import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { getNextReminderTime } from "@/rules/diary";
 import { isReceiptUnreachable } from "@/rules/families";
 import { formatDayAndTime } from "@/utils/formatDates";
+import { formatSeenCount } from "@/utils/formatPeople";
 
 function getReminderBlocker({ entry, involvement, isOffline, schoolTime }) {
   if (involvement.seen_count === involvement.guardian_count) return "Everyone has seen this";

@@ -1,4 +1,5 @@
 import { Badge } from "@/components/Badge";
+import { RECEIPT_BADGES } from "@/components/diary/receiptBadges";
 import { ChatButton } from "@/components/families/ChatButton";
 import { ContactWarning } from "@/components/families/ContactWarning";
 import { RowActions } from "@/components/families/RowActions";
@@ -7,24 +8,20 @@ import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { getReceiptStatus } from "@/rules/diary";
 import { isReceiptUnreachable } from "@/rules/families";
 import { formatTimestamp } from "@/utils/formatDates";
+import { formatRelation } from "@/utils/formatPeople";
 
-export const STATUS_BADGES = {
-  not_seen: { tone: "danger", label: "Not seen" },
-  seen: { tone: "info", label: "Seen" },
-  acknowledged: { tone: "success", label: "Acknowledged" },
-};
 const UNREACHABLE_BADGE = { tone: "warning", label: "Cannot be reached" };
 
 export function ReceiptRow({ receipt, onChat }) {
   const schoolTime = useSchoolTime();
   const { tone, label } = isReceiptUnreachable(receipt)
     ? UNREACHABLE_BADGE
-    : STATUS_BADGES[getReceiptStatus(receipt)];
+    : RECEIPT_BADGES[getReceiptStatus(receipt)];
   const statusTime = receipt.ack_at ?? receipt.seen_at;
   return (
     <ListRow
       title={receipt.name}
-      subtitle={`${receipt.relation} of ${receipt.student_name}`}
+      subtitle={formatRelation(receipt)}
       badge={
         <Badge
           tone={tone}

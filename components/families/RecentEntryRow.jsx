@@ -1,5 +1,5 @@
 import { Badge } from "@/components/Badge";
-import { STATUS_BADGES } from "@/components/diary/ReceiptRow";
+import { RECEIPT_BADGES } from "@/components/diary/receiptBadges";
 import { ListRow } from "@/components/ListRow";
 import { getReceiptStatus } from "@/rules/diary";
 import { formatDay } from "@/utils/formatDates";
@@ -10,7 +10,7 @@ export function RecentEntryRow({ entry, today, onPress }) {
     <ListRow
       title={entry.title}
       subtitle={capitalize(formatDay(entry.entry_date, today))}
-      badge={<Badge {...STATUS_BADGES[getReceiptStatus(entry)]} />}
+      badge={<Badge {...RECEIPT_BADGES[getReceiptStatus(entry)]} />}
       onPress={onPress}
     />
   );

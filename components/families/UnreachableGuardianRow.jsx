@@ -4,6 +4,7 @@ import { ContactWarning } from "@/components/families/ContactWarning";
 import { RowActions } from "@/components/families/RowActions";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
+import { describeContact } from "@/utils/formatPeople";
 import { joinDetails } from "@/utils/formatText";
 
 export function UnreachableGuardianRow({ guardian, onEdit }) {
@@ -11,10 +12,7 @@ export function UnreachableGuardianRow({ guardian, onEdit }) {
   return (
     <ListRow
       title={guardian.name}
-      subtitle={joinDetails(
-        `${guardian.relation} of ${guardian.student_name}`,
-        guardian.class_label,
-      )}
+      subtitle={describeContact(guardian)}
       trailing={
         <RowActions>
           <CallButton name={guardian.name} phone={guardian.phone} />

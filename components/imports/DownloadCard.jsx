@@ -5,7 +5,7 @@ import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
-import { IMPORT_ENDPOINTS } from "@/config/importEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useDownload } from "@/hooks/useDownload";
 import { IMPORT_KIND_LABELS } from "@/rules/imports";
 
@@ -20,7 +20,7 @@ export function DownloadCard({ type, title, description }) {
   const download = useDownload();
   const downloadKind = (kind) =>
     download.run({
-      path: IMPORT_ENDPOINTS[type],
+      path: ENDPOINTS.admin.importFile(type),
       query: { kind },
       fileName: `${kind}-${type}.csv`,
       mimeType: "text/csv",

@@ -1,8 +1,8 @@
 import { Avatar, MAX_CLASS_LABEL_LENGTH } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
-import { formatRegisterName } from "@/utils/formatReports";
 import { joinDetails } from "@/utils/formatText";
+import { formatRegisterName } from "@/utils/registers";
 
 function describeTeacher({ teacher_name: teacherName, substitute_names: substituteNames }) {
   return substituteNames.length > 0

@@ -6,8 +6,8 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
-import { formatRegisterName } from "@/utils/formatReports";
 import { capitalize, joinDetails } from "@/utils/formatText";
+import { formatRegisterName } from "@/utils/registers";
 
 function GuardianRow({
   guardian: { name, relation, phone, restricted, was_notified: wasNotified },

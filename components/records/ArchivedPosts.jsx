@@ -1,17 +1,18 @@
 import { useState } from "react";
 import { ActivityCard } from "@/components/activities/ActivityCard";
 import { Button } from "@/components/Button";
-import { EntryCard, formatSeenCount } from "@/components/diary/EntryCard";
+import { EntryCard } from "@/components/diary/EntryCard";
 import { FullTextCard } from "@/components/posts/FullTextCard";
 import { QueryList } from "@/components/QueryList";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { SectionHeading } from "@/components/SectionHeading";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecordList } from "@/hooks/records/useRecordQueries";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { toSchoolDate } from "@/rules/schoolTime";
 import { formatActivityTime } from "@/utils/formatActivityTime";
+import { formatFullDate } from "@/utils/formatDates";
+import { formatSeenCount } from "@/utils/formatPeople";
 import { joinDetails } from "@/utils/formatText";
 
 /** Shows `renderSummary(expand)` until it is pressed, then the whole of `post`. */
@@ -31,7 +32,7 @@ function ExpandablePost({ post, body, details, renderSummary }) {
 }
 
 export function ArchivedDiary({ classId, header }) {
-  const list = useRecordList(RECORD_ENDPOINTS.archivedDiary(classId));
+  const list = useRecordList(ENDPOINTS.admin.archivedDiary(classId));
   const { today } = useSchoolTime();
   return (
     <QueryList
@@ -62,7 +63,7 @@ export function ArchivedDiary({ classId, header }) {
 }
 
 export function ArchivedActivities({ classId, header }) {
-  const list = useRecordList(RECORD_ENDPOINTS.archivedActivities(classId));
+  const list = useRecordList(ENDPOINTS.admin.archivedActivities(classId));
   const { utcOffsets } = useSchoolTime();
   return (
     <QueryList

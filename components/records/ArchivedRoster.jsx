@@ -1,9 +1,9 @@
 import { Avatar } from "@/components/Avatar";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useSearch } from "@/hooks/useSearch";
+import { formatFullDate } from "@/utils/formatDates";
 import { joinDetails, matchesSearch } from "@/utils/formatText";
 
 /** Everyone who was ever in the archived class that `query` loads. */

@@ -1,6 +1,6 @@
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useStudentExport } from "@/hooks/records/useStudentExport";
 
 function ExportButton({ label, path, filePrefix }) {
@@ -23,7 +23,7 @@ export function ConversationExportButton({ studentId }) {
   return (
     <ExportButton
       label="Export conversations"
-      path={RECORD_ENDPOINTS.conversationExport(studentId)}
+      path={ENDPOINTS.admin.conversationExport(studentId)}
       filePrefix="conversations"
     />
   );
@@ -33,7 +33,7 @@ export function RecordExportButton({ studentId }) {
   return (
     <ExportButton
       label="Export all records"
-      path={RECORD_ENDPOINTS.leaverExport(studentId)}
+      path={ENDPOINTS.admin.leaverExport(studentId)}
       filePrefix="records"
     />
   );

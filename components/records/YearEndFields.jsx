@@ -7,9 +7,9 @@ import { FormField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
 import { Row } from "@/components/layout/Row";
 import { Notice } from "@/components/Notice";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { getNameField, getOutcomeField } from "@/hooks/records/useYearEnd";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { formatFullDate } from "@/utils/formatDates";
 import { formatCount } from "@/utils/formatText";
 
 const STAFFING_OPTIONS = [

@@ -6,8 +6,8 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { RowGroup } from "@/components/RowGroup";
+import { formatFullDate } from "@/utils/formatDates";
 import { formatCount, joinDetails } from "@/utils/formatText";
 
 function NewClassRow({ newClass }) {

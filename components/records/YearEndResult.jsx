@@ -1,6 +1,6 @@
 import { LinkCard } from "@/components/LinkCard";
 import { Notice } from "@/components/Notice";
-import { formatFullDate } from "@/components/records/formatRecords";
+import { formatFullDate } from "@/utils/formatDates";
 
 export function YearEndResult({ plan, onOpen }) {
   return (

@@ -3,7 +3,8 @@ import { DateField } from "@/components/form/DateTimeFields";
 import { FieldPair } from "@/components/form/FieldPair";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { formatDate, isCalendarDate } from "@/rules/schoolTime";
+import { isCalendarDate } from "@/rules/schoolTime";
+import { formatFullDate } from "@/utils/formatDates";
 
 const MODE_OPTIONS = [
   { value: "day", label: "Days" },
@@ -15,7 +16,7 @@ export function ReportFilterCard({ filter: { from, to, mode }, onChange }) {
   const { today } = useSchoolTime();
   const getDateProps = (value) => ({
     value,
-    valueText: formatDate(value, "D MMM YYYY"),
+    valueText: formatFullDate(value),
     max: today,
   });
   return (

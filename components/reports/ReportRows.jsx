@@ -6,9 +6,8 @@ import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { isLowAttendance } from "@/rules/reports";
 import { formatDate } from "@/rules/schoolTime";
 import { formatDay } from "@/utils/formatDates";
-import { formatRegisterName } from "@/utils/formatReports";
 import { capitalize, joinDetails } from "@/utils/formatText";
-import { formatTotals } from "@/utils/registers";
+import { formatRegisterName, formatTotals } from "@/utils/registers";
 
 function PercentBadge({ percent }) {
   const isLow = isLowAttendance(percent);

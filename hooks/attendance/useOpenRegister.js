@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
-
-export const DAY_MODE = "day";
+import { DAY_MODE } from "@/utils/registers";
 
 export function useOpenRegister() {
   const navigation = useNavigation();

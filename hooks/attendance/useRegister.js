@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import { selectionAsync } from "expo-haptics";
 import { useCallback, useMemo } from "react";
 import { useSession } from "@/contexts/SessionContext";
-import { DAY_MODE } from "@/hooks/attendance/useOpenRegister";
 import { useAction } from "@/hooks/useAction";
 import { useDialogs } from "@/hooks/useDialogs";
 import { useOutboxActions } from "@/hooks/useOutboxActions";
@@ -20,6 +19,7 @@ import { joinDetails } from "@/utils/formatText";
 import {
   buildBlankRegister,
   createRegisterKey,
+  DAY_MODE,
   getRegisterId,
   overlayMarks,
 } from "@/utils/registers";

@@ -1,14 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useProfile } from "@/contexts/SessionContext";
-import { DAY_MODE } from "@/hooks/attendance/useOpenRegister";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useDraftRegisterKeys, useOutboxItems } from "@/hooks/useStoredRecords";
 import { getPeriodsOnDate } from "@/rules/attendanceStatus";
-
-const isRegister = ({ kind }) => kind === "register";
-const formatPeriodLabel = (index, subject) => `P${index} ${subject}`;
+import { DAY_MODE, formatRegisterName, isRegisterRecord } from "@/utils/registers";
 
 /** The date and mode chosen on the Attendance tab. A mode's value is DAY_MODE or a period's id. */
 export function useRegisterSelection(assignedClass) {
@@ -21,7 +18,7 @@ export function useRegisterSelection(assignedClass) {
     params: { class_id: assignedClass.id, date },
   });
   const localRegisterKeys = [
-    ...useOutboxItems(isRegister).map((item) => item.payload.registerKey),
+    ...useOutboxItems(isRegisterRecord).map((item) => item.payload.registerKey),
     ...useDraftRegisterKeys(),
   ];
 
@@ -31,7 +28,7 @@ export function useRegisterSelection(assignedClass) {
       : []),
     ...getPeriodsOnDate(assignedClass, date).map(({ id, index, subject }) => ({
       value: id,
-      label: formatPeriodLabel(index, subject),
+      label: formatRegisterName({ period_index: index, subject }),
       isOnTimetable: true,
     })),
     // Marks stay readable after their period is moved, deleted or given to someone else.
@@ -39,7 +36,7 @@ export function useRegisterSelection(assignedClass) {
       .filter((session) => session.taken_by === user.id)
       .map((session) => ({
         value: session.period_id ?? DAY_MODE,
-        label: session.period_id ? formatPeriodLabel(session.period_index, session.subject) : "Day",
+        label: session.period_id ? formatRegisterName(session) : "Day",
       })),
     ...localRegisterKeys
       .filter(

@@ -2,15 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useDrafts, useOutboxItems } from "@/hooks/useStoredRecords";
 import { HOME_QUERY } from "@/services/cache/queries";
+import { isRegisterRecord } from "@/utils/registers";
 import { summarizeClassDay } from "@/utils/summarizeClassDay";
-
-const isRegister = ({ kind }) => kind === "register";
 
 export function useHome() {
   const query = useQuery(HOME_QUERY);
   const schoolTime = useSchoolTime();
   const unsentItems = useOutboxItems();
-  const drafts = useDrafts(isRegister);
+  const drafts = useDrafts(isRegisterRecord);
   const home = query.data;
 
   const classDays = (home?.classes ?? [])
@@ -20,7 +19,7 @@ export function useHome() {
         // A cached answer from an earlier day says nothing about today's registers.
         sessions: home.today === schoolTime.today ? assignedClass.sessions : [],
         calendar: home.calendar,
-        queuedItems: unsentItems.filter(isRegister),
+        queuedItems: unsentItems.filter(isRegisterRecord),
         drafts,
         schoolTime,
       }),

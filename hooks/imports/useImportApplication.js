@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { IMPORT_ENDPOINTS } from "@/config/importEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { MINUTE_MS } from "@/rules/durations";
@@ -24,7 +24,7 @@ export function useImportApplication(importId, onApplied) {
     const result = await api
       .request({
         method: "POST",
-        path: IMPORT_ENDPOINTS.apply(importId),
+        path: ENDPOINTS.admin.applyImport(importId),
         timeoutMs: APPLY_TIMEOUT_MS,
       })
       .catch((error) => {
@@ -40,7 +40,7 @@ export function useImportApplication(importId, onApplied) {
     if (!action.isPending) return undefined;
     const pollProgress = () =>
       api
-        .get(IMPORT_ENDPOINTS.progress(attemptedId))
+        .get(ENDPOINTS.admin.importProgress(attemptedId))
         .then((status) => setPercent(status.progress_percent), ignoreError);
     const timer = setInterval(pollProgress, PROGRESS_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { IMPORT_ENDPOINTS } from "@/config/importEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { MINUTE_MS } from "@/rules/durations";
@@ -21,7 +21,7 @@ export function useImportPreview() {
     formData.append("file", file.formPart);
     return api.request({
       method: "POST",
-      path: IMPORT_ENDPOINTS.previews,
+      path: ENDPOINTS.admin.imports,
       formData,
       timeoutMs: UPLOAD_TIMEOUT_MS,
     });

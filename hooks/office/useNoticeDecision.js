@@ -1,5 +1,5 @@
 import { showToast } from "@/components/ToastHost";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useDialogs } from "@/hooks/useDialogs";
@@ -27,7 +27,7 @@ export function useNoticeDecision(held, decision) {
   return useAction(async () => {
     const message = `The guardians of ${formatCount(held.notice_count, "student")} in ${held.class_label} ${outcome}.`;
     if (!(await confirmAction({ ...confirmation, message }))) return;
-    await api.post(OFFICE_ENDPOINTS.absenceNoticeDecision(decision), { class_id: held.class_id });
+    await api.post(ENDPOINTS.admin.absenceNoticeDecision(decision), { class_id: held.class_id });
     showToast(successMessage);
     await cache.invalidateTopics(["absence_notices"]);
   });

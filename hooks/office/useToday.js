@@ -1,4 +1,4 @@
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { isRegisterDue } from "@/rules/office";
@@ -16,9 +16,9 @@ function groupToday(today, time) {
 /** `lists` is `{ missing, absent, late }` once `query` has data. */
 export function useToday() {
   const { today, time } = useSchoolTime();
-  const query = useApiQuery(OFFICE_ENDPOINTS.today, {
+  const query = useApiQuery(ENDPOINTS.admin.today, {
     // Keyed by date, so that an earlier day's stored answer never shows as today's.
-    queryKey: [OFFICE_ENDPOINTS.today, {}, today],
+    queryKey: [ENDPOINTS.admin.today, {}, today],
     topics: ["attendance", "absence_notices"],
   });
   return { query, date: today, lists: query.data && groupToday(query.data, time) };

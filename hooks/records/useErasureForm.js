@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { showToast } from "@/components/ToastHost";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { useApiForm } from "@/hooks/useApiForm";
 import { erasureSchema } from "@/rules/safeguarding";
@@ -14,7 +14,7 @@ export function useErasureForm(studentId) {
     schema: erasureSchema,
     defaultValues: { reason: null, full_name: "" },
     async onSubmit(input) {
-      await api.post(RECORD_ENDPOINTS.leaverErasure(studentId), input);
+      await api.post(ENDPOINTS.admin.leaverErasure(studentId), input);
       // The screens below this one, and stored lists, still hold the erased student.
       navigation.reset({ routes: [{ name: "AdminMenu" }, { name: "AdminLeavers" }] });
       cache.purge().catch(ignoreError);

@@ -1,9 +1,9 @@
 import { useApiQuery, usePagedQuery } from "@/hooks/useApiQuery";
 import { useSearch } from "@/hooks/useSearch";
+import { UNCACHED } from "@/services/cache/queries";
 
 // Records are never stored on the device: each read must reach the server to be logged, and an
 // erased student must not outlive the erasure in a cache.
-const UNCACHED = { persister: undefined, gcTime: 0 };
 
 export function useRecord(path) {
   return useApiQuery(path, UNCACHED);

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useApiForm } from "@/hooks/useApiForm";
@@ -44,7 +44,7 @@ export function useYearEnd(schoolYear, onEnded) {
   const form = useApiForm({
     ...buildFormOptions(schoolYear),
     onSubmit: async (input) =>
-      setPreview({ input, plan: await api.post(RECORD_ENDPOINTS.yearEndPreview, input) }),
+      setPreview({ input, plan: await api.post(ENDPOINTS.admin.yearEndPreview, input) }),
   });
   useUnsavedChangesGuard(form);
 
@@ -58,9 +58,7 @@ export function useYearEnd(schoolYear, onEnded) {
     });
     if (!isConfirmed) return;
     setConfirmedPreview(preview);
-    onEnded(
-      await api.post(RECORD_ENDPOINTS.yearEnd, { ...input, preview_hash: plan.preview_hash }),
-    );
+    onEnded(await api.post(ENDPOINTS.admin.yearEnd, { ...input, preview_hash: plan.preview_hash }));
     cache.invalidateTopics(["roster"]);
   });
 

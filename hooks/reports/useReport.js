@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useApiQuery, usePagedQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSearch } from "@/hooks/useSearch";
@@ -57,13 +57,13 @@ export function useReport() {
   const { rowType } = VIEWS[view];
   const listsRegisters = rowType === "register";
 
-  const reportQuery = useApiQuery(OFFICE_ENDPOINTS.report, {
+  const reportQuery = useApiQuery(ENDPOINTS.report, {
     ...QUERY_OPTIONS,
     // A few whole-school reports would evict every other list from the offline cache.
     ...(!classId && !studentId && { persister: undefined }),
     params: filter,
   });
-  const registersQuery = usePagedQuery(OFFICE_ENDPOINTS.reportRegisters, {
+  const registersQuery = usePagedQuery(ENDPOINTS.reportRegisters, {
     ...QUERY_OPTIONS,
     params: { ...filter, marks: view === "not_present" ? view : "all" },
     enabled: listsRegisters,

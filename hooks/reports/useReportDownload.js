@@ -1,4 +1,4 @@
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useDialogs } from "@/hooks/useDialogs";
 import { useDownload } from "@/hooks/useDownload";
 import { getReportFileName } from "@/rules/reports";
@@ -19,7 +19,7 @@ export function useReportDownload(filter) {
         : "totals";
     if (!kind) return;
     await download.run({
-      path: OFFICE_ENDPOINTS.reportCsv(kind),
+      path: ENDPOINTS.reportCsv(kind),
       query: filter,
       fileName: getReportFileName(kind, filter),
       mimeType: "text/csv",

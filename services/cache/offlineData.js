@@ -48,7 +48,7 @@ async function purgeCache(cache) {
  * Keeps the timetable and rosters of all the teacher's classes on the device, and purges the cache when
  * a class or the admin flag is taken away. Returns a function that stops it.
  */
-export function startOfflineDataSync({ cache, preferences, clearImageCache }) {
+export function startOfflineDataSync({ cache, preferences, clearCachedFiles }) {
   const { queryClient } = cache;
   const rosterSubscriptions = new Map();
 
@@ -57,7 +57,7 @@ export function startOfflineDataSync({ cache, preferences, clearImageCache }) {
     if (previousGrants.join() === grants.join()) return;
     const isAccessLost = previousGrants.some((grant) => !grants.includes(grant));
     // The grants are recorded last, so a purge that is interrupted runs again at the next launch.
-    if (isAccessLost) await Promise.allSettled([purgeCache(cache), clearImageCache()]);
+    if (isAccessLost) await Promise.allSettled([purgeCache(cache), clearCachedFiles()]);
     preferences.set(preferenceKey, grants).catch(ignoreError);
     if (isAccessLost) cache.invalidateAll();
   }

@@ -8,6 +8,9 @@ export function defineQuery(path, { params = {}, topics = [] } = {}) {
   return { queryKey: [path, params], meta: { topics: ["roster", ...topics] } };
 }
 
+/** Query options for data that is neither stored on disk nor kept once its screen closes. */
+export const UNCACHED = { persister: undefined, gcTime: 0 };
+
 export const PROFILE_QUERY = defineQuery(ENDPOINTS.profile, { topics: ["profile"] });
 export const CLASSES_QUERY = defineQuery(ENDPOINTS.classes);
 export const HOME_QUERY = defineQuery(ENDPOINTS.home, {

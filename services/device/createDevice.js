@@ -18,6 +18,6 @@ export function createDevice() {
     createId: () => randomUUID(),
     openPhotoFiles,
     openTokenStorage,
-    clearImageCache: clearCachedFiles,
+    clearCachedFiles,
   };
 }

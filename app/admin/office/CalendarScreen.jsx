@@ -6,15 +6,15 @@ import { QueryList } from "@/components/QueryList";
 import { QueryView } from "@/components/QueryView";
 import { SectionHeading } from "@/components/SectionHeading";
 import { StatusMessage } from "@/components/StatusMessage";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useSchool } from "@/hooks/admin/useSchool";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { formatDayRange } from "@/utils/formatReports";
+import { formatDayRange } from "@/utils/formatDates";
 
 export function CalendarScreen({ navigation }) {
   const { schoolQuery, updateSchool } = useSchool();
-  const closuresQuery = useListQuery(OFFICE_ENDPOINTS.closedDays);
+  const closuresQuery = useListQuery(ENDPOINTS.admin.closedDays);
   const { today } = useSchoolTime();
 
   return (

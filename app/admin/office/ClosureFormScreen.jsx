@@ -3,12 +3,12 @@ import { FormScreen } from "@/components/admin/FormScreen";
 import { ResourceLoader } from "@/components/admin/ResourceLoader";
 import { FormField } from "@/components/form/FormField";
 import { DateRangeFields } from "@/components/office/DateRangeFields";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useResourceForm } from "@/hooks/admin/useResourceForm";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { closureSchema } from "@/rules/office";
 
-const PATH = OFFICE_ENDPOINTS.closedDays;
+const PATH = ENDPOINTS.admin.closedDays;
 
 function ClosureForm({ closure }) {
   const { today } = useSchoolTime();

@@ -5,13 +5,13 @@ import { AppText } from "@/components/AppText";
 import { FormField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
 import { DateRangeFields } from "@/components/office/DateRangeFields";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useStaffOptions } from "@/hooks/admin/useAdminOptions";
 import { useResourceForm } from "@/hooks/admin/useResourceForm";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { coverSchema } from "@/rules/office";
 
-const PATH = OFFICE_ENDPOINTS.cover;
+const PATH = ENDPOINTS.admin.cover;
 
 function StaffFields({ form }) {
   const fieldProps = { form, component: SelectField, options: useStaffOptions() };

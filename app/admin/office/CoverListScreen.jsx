@@ -5,18 +5,18 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { OFFICE_ENDPOINTS } from "@/config/officeEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSearch } from "@/hooks/useSearch";
 import { isDateInRange } from "@/rules/roster";
-import { formatDayRange } from "@/utils/formatReports";
+import { formatDayRange } from "@/utils/formatDates";
 import { matchesSearch } from "@/utils/formatText";
 
 const formatCoverTitle = (cover) => `${cover.staff_name} for ${cover.covers_staff_name}`;
 
 export function CoverListScreen({ navigation }) {
-  const query = useListQuery(OFFICE_ENDPOINTS.cover);
+  const query = useListQuery(ENDPOINTS.admin.cover);
   const { today } = useSchoolTime();
   const search = useSearch();
   const openNewCover = () => navigation.navigate("AdminCoverForm");

@@ -2,13 +2,13 @@ import { UnreachableGuardianRow } from "@/components/families/UnreachableGuardia
 import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { FAMILY_ENDPOINTS } from "@/config/familyEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { usePagedQuery } from "@/hooks/useApiQuery";
 import { useSearch } from "@/hooks/useSearch";
 
 export function UnreachableGuardiansScreen({ navigation }) {
   const search = useSearch();
-  const query = usePagedQuery(FAMILY_ENDPOINTS.unreachableGuardians, {
+  const query = usePagedQuery(ENDPOINTS.admin.unreachableGuardians, {
     params: { search: search.term },
     topics: ["reachability"],
   });

@@ -3,18 +3,18 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { QueryList } from "@/components/QueryList";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { useSearch } from "@/hooks/useSearch";
+import { formatFullDate } from "@/utils/formatDates";
 import { formatCount, joinDetails, matchesSearch } from "@/utils/formatText";
 
 const formatTitle = (schoolClass) =>
   joinDetails(schoolClass.label, `ended ${formatFullDate(schoolClass.archived_on)}`);
 
 export function ArchivedClassListScreen({ navigation }) {
-  const query = useListQuery(RECORD_ENDPOINTS.archivedClasses);
+  const query = useListQuery(ENDPOINTS.admin.archivedClasses);
   const search = useSearch();
   const classes = query.data ?? [];
 

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ArchivedActivities, ArchivedDiary } from "@/components/records/ArchivedPosts";
 import { ArchivedRoster } from "@/components/records/ArchivedRoster";
-import { formatFullDate } from "@/components/records/formatRecords";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecord } from "@/hooks/records/useRecordQueries";
+import { formatFullDate } from "@/utils/formatDates";
 
 const SECTION_OPTIONS = [
   { value: "roster", label: "Students" },
@@ -15,7 +15,7 @@ const SECTION_OPTIONS = [
 
 export function ArchivedClassScreen({ route }) {
   const { classId } = route.params;
-  const query = useRecord(RECORD_ENDPOINTS.archivedClass(classId));
+  const query = useRecord(ENDPOINTS.admin.archivedClass(classId));
   const [section, setSection] = useState("roster");
   const header = (
     <SegmentedControl

@@ -2,12 +2,12 @@ import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { AuditEntryRow } from "@/components/records/AuditEntryRow";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecordList } from "@/hooks/records/useRecordQueries";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 
 export function AuditLogScreen() {
-  const list = useRecordList(RECORD_ENDPOINTS.auditLog);
+  const list = useRecordList(ENDPOINTS.admin.auditLog);
   const schoolTime = useSchoolTime();
   return (
     <Screen title="Audit log" updatedAt={list.query.dataUpdatedAt}>

@@ -5,7 +5,7 @@ import { FormField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { Notice } from "@/components/Notice";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useErasureForm } from "@/hooks/records/useErasureForm";
 import { ERASURE_REASONS } from "@/rules/safeguarding";
 
@@ -52,7 +52,7 @@ export function ErasureScreen({ route }) {
   return (
     <ResourceLoader
       title="Erase records"
-      path={RECORD_ENDPOINTS.leavers}
+      path={ENDPOINTS.admin.leavers}
       id={route.params.studentId}
     >
       {(leaver) => <ErasureForm leaver={leaver} />}

@@ -3,13 +3,13 @@ import { Badge } from "@/components/Badge";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
-import { describeLeaver } from "@/components/records/formatRecords";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecordList } from "@/hooks/records/useRecordQueries";
+import { describeLeaver } from "@/utils/formatPeople";
 
 export function LeaverListScreen({ navigation }) {
-  const list = useRecordList(RECORD_ENDPOINTS.leavers);
+  const list = useRecordList(ENDPOINTS.admin.leavers);
   return (
     <Screen title="Leavers" updatedAt={list.query.dataUpdatedAt}>
       <QueryList

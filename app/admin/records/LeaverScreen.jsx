@@ -5,14 +5,14 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { QueryView } from "@/components/QueryView";
 import { ConversationExportButton, RecordExportButton } from "@/components/records/ExportButtons";
-import { describeLeaver } from "@/components/records/formatRecords";
 import { HeldRecordsCard } from "@/components/records/HeldRecordsCard";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecord } from "@/hooks/records/useRecordQueries";
+import { describeLeaver } from "@/utils/formatPeople";
 
 export function LeaverScreen({ route, navigation }) {
   const { studentId } = route.params;
-  const query = useRecord(RECORD_ENDPOINTS.leaver(studentId));
+  const query = useRecord(ENDPOINTS.admin.leaver(studentId));
 
   return (
     <Screen

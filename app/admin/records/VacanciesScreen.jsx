@@ -2,7 +2,7 @@ import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { VacancyCard } from "@/components/records/VacancyCard";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecord } from "@/hooks/records/useRecordQueries";
 import { formatCount, joinDetails } from "@/utils/formatText";
 
@@ -16,7 +16,7 @@ function summarizeVacancies(vacancies) {
 }
 
 export function VacanciesScreen({ navigation }) {
-  const query = useRecord(RECORD_ENDPOINTS.vacancies);
+  const query = useRecord(ENDPOINTS.admin.vacancies);
   const vacancies = query.data?.items ?? [];
   return (
     <Screen

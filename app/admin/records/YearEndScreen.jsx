@@ -9,7 +9,7 @@ import { YearEndFields } from "@/components/records/YearEndFields";
 import { YearEndPreview } from "@/components/records/YearEndPreview";
 import { YearEndResult } from "@/components/records/YearEndResult";
 import { StatusMessage } from "@/components/StatusMessage";
-import { RECORD_ENDPOINTS } from "@/config/recordEndpoints";
+import { ENDPOINTS } from "@/config/endpoints";
 import { useRecord } from "@/hooks/records/useRecordQueries";
 import { useYearEnd } from "@/hooks/records/useYearEnd";
 
@@ -50,7 +50,7 @@ function YearEndSteps({ schoolYear, onEnded }) {
 }
 
 export function YearEndScreen({ navigation }) {
-  const query = useRecord(RECORD_ENDPOINTS.yearEnd);
+  const query = useRecord(ENDPOINTS.admin.yearEnd);
   const [appliedPlan, setAppliedPlan] = useState(null);
   const classIds = query.data?.classes.map(({ id }) => id) ?? [];
 

@@ -4,13 +4,12 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useClassList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
 import { formatCount, joinDetails, matchesSearch } from "@/utils/formatText";
 
 export function ClassListScreen({ navigation }) {
-  const query = useListQuery(ENDPOINTS.admin.classes);
+  const query = useClassList();
   const search = useSearch();
   const addClass = () => navigation.navigate("AdminClassForm");
 

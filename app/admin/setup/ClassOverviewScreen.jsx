@@ -10,7 +10,8 @@ import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { RowGroup } from "@/components/RowGroup";
 import { ENDPOINTS } from "@/config/endpoints";
-import { useApiQuery, useListQuery } from "@/hooks/useApiQuery";
+import { useSchoolClass } from "@/hooks/admin/useAdminQueries";
+import { useListQuery } from "@/hooks/useApiQuery";
 import { formatCount } from "@/utils/formatText";
 
 function TeachersCard({ classId, onOpen }) {
@@ -41,8 +42,7 @@ function TeachersCard({ classId, onOpen }) {
 
 export function ClassOverviewScreen({ route, navigation }) {
   const { classId } = route.params;
-  const path = `${ENDPOINTS.admin.classes}/${classId}`;
-  const query = useApiQuery(path);
+  const query = useSchoolClass(classId);
 
   return (
     <Screen
@@ -83,7 +83,7 @@ export function ClassOverviewScreen({ route, navigation }) {
                 onOpen={(id) => navigation.navigate("AdminAssignmentForm", { classId, id })}
               />
               <DeleteButton
-                path={path}
+                path={`${ENDPOINTS.admin.classes}/${classId}`}
                 name="this class"
                 message="If it has a diary or past attendance, it is archived and stays readable."
               />

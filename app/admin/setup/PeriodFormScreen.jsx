@@ -8,8 +8,8 @@ import { SelectField } from "@/components/form/SelectField";
 import { ENDPOINTS } from "@/config/endpoints";
 import { WEEKDAY_OPTIONS } from "@/constants/weekdays";
 import { useStaffOptions } from "@/hooks/admin/useAdminOptions";
+import { usePeriodList } from "@/hooks/admin/useAdminQueries";
 import { useResourceForm } from "@/hooks/admin/useResourceForm";
-import { useListQuery } from "@/hooks/useApiQuery";
 import { periodSchema } from "@/rules/roster";
 import { parseNumber } from "@/utils/formatText";
 
@@ -28,7 +28,7 @@ function suggestPeriod(periods, weekday) {
 
 function PeriodForm({ params, period }) {
   const staffOptions = useStaffOptions();
-  const { data: periods = [] } = useListQuery(PATH, { params: { class_id: params.classId } });
+  const { data: periods = [] } = usePeriodList(params.classId);
   const { weekday, index, starts, ends, subject, teacher_id } =
     period ?? suggestPeriod(periods, Number(params.weekday ?? 1));
   const form = useResourceForm({

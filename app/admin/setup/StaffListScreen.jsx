@@ -4,8 +4,7 @@ import { Badge } from "@/components/Badge";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useStaffList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
 import { matchesSearch } from "@/utils/formatText";
 
@@ -17,7 +16,7 @@ function renderStaffBadge(staff) {
 }
 
 export function StaffListScreen({ navigation }) {
-  const query = useListQuery(ENDPOINTS.admin.staff);
+  const query = useStaffList();
   const search = useSearch();
   const allStaff = query.data ?? [];
 

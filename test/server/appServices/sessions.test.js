@@ -95,7 +95,7 @@ test("an expired sign-in clears cached lists and photos", async () => {
   await phone.restart();
 
   assert.equal(phone.disk.includesText(student.full_name), false);
-  assert.equal(phone.disk.imageCacheClearCount, 1);
+  assert.equal(phone.disk.cachedFilesClearCount, 1);
 });
 
 test("after an expired sign-in the same teacher's queue is sent and draft photos remain", async () => {

@@ -122,7 +122,7 @@ test("a class that is no longer assigned leaves the cache", async () => {
 
   assert.deepEqual(privateTexts.filter(phone.disk.includesText), []);
   assert.equal(phone.getQueryData(getDiaryQuery(schoolClass)), undefined);
-  assert.ok(phone.disk.imageCacheClearCount > 0);
+  assert.ok(phone.disk.cachedFilesClearCount > 0);
 });
 
 test("losing a class just before the network fails keeps the other classes usable offline", async () => {

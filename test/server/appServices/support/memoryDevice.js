@@ -11,7 +11,7 @@ export function createDisk() {
     secrets: new Map(),
     photoUris: new Map(),
     capacityBytes: Infinity,
-    imageCacheClearCount: 0,
+    cachedFilesClearCount: 0,
     beforeWrite: null,
     countBytes: () => [...values].reduce((sum, entry) => sum + countEntryBytes(...entry), 0),
     includesText: (text) => [...values].some((entry) => entry.join().includes(text)),
@@ -64,8 +64,8 @@ export function createMemoryDevice(disk, killSignal) {
       write: (token) => write(() => secrets.set(key, token)),
       clear: () => write(() => secrets.delete(key)),
     }),
-    async clearImageCache() {
-      disk.imageCacheClearCount += 1;
+    async clearCachedFiles() {
+      disk.cachedFilesClearCount += 1;
     },
   };
 }

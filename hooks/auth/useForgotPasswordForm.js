@@ -1,0 +1,19 @@
+import { useState } from "react";
+import { ENDPOINTS } from "@/config/endpoints";
+import { useServices } from "@/contexts/ServicesContext";
+import { useApiForm } from "@/hooks/useApiForm";
+import { forgotPasswordSchema } from "@/rules/accounts";
+
+export function useForgotPasswordForm() {
+  const { sendRequest } = useServices();
+  const [sentTo, setSentTo] = useState(null);
+  const form = useApiForm({
+    schema: forgotPasswordSchema,
+    defaultValues: { email: "" },
+    async onSubmit(body) {
+      await sendRequest({ method: "POST", path: ENDPOINTS.forgotPassword, body });
+      setSentTo(body.email);
+    },
+  });
+  return { form, sentTo };
+}

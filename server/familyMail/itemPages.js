@@ -1,53 +1,39 @@
-import { HOUR_MS } from "@chalkpost/rules/durations.js";
-import { consumeRateLimit } from "../access/rateLimits.js";
-import { sql } from "../database/sql.js";
 import { recordReceipt } from "../diary/receipts.js";
-import { ForbiddenError } from "../http/errors.js";
-import { formatInstant } from "./formatTimes.js";
+import { NotFoundError } from "../http/errors.js";
+import { findChatPage, listLinkedMessages, markChatPageRead } from "./chatPage.js";
 import { LINK_LIFETIME_DAYS } from "./links.js";
-import { wakeSender } from "./sendDueMail.js";
 
-const RENEWAL_LIMIT = { name: "family-link", maxAttempts: 10, windowMs: HOUR_MS };
-
-/** What a GET shows. Mail scanners fetch it, so it holds nothing about the child or the item's content. */
+/** What the mailed URL shows. Mail scanners fetch it, so it holds nothing about the child or the item's content. */
 export function getLandingPage(link) {
   return link.isExpired
     ? { view: "expired", statusCode: 410, link, lifetimeDays: LINK_LIFETIME_DAYS }
     : { view: "landing", link };
 }
 
-/** The page of any item except a chat. Opening an entry records its receipt. */
-export async function openPostPage({ db }, link, { isAcknowledged }) {
-  const { item, mail, parent, recipient } = link;
-  if (item.type !== "entry") return { view: "post", link };
-  const receipt = await db.runTransaction((tx) =>
-    recordReceipt(tx, parent, mail.item_id, { isAcknowledged: isAcknowledged && item.requiresAck }),
-  );
-  return {
-    view: "post",
-    link,
-    acknowledgedTime: receipt.ack_at && formatInstant(recipient.utc_offsets, receipt.ack_at),
-  };
+/** Records an entry's receipt or a chat's read mark. Returns the path of the page that shows the item. */
+export async function openItem(db, link, form) {
+  const { item, itemPath, mail, parent } = link;
+  if (item.type === "chat") return `${itemPath}?page=${await markChatPageRead(db, link)}`;
+  if (item.type === "entry") {
+    const isAcknowledged = form.intent === "acknowledge" && item.requiresAck;
+    await db.runTransaction((tx) => recordReceipt(tx, parent, mail.item_id, { isAcknowledged }));
+  }
+  return itemPath;
 }
 
-/** Queues the link's mail again, to the same address. */
-export async function renewLink({ db }, link) {
-  const { mail, parent, recipient } = link;
-  if (!recipient.is_school_mailing)
-    throw new ForbiddenError(
-      "The school isn't sending e-mails at the moment. Please contact the school office.",
-    );
-  await consumeRateLimit(db, RENEWAL_LIMIT, parent.userId, parent.now);
-  await db.runTransaction(async (tx) => {
-    await tx.execute(
-      sql`UPDATE family_mails SET due_at = ${parent.now}, failure_count = 0 WHERE id = ${mail.id}`,
-    );
-    await wakeSender(tx);
-  });
-  return {
-    view: "status",
-    link,
-    heading: "A new link is on its way",
-    message: "We're sending it to the same address. It can take a few minutes to arrive.",
-  };
+/** An entry or chat is shown only after openItem, so that nobody reads it unrecorded. */
+export async function getItemPage(db, link, query) {
+  const { item } = link;
+  if (link.isExpired || (item.type === "entry" && !item.isSeen)) return getLandingPage(link);
+  if (item.type !== "chat") return { view: "post", link };
+  const chatPage = await findChatPage(db, link, query.page);
+  return chatPage ? { ...chatPage, isReplySent: query.reply === "sent" } : getLandingPage(link);
+}
+
+export async function requireLinkedPhoto(db, { isExpired, item, mail }, photoKey) {
+  const photoKeys =
+    item.type === "chat"
+      ? (await listLinkedMessages(db, mail)).map((message) => message.photo_key)
+      : item.photoKeys;
+  if (isExpired || !photoKeys.includes(photoKey)) throw new NotFoundError();
 }

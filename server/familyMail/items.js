@@ -25,10 +25,10 @@ function describePost(post, label, childNames) {
   };
 }
 
-async function loadEntry(db, mail, { childNames, guardianIds }) {
+async function loadEntry(db, mail, { childNames, guardianIds, utcOffsets }) {
   const entry = await findPost(db, sql`diary_entries`, mail.item_id);
   const receipts = await db.queryRow(sql`
-    SELECT count(seen_at) AS seen_count FROM diary_receipts
+    SELECT count(seen_at) AS seen_count, min(ack_at) AS ack_at FROM diary_receipts
     WHERE entry_id = ${entry.id} AND guardian_id = ANY (${guardianIds})`);
   return {
     ...describePost(entry, entry.type === "homework" ? "Homework" : "Note", childNames),
@@ -37,6 +37,7 @@ async function loadEntry(db, mail, { childNames, guardianIds }) {
     requiresAck: entry.requires_ack,
     isEdited: entry.edited_at !== null,
     isSeen: receipts.seen_count === guardianIds.length,
+    acknowledgedTime: receipts.ack_at && formatInstant(utcOffsets, receipts.ack_at),
   };
 }
 

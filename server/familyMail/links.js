@@ -19,7 +19,7 @@ export async function createLinkUrl({ db, clock, settings }, mail) {
   return settings.publicUrl + getLinkPath(secret);
 }
 
-/** Returns `{ path, mail, recipient, parent, isExpired }`, where `parent` is the recipient as an actor. */
+/** Returns `{ path, itemPath, mail, recipient, parent, isExpired }`, where `parent` is the recipient as an actor. */
 export async function requireLink({ db, clock }, secret) {
   const now = clock.now();
   const mail = await db.queryRow(sql`
@@ -33,6 +33,7 @@ export async function requireLink({ db, clock }, secret) {
     );
   return {
     path: getLinkPath(secret),
+    itemPath: `${getLinkPath(secret)}/item`,
     mail,
     recipient,
     parent: { role: "parent", userId: mail.user_id, now },

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Eta } from "eta";
+import { renderTypedText } from "./typedText.js";
 
 const VIEWS_DIRECTORY = join(import.meta.dirname, "views");
 const STYLESHEET = readFileSync(join(VIEWS_DIRECTORY, "page.css"), "utf8").replace(/\s+/g, " ");
@@ -26,5 +27,5 @@ export function sendPage(reply, page) {
     .code(page.statusCode ?? 200)
     .headers(PAGE_HEADERS)
     .type("text/html; charset=utf-8")
-    .send(templates.render(page.view, { ...page, stylesheet: STYLESHEET }));
+    .send(templates.render(page.view, { ...page, stylesheet: STYLESHEET, renderTypedText }));
 }

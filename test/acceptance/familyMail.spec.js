@@ -64,6 +64,13 @@ async function openLink(page, url) {
   await pressButton(page, "Open");
 }
 
+async function openChat(page, server) {
+  const { teacher, thread, collectLatestUrl } = await createMailingClassroom(server);
+  await sendStaffMessage(teacher, thread);
+  await server.advanceTime(5 * MINUTE_MS);
+  await openLink(page, await collectLatestUrl());
+}
+
 test("after a scanner fetches every link and five parents open theirs, the teacher sees 5 of 20", async ({
   page,
   parentPage,
@@ -139,11 +146,38 @@ test("a parent acknowledges an entry whose markup stays text", async ({ page, se
   await expectAccessible(page);
 });
 
+test("Back and reload work after a photo and after Acknowledge", async ({ page, server }) => {
+  const { teacher, mailEntry } = await createMailingClassroom(server);
+  const { url } = await mailEntry({ requires_ack: true, photo_keys: [await uploadPhoto(teacher)] });
+  await openLink(page, url);
+
+  await page.getByRole("link", { name: "Photo 1 of 1" }).click();
+  await expect(page.getByRole("link", { name: "Back to the homework" })).toBeVisible();
+  await expectAccessible(page);
+  await page.goBack();
+  await pressButton(page, "Acknowledge");
+  await expect(page.getByRole("status")).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("status")).toContainText("You acknowledged this");
+  await page.goBack();
+  await expect(page.getByRole("banner")).toContainText("Oakfield Primary");
+});
+
+test("Back returns to a refused reply with its text", async ({ parentPage, server }) => {
+  await openChat(parentPage, server);
+  const text = "x".repeat(2001);
+  await fillField(parentPage, "Your reply", text);
+  await pressButton(parentPage, "Send");
+
+  await parentPage.getByRole("link", { name: "Back to the messages" }).click();
+  await expect(parentPage.getByRole("heading")).toHaveText("Maya Okafor");
+  await parentPage.goBack();
+
+  await expect(parentPage.getByRole("textbox")).toHaveValue(text);
+});
+
 test("the chat page is accessible in light and dark", async ({ page, server }) => {
-  const { teacher, thread, collectLatestUrl } = await createMailingClassroom(server);
-  await sendStaffMessage(teacher, thread);
-  await server.advanceTime(5 * MINUTE_MS);
-  await openLink(page, await collectLatestUrl());
+  await openChat(page, server);
   await expect(page.getByRole("heading")).toHaveText("Maya Okafor");
 
   for (const colorScheme of ["light", "dark"]) {

@@ -13,13 +13,21 @@ export function getLinkUrl(mail) {
   return mail.text.match(/http\S+\/family\/[\w-]+/)[0];
 }
 
-/** Resolves to `{ status, headers, html }`. With `formFields` it posts them as a browser's form would. */
+/**
+ * Resolves to `{ status, headers, url, html }`, after any redirect. With `formFields` it posts them
+ * as a browser's form would.
+ */
 export async function requestPage(url, formFields) {
   const response = await fetch(
     url,
     formFields && { method: "POST", body: new URLSearchParams(formFields) },
   );
-  return { status: response.status, headers: response.headers, html: await response.text() };
+  return {
+    status: response.status,
+    headers: response.headers,
+    url: response.url,
+    html: await response.text(),
+  };
 }
 
 /** Presses the landing page's "Open" button. */

@@ -113,6 +113,7 @@ h1 + .muted {
   color: var(--danger);
 }
 button,
+.button,
 textarea {
   width: 100%;
   padding: 12px;
@@ -125,11 +126,17 @@ button {
   color: #221b33;
   cursor: pointer;
 }
+.button {
+  text-align: center;
+  text-decoration: none;
+}
 button,
+.button,
 label {
   font-weight: 700;
 }
-button:active {
+button:active,
+.button:active {
   opacity: 0.7;
 }
 .secondary,
@@ -158,6 +165,9 @@ img {
   border-radius: 12px;
   object-fit: cover;
 }
+img.full {
+  aspect-ratio: auto;
+}
 ol {
   padding: 0;
   list-style: none;
@@ -176,6 +186,9 @@ li.parent {
   border-radius: 20px 20px 6px;
   background: #6c47c2;
   color: #fff;
+}
+li.parent a {
+  color: inherit;
 }
 footer a {
   display: block;

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { MINUTE_MS } from "../../../rules/durations.js";
+import { DAY_MS, MINUTE_MS } from "../../../rules/durations.js";
 import { sendStaffMessage, uploadPhoto } from "../../support/apiRequests.js";
 import {
   createMailingClassroom,
@@ -116,7 +116,31 @@ describe("a chat link", () => {
 
     assert.ok(Buffer.byteLength((await openPage(url)).html) < 30000);
     assert.deepEqual(await listMessageValues("status"), ["read", "sent", "sent", "sent"]);
-    assert.match((await requestPage(url, { page_index: 3 })).html, /🎒/);
+    await openPage(url);
+    await openPage(url);
+    assert.match((await openPage(url)).html, /🎒/);
+  });
+
+  test("a reload offers a newer message without showing or marking it", async () => {
+    const { sendText, mailMessage, listMessageValues } = await createMailingChat();
+    const page = await openPage(await mailMessage("Hello"));
+    await sendText("Newer text");
+
+    const { html } = await requestPage(page.url);
+    assert.match(html, /Hello.*Show unread messages/s);
+    assert.doesNotMatch(html, /Newer text/);
+    assert.deepEqual(await listMessageValues("status"), ["read", "sent"]);
+  });
+
+  test("a reply typed as the link expires is kept, on a page without the chat", async () => {
+    const { mailMessage } = await createMailingChat();
+    const submitReply = await openReplyForm(await mailMessage("Hello"));
+    await server.advanceTime(7 * DAY_MS);
+
+    const page = await submitReply("Friday is fine");
+    assert.equal(page.status, 410);
+    assert.match(page.html, /Friday is fine<\/textarea>/);
+    assert.doesNotMatch(page.html, /Hello|Amir/);
   });
 
   test("a reply form submitted twice sends once", async () => {
@@ -139,7 +163,7 @@ describe("a chat link", () => {
     const submitReply = await openReplyForm(await mailMessage("Hello"));
     const page = await submitReply("x".repeat(2001));
     assert.equal(page.status, 422);
-    assert.match(page.html, /x{2001}<\/textarea>.*Use 2000 characters or fewer/s);
+    assert.match(page.html, /Use 2000 characters or fewer.*x{2001}<\/textarea>/s);
   });
 
   test("a closed thread takes no reply", async () => {

@@ -33,6 +33,30 @@ describe("an entry's link", () => {
     assertProperties(await getReceipt(entry, guardians[1]), { seen_at: null });
   });
 
+  test("Open redirects to a page that can be fetched again", async () => {
+    const { url } = await createMailedEntry();
+    assert.match((await requestPage((await openPage(url)).url)).html, /Page 12/);
+  });
+
+  test("the mailed URL still shows only Open afterwards", async () => {
+    const { url } = await createMailedEntry();
+    await openPage(url);
+    assert.doesNotMatch((await requestPage(url)).html, /Amir|Fractions/);
+  });
+
+  test("the entry's own page shows nothing before Open", async () => {
+    const { url } = await createMailedEntry();
+    assert.doesNotMatch((await requestPage(`${url}/item`)).html, /Amir|Fractions/);
+  });
+
+  test("a web address in the text is a link", async () => {
+    const { url } = await createMailedEntry({ body: "Form: https://example.org/form." });
+    assert.match(
+      (await openPage(url)).html,
+      /<a href="https:\/\/example.org\/form" rel="noreferrer">/,
+    );
+  });
+
   test("Acknowledge records the time", async () => {
     const { entry, url, getReceipt } = await createMailedEntry({ requires_ack: true });
     const { html } = await requestPage(url, { intent: "acknowledge" });
@@ -48,16 +72,18 @@ describe("an entry's link", () => {
     assert.match(headers.get("Content-Security-Policy"), /^default-src 'none'; style-src 'sha256-/);
   });
 
-  test("the longest entry is under 30 kB", async () => {
-    const { teacher, mailEntry } = await createMailingClassroom(server);
-    const { url } = await mailEntry({
-      title: "📚".repeat(120),
-      body: "📚".repeat(5000),
-      photo_keys: await Promise.all(Array.from({ length: 5 }, () => uploadPhoto(teacher))),
+  for (const character of ["📚", '"', "'", "<"]) {
+    test(`the longest entry of ${character} is under 30 kB`, async () => {
+      const { teacher, mailEntry } = await createMailingClassroom(server);
+      const { url } = await mailEntry({
+        title: character.repeat(120),
+        body: character.repeat(5000),
+        photo_keys: await Promise.all(Array.from({ length: 5 }, () => uploadPhoto(teacher))),
+      });
+      const byteCount = Buffer.byteLength((await openPage(url)).html);
+      assert.ok(byteCount > 10000 && byteCount < 30000, `byteCount=${byteCount}`);
     });
-    const byteCount = Buffer.byteLength((await openPage(url)).html);
-    assert.ok(byteCount > 20000 && byteCount < 30000, `byteCount=${byteCount}`);
-  });
+  }
 
   test("it serves only its own entry's photos, until it expires", async () => {
     const { teacher, mailEntry } = await createMailingClassroom(server);
@@ -90,6 +116,12 @@ describe("expiry", () => {
     assert.equal(page.status, 410);
     assert.match(page.html, /E-mail me a new link/);
     assertProperties(await getReceipt(entry), { seen_at: null });
+  });
+
+  test("an opened entry's page expires with its link", async () => {
+    const page = await openPage((await createMailedEntry()).url);
+    await server.advanceTime(7 * DAY_MS);
+    assert.equal((await requestPage(page.url)).status, 410);
   });
 
   test("an expired link mails one new link, and stays expired", async () => {
@@ -134,7 +166,11 @@ describe("unsubscribing", () => {
 
       const body = new Body();
       body.append("List-Unsubscribe", "One-Click");
-      await fetch(getHeader("list-unsubscribe").match(/<(.+)>/)[1], { method: "POST", body });
+      await fetch(getHeader("list-unsubscribe").match(/<(.+)>/)[1], {
+        method: "POST",
+        body,
+        redirect: "error",
+      });
       assertProperties(await getReceipt(entry), { unreachable_reason: "unsubscribed" });
     });
   }

@@ -82,11 +82,11 @@ describe("two processes with capped heaps", () => {
       422,
       createEmptySender("/admin/imports", staffroom.admin),
     ],
-    ["replies through family links", 60, 200, createRowSender("POST /family/:secret with a reply")],
+    ["replies through family links", 60, 303, createRowSender("POST /family/:secret with a reply")],
     [
       "new family links",
       10,
-      200,
+      303,
       createRowSender("POST /family/:secret expired, asking for a new one"),
     ],
   ]) {

@@ -191,6 +191,12 @@ function buildLinkRequests(school) {
       restrictedChatLink,
       reply,
     ),
+    "GET /family/:secret/item": buildGet(entryLink),
+    "GET /family/:secret/item expired": buildGet(expiredLink),
+    "GET /family/:secret/item of the restricted guardian": buildGet(restrictedEntryLink),
+    "GET /family/:secret/renewed": buildGet(expiredLink),
+    "GET /family/:secret/item/photos/:key": buildGet(entryLink, photoKey),
+    "GET /family/:secret/item/photos/:key of another item": buildGet(chatLink, photoKey),
     "GET /family/:secret/photos/:key": buildGet(entryLink, photoKey),
     "GET /family/:secret/photos/:key of another item": buildGet(chatLink, photoKey),
     "GET /family/:secret/photos/:key of the restricted guardian": buildGet(

@@ -3,6 +3,8 @@ import { checkFields, createPhotoKeysSchema, idSchema, instantSchema } from "./f
 import { bodySchema, titleSchema } from "./posts.js";
 
 export const MAX_ACTIVITY_PHOTO_COUNT = 10;
+// The time of an end that was given as a date alone. It is never shown.
+export const END_OF_DAY = "23:59";
 
 const editableFields = {
   kind: v.picklist(["event", "activity"], "Choose event or activity"),

@@ -1,9 +1,13 @@
+import { DAY_MS } from "./durations.js";
 import { addDays, getWeekday } from "./schoolTime.js";
 
 export const INVOLVEMENT_DAY_COUNT = 30;
+// An unopened entry counts as missed this long after it was published.
+export const MISSED_ENTRY_AGE_MS = 2 * DAY_MS;
 const CHART_WEEK_COUNT = 8;
 
 export const UNREACHABLE_REASON_LABELS = {
+  no_guardian: "No guardian to contact",
   no_address: "No e-mail address",
   refused: "Address refused by the mail server",
   unsubscribed: "Unsubscribed from e-mails",
@@ -22,9 +26,9 @@ export function listChartWeeks(today) {
   );
 }
 
-/** Whether nobody at home saw any recent entry, or, with no entries, nobody could be mailed one. */
+/** Whether nobody at home saw any recent entry, and they have missed one or cannot be mailed. */
 export function isFamilyUnreached(family) {
-  return family.seen_count === 0 && (family.entry_count > 0 || family.reachable_count === 0);
+  return family.seen_count === 0 && (family.missed_count > 0 || family.reachable_count === 0);
 }
 
 const getSeenShare = (family) => (family.entry_count ? family.seen_count / family.entry_count : 1);

@@ -7,8 +7,7 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 100 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 50000;
-export const IMPORT_LIMITS_TEXT =
-  "Up to 20 MB and 50,000 rows. A workbook or zip may unpack to 100 MB.";
+export const IMPORT_LIMITS_TEXT = "Up to 20 MB and 50,000 rows.";
 export const IMPORT_LIMIT_MESSAGES = {
   bytes: "This file is over 20 MB. Split it and import each part.",
   unpackedBytes: "This file unpacks to more than 100 MB. Split it and import each part.",

@@ -21,13 +21,15 @@ function describeRows(rowKeys) {
   return `${rowKeys.length > 1 ? "Rows" : "Row"} ${rowKeys.join(", ")}`;
 }
 
-function ExclusionButton({ rowKeys, flow, variant = "text" }) {
+function ExclusionButton({ rowKeys, name, flow, variant = "text" }) {
   const isExcluded = flow.options.excluded_rows?.includes(rowKeys[0]);
-  const label = isExcluded ? "Put back" : "Leave out";
+  const action = isExcluded ? "Put back" : "Leave out";
+  const label = name ? `${action} ${name}` : action;
   return (
     <Button
       label={label}
       aria-label={`${label} ${describeRows(rowKeys).toLowerCase()}`}
+      style={name && styles.namedButton}
       variant={variant}
       isCompact
       onPress={() => flow.setMembership("excluded_rows", rowKeys, !isExcluded)}
@@ -36,7 +38,7 @@ function ExclusionButton({ rowKeys, flow, variant = "text" }) {
 }
 
 export function ProblemRow({ item: problem, flow }) {
-  const { severity, row_key: rowKey, column, value, message } = problem;
+  const { severity, row_key: rowKey, name, column, value, message } = problem;
   return (
     <View style={styles.problem}>
       <Row isSpread>
@@ -45,14 +47,14 @@ export function ProblemRow({ item: problem, flow }) {
         </AppText>
         <Badge {...SEVERITY_BADGES[severity]} />
       </Row>
-      {Boolean(value) && <AppText>“{value}”</AppText>}
+      {Boolean(name || value) && <AppText>{joinDetails(name, value && `“${value}”`)}</AppText>}
       <AppText variant="caption" color="muted">
         {message}
         {severity === "held" && " If this is someone else, add them under Students."}
       </AppText>
       {Boolean(rowKey) && (
         <Row style={styles.actions}>
-          <ExclusionButton rowKeys={[rowKey]} flow={flow} variant="secondary" />
+          <ExclusionButton rowKeys={[rowKey]} name={name} flow={flow} variant="secondary" />
           {severity === "held" && (
             <Button
               label="Import without them"
@@ -98,5 +100,6 @@ export function LeaverRow({ item: student, flow }) {
 
 const styles = StyleSheet.create({
   problem: { gap: 4, paddingVertical: 12 },
-  actions: { marginTop: 4 },
+  actions: { marginTop: 4, flexWrap: "wrap" },
+  namedButton: { flexShrink: 1 },
 });

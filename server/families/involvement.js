@@ -1,8 +1,10 @@
 import { calculatePercent } from "@chalkpost/rules/diary.js";
+import { addMilliseconds } from "@chalkpost/rules/durations.js";
 import {
   compareFamilies,
   INVOLVEMENT_DAY_COUNT,
   listChartWeeks,
+  MISSED_ENTRY_AGE_MS,
 } from "@chalkpost/rules/families.js";
 import { addDays } from "@chalkpost/rules/schoolTime.js";
 import { requireClassRow } from "../access/policy.js";
@@ -16,7 +18,7 @@ const getFirstRecentDate = (actor) => addDays(actor.today, 1 - INVOLVEMENT_DAY_C
  */
 function buildRecentEntriesSql(actor) {
   return sql`
-    SELECT d.id, d.title, d.entry_date, d.created_at, min(r.seen_at) AS seen_at, min(r.ack_at) AS ack_at,
+    SELECT d.id, d.title, d.entry_date, d.created_at, d.published_at, min(r.seen_at) AS seen_at, min(r.ack_at) AS ack_at,
            array_agg(r.guardian_id) AS reader_ids
     FROM diary_entries d
     LEFT JOIN diary_receipts r ON r.entry_id = d.id AND r.seen_at IS NOT NULL AND r.guardian_id = ANY (ARRAY(
@@ -58,6 +60,7 @@ async function listWeeklyShares(db, actor, classId) {
 
 /** The caller checks access to the class. */
 export async function getClassFamilies(db, actor, classId) {
+  const missedBefore = addMilliseconds(actor.now, -MISSED_ENTRY_AGE_MS);
   const [weeks, students] = await Promise.all([
     listWeeklyShares(db, actor, classId),
     db.queryRows(sql`
@@ -66,7 +69,9 @@ export async function getClassFamilies(db, actor, classId) {
       FROM enrolments e
       JOIN students s ON s.id = e.student_id
       CROSS JOIN LATERAL (
-        SELECT count(*) AS entry_count, count(seen_at) AS seen_count FROM (${buildRecentEntriesSql(actor)}) entry
+        SELECT count(*) AS entry_count, count(seen_at) AS seen_count,
+               count(*) FILTER (WHERE seen_at IS NULL AND published_at <= ${missedBefore}) AS missed_count
+        FROM (${buildRecentEntriesSql(actor)}) entry
       ) entries
       CROSS JOIN LATERAL (
         SELECT count(*) AS guardian_count,

@@ -36,6 +36,7 @@ export const classFamiliesResponse = defineObject({
       full_name: STRING,
       entry_count: INTEGER,
       seen_count: INTEGER,
+      missed_count: INTEGER,
       absent_count: INTEGER,
       guardian_count: INTEGER,
       reachable_count: INTEGER,
@@ -64,7 +65,10 @@ export const studentFamilyResponse = defineObject({
 
 export const unreachableGuardiansResponse = definePage(
   defineObject({
+    // A student with no guardian to contact is listed under their own id, with a null name.
     ...guardianProperties,
+    name: allowNull(STRING),
+    relation: allowNull(STRING),
     email: allowNull(STRING),
     student_id: UUID,
     student_name: STRING,

@@ -36,7 +36,7 @@ export function registerFamilyRoutes(app, { db }) {
   app.get("/admin/unreachable-guardians", {
     access: "admin",
     schema: {
-      summary: "List the guardians whom mail does not reach",
+      summary: "List the guardians whom mail does not reach, and the students who have none",
       querystring: unreachableQuerySchema,
       response: { 200: unreachableGuardiansResponse },
     },

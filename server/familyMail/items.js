@@ -1,7 +1,7 @@
 import { getQuietHoursEnd } from "@chalkpost/rules/notifications.js";
 import { sql } from "../database/sql.js";
 import { buildMailAudienceSql } from "./audiences.js";
-import { formatFullDay, formatInstant } from "./formatTimes.js";
+import { formatActivityTimes, formatFullDay, formatInstant } from "./formatTimes.js";
 
 const nameListFormat = new Intl.ListFormat("en-GB");
 
@@ -43,11 +43,10 @@ async function loadEntry(db, mail, { childNames, guardianIds, utcOffsets }) {
 
 async function loadActivity(db, mail, { childNames, utcOffsets }) {
   const activity = await findPost(db, sql`activities`, mail.item_id);
-  const times = [activity.starts_at, activity.ends_at].filter(Boolean);
   return {
     ...describePost(activity, activity.kind === "event" ? "Event" : "Activity", childNames),
     type: "activity",
-    details: [times.map((instant) => formatInstant(utcOffsets, instant)).join(" to ")],
+    details: [formatActivityTimes(utcOffsets, activity)],
   };
 }
 

@@ -62,6 +62,7 @@ export const previewResponse = defineObject({
       file: allowNull(STRING),
       row: allowNull(INTEGER),
       row_key: allowNull(STRING),
+      name: allowNull(STRING),
       column: allowNull(STRING),
       value: allowNull(STRING),
       message: STRING,

@@ -29,9 +29,10 @@ test.describe("Families", () => {
     await updateGuardian(admin, guardians[2], { email: null, phone: "020 7946 0001" });
     const entry = await createEntry(teacher, schoolClass);
     await guardians[0].client.create(`/parent/diary/${entry.id}/seen`);
+    await server.setTime("2027-01-13T09:00:00Z");
     await saveRegister(
       teacher,
-      buildRegisterKey(schoolClass),
+      buildRegisterKey(schoolClass, { date: "2027-01-13" }),
       buildMarks(students, ["present", "present", "absent"]),
     );
     await signIn(page, server, teacher);

@@ -7,13 +7,13 @@ test("on a Sunday, the chart ends with the week that began six days earlier", ()
   assert.deepEqual([weeks[0], weeks.at(-1)], ["2026-11-16", "2027-01-04"]);
 });
 
-test("with no entries, a family is unreached only if nobody can be mailed", () => {
-  assert.equal(isFamilyUnreached({ entry_count: 0, seen_count: 0, reachable_count: 1 }), false);
-  assert.equal(isFamilyUnreached({ entry_count: 0, seen_count: 0, reachable_count: 0 }), true);
+test("with no missed entry, a family is unreached only if nobody can be mailed", () => {
+  assert.equal(isFamilyUnreached({ missed_count: 0, seen_count: 0, reachable_count: 1 }), false);
+  assert.equal(isFamilyUnreached({ missed_count: 0, seen_count: 0, reachable_count: 0 }), true);
 });
 
 test("a family that reads entries without mail is reached", () => {
-  assert.equal(isFamilyUnreached({ entry_count: 4, seen_count: 1, reachable_count: 0 }), false);
+  assert.equal(isFamilyUnreached({ missed_count: 4, seen_count: 1, reachable_count: 0 }), false);
 });
 
 for (const [phone, expectedUrl] of [

@@ -1,3 +1,4 @@
+import { StudentWithoutGuardianRow } from "@/components/families/StudentWithoutGuardianRow";
 import { UnreachableGuardianRow } from "@/components/families/UnreachableGuardianRow";
 import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
@@ -13,6 +14,16 @@ export function UnreachableGuardiansScreen({ navigation }) {
     topics: ["reachability"],
   });
 
+  function renderItem(item) {
+    const openForm = (params) =>
+      navigation.navigate("AdminGuardianForm", { studentId: item.student_id, ...params });
+    return item.unreachable_reason === "no_guardian" ? (
+      <StudentWithoutGuardianRow item={item} onAddGuardian={() => openForm()} />
+    ) : (
+      <UnreachableGuardianRow guardian={item} onEdit={() => openForm({ id: item.id })} />
+    );
+  }
+
   return (
     <Screen title="Cannot be reached" updatedAt={query.dataUpdatedAt}>
       <QueryList
@@ -23,20 +34,10 @@ export function UnreachableGuardiansScreen({ navigation }) {
         empty={
           <StatusMessage
             icon="mail-open-outline"
-            message="Every guardian has an e-mail address, and none is refused or unsubscribed."
+            message="Every student has a guardian. Every guardian has an e-mail address, and none is refused or unsubscribed."
           />
         }
-        renderItem={(guardian) => (
-          <UnreachableGuardianRow
-            guardian={guardian}
-            onEdit={() =>
-              navigation.navigate("AdminGuardianForm", {
-                studentId: guardian.student_id,
-                id: guardian.id,
-              })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
     </Screen>
   );

@@ -36,6 +36,23 @@ async function readContent({ bytes, options, loadRoster }) {
   return { context, content };
 }
 
+/** An existing class counts as changed when it gets a class teacher. */
+function planClasses({ review, classes, plan }) {
+  const changedIds = new Set(
+    plan.assignments
+      .filter(({ role }) => role === "class")
+      .map((assignment) => assignment.class_id),
+  );
+  for (const schoolClass of classes.listUsed()) {
+    if (schoolClass.is_new) {
+      plan.classes.push(schoolClass);
+      review.countRecord("classes", "added");
+    } else {
+      review.countRecord("classes", changedIds.has(schoolClass.id) ? "changed" : "unchanged");
+    }
+  }
+}
+
 /**
  * Compares the file in `bytes` with the snapshot that `loadRoster()` resolves to. Resolves to the
  * admin's `preview` and the `plan` that WRITE_STEPS carry out. `listTakenEmails(emails)` resolves to
@@ -43,17 +60,14 @@ async function readContent({ bytes, options, loadRoster }) {
  */
 export async function planImport({ bytes, options, loadRoster, listTakenEmails }) {
   const { context, content } = await readContent({ bytes, options, loadRoster });
-  const { review, classes, plan, roster } = context;
+  const { review, plan, roster } = context;
   const leavers = content.students ? planStudents(context, content) : [];
   if (content.staff) {
     const takenEmails = await listTakenEmails(content.staff.map((record) => record.email));
     planStaff(context, content.staff, new Set(takenEmails));
   }
   if (content.periods) planPeriods(context, content.periods);
-  for (const schoolClass of classes.listUsed()) {
-    review.countRecord("classes", schoolClass.is_new ? "added" : "unchanged");
-    if (schoolClass.is_new) plan.classes.push(schoolClass);
-  }
+  planClasses(context);
 
   const { counts, ...reviewResult } = review.buildPreview();
   const preview = {

@@ -35,6 +35,31 @@ function isSamePeriod(existing, period) {
   );
 }
 
+/** Warns of each planned period whose teacher has another at that time once the import is applied. */
+function warnOfOverlaps({ review, roster, classes, plan }, rowsBySlot, namesByEmail) {
+  const openClassIds = new Set(roster.classes.map(({ id }) => id));
+  const openPeriods = roster.periods.filter((period) => openClassIds.has(period.class_id));
+  const timetable = new Map(
+    [...openPeriods, ...plan.periods].map((period) => [toSlotKey(period), period]),
+  );
+  const toTeacherDayKey = (period) => `${period.email} ${period.weekday}`;
+  const periodsByTeacherDay = groupBy(timetable.values(), toTeacherDayKey);
+
+  for (const period of plan.periods.filter(({ email }) => email)) {
+    const overlap = periodsByTeacherDay
+      .get(toTeacherDayKey(period))
+      .find(
+        (other) => other !== period && other.starts < period.ends && period.starts < other.ends,
+      );
+    if (overlap)
+      review.addWarning(
+        rowsBySlot.get(toSlotKey(period)),
+        "teacher",
+        `${namesByEmail.get(period.email)} also teaches ${classes.getLabel(overlap.class_id)} on ${getWeekdayName(overlap.weekday)}, ${overlap.starts}–${overlap.ends}`,
+      );
+  }
+}
+
 /** Periods are matched by class, day and number. A period that the file lacks is kept. */
 export function planPeriods(context, records) {
   const { review, roster, classes, plan } = context;
@@ -80,4 +105,5 @@ export function planPeriods(context, records) {
     });
   }
   plan.assignments = [...assignments.values()];
+  warnOfOverlaps(context, rowsBySlot, namesByEmail);
 }

@@ -1,8 +1,15 @@
+import { getNameText, NAME_FIELDS } from "../read/cells.js";
 import { toExcerpt } from "../read/text.js";
 
 const MAX_PROBLEMS_PER_SEVERITY = 5000;
 const MAX_OPEN_QUESTIONS = 50;
 const ENTITIES = ["classes", "students", "guardians", "staff", "periods"];
+
+/** The person whom `row` is about, or null if it names nobody or `field` is part of that name. */
+function getPersonName(row, field) {
+  if (!row || NAME_FIELDS.includes(field)) return null;
+  return toExcerpt(getNameText(row)) || null;
+}
 
 /** A problem with a full name points at the first name's column when the name is split. */
 function describeProblem(severity, row, field, message) {
@@ -12,6 +19,7 @@ function describeProblem(severity, row, field, message) {
     file: row?.file ?? null,
     row: row?.number ?? null,
     row_key: row?.key ?? null,
+    name: getPersonName(row, field),
     column: row?.headers[mappedField] ?? null,
     value: toExcerpt(row?.values[mappedField] ?? "") || null,
     message,

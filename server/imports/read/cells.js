@@ -9,6 +9,7 @@ import { getWeekdayName } from "@chalkpost/rules/schoolTime.js";
 import * as v from "valibot";
 import { stripZeroFraction, toDisplayName } from "./text.js";
 
+export const NAME_FIELDS = ["full_name", "given_name", "family_name"];
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const EARLIEST_UNAMBIGUOUS_HOUR = 6;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::00)?)? ?(?:([ap])\.?m\.?)?$/i;
@@ -108,14 +109,20 @@ export function readOptionalCell(review, row, field, schema) {
   return hasValue(row, field) ? readCell(review, row, field, schema) : null;
 }
 
-/** Reads a name from `<prefix>given_name` and `<prefix>family_name`, or from `<prefix>full_name`. */
+/** The unvalidated name in `<prefix>given_name` and `<prefix>family_name`, or in `<prefix>full_name`. */
+export function getNameText(row, prefix = "") {
+  const [fullName, givenName, familyName] = NAME_FIELDS.map(
+    (field) => row.values[prefix + field] ?? "",
+  );
+  if (fullName && !(givenName && familyName)) return toDisplayName(fullName);
+  return `${givenName} ${familyName}`.trim();
+}
+
 export function readName(review, row, prefix = "") {
-  const fields = ["full_name", "given_name", "family_name"].map((field) => prefix + field);
-  const [fullName, givenName, familyName] = fields.map((field) => row.values[field] ?? "");
-  if (fullName && !(givenName && familyName))
-    return readCell(review, row, fields[0], CELL_SCHEMAS.name, toDisplayName(fullName));
-  const mappedField = fields.find((field) => row.headers[field]);
-  return readCell(review, row, mappedField, CELL_SCHEMAS.name, `${givenName} ${familyName}`.trim());
+  const mappedField = NAME_FIELDS.map((field) => prefix + field).find(
+    (field) => row.headers[field],
+  );
+  return readCell(review, row, mappedField, CELL_SCHEMAS.name, getNameText(row, prefix));
 }
 
 /** Returns `{ name, section }`, or null if the class is invalid. */

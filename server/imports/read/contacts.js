@@ -1,11 +1,17 @@
 import { groupBy } from "../groupBy.js";
-import { CELL_SCHEMAS, hasValue, readCell, readName, readOptionalCell } from "./cells.js";
+import {
+  CELL_SCHEMAS,
+  hasValue,
+  NAME_FIELDS,
+  readCell,
+  readName,
+  readOptionalCell,
+} from "./cells.js";
 import { splitWords, toExcerpt, toMatchKey } from "./text.js";
 
 const GUARDIAN_KIND =
   /^(step|foster|adoptive|legal)?(mother|father|mum|mom|dad|parent|guardian|carer|caregiver)+s?$/;
 const UNSTATED_KIND = "Not stated";
-const NAME_ATTRIBUTES = ["full_name", "given_name", "family_name"];
 
 const getKind = (contact) => toExcerpt(contact.relation ?? UNSTATED_KIND);
 const isGuardianKind = (kind) =>
@@ -14,9 +20,7 @@ const isGuardianKind = (kind) =>
 // A contact is `{ row, prefix, relation }`: the cells of `row` whose fields start with `prefix`.
 
 export function hasContact(row, prefix) {
-  return [...NAME_ATTRIBUTES, "email", "phone"].some((attribute) =>
-    hasValue(row, prefix + attribute),
-  );
+  return [...NAME_FIELDS, "email", "phone"].some((attribute) => hasValue(row, prefix + attribute));
 }
 
 /** Asks which kinds of contact are guardians, if that is in doubt. Returns a predicate for contacts. */
@@ -51,7 +55,7 @@ export function createGuardianFilter({ review, options }, contacts) {
 
 /** A blank cell is read as null. */
 export function readGuardian(review, { row, prefix, relation }) {
-  const hasName = NAME_ATTRIBUTES.some((attribute) => hasValue(row, prefix + attribute));
+  const hasName = NAME_FIELDS.some((attribute) => hasValue(row, prefix + attribute));
   return {
     row,
     prefix,

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { DAY_MS } from "@chalkpost/rules/durations.js";
 import {
   buildMarks,
   buildRegisterKey,
@@ -59,6 +60,15 @@ describe("a class's families", () => {
     await createSeenEntry([father]);
     await createSeenEntry([]);
     assertProperties((await readFamilies()).students[0], { seen_count: 2, entry_count: 3 });
+  });
+
+  test("an unopened entry counts as missed after two days", async () => {
+    const { createSeenEntry, readFamilies } = await createFamilyClassroom(1);
+    await createSeenEntry([]);
+    await server.advanceTime(2 * DAY_MS - 1);
+    assertProperties((await readFamilies()).students[0], { entry_count: 1, missed_count: 0 });
+    await server.advanceTime(1);
+    assertProperties((await readFamilies()).students[0], { entry_count: 1, missed_count: 1 });
   });
 
   test("only published entries of the last 30 days count", async () => {
@@ -174,6 +184,21 @@ describe("unreachable guardians", () => {
         "Omar Haddad": "no_address",
         "Lucia Ortega": "refused",
       },
+    );
+  });
+
+  test("a student with no guardian, or only a restricted one, is listed", async () => {
+    const { school, admin, schoolClass, guardians } = await createFamilyClassroom(2);
+    await school.addStudent(schoolClass, "Zoe Adams");
+    await updateGuardian(admin, guardians[0], { restricted: true });
+
+    const { items } = await admin.client.read(UNREACHABLE_PATH);
+    assert.deepEqual(
+      items.map((item) => [item.student_name, item.name, item.unreachable_reason]),
+      [
+        ["Amir Haddad", null, "no_guardian"],
+        ["Zoe Adams", null, "no_guardian"],
+      ],
     );
   });
 

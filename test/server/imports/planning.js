@@ -13,12 +13,12 @@ const EMPTY_ROSTER = {
   periods: [],
 };
 
-/** Plans `content` for an empty school, without a server. `lines` has one line of text per change. */
-export async function planFile(content, options = {}) {
+/** Plans `content` for a school that has only `roster`, without a server. `lines` has one line of text per change. */
+export async function planFile(content, options = {}, roster = {}) {
   const { preview, plan } = await planImport({
     bytes: Buffer.from(content),
     options: v.parse(importOptionsSchema, options),
-    loadRoster: async () => EMPTY_ROSTER,
+    loadRoster: async () => ({ ...EMPTY_ROSTER, ...roster }),
     listTakenEmails: async () => [],
   });
   const lines = preview.changes

@@ -1,5 +1,5 @@
 import { DAY_MS } from "./durations.js";
-import { addDays, getWeekday } from "./schoolTime.js";
+import { addDays, getWeekStart } from "./schoolTime.js";
 
 export const INVOLVEMENT_DAY_COUNT = 30;
 // An unopened entry counts as missed this long after it was published.
@@ -20,7 +20,7 @@ export function isReceiptUnreachable(receipt) {
 
 /** The Mondays of the charted weeks, oldest first, ending with the week of `today`. */
 export function listChartWeeks(today) {
-  const monday = addDays(today, 1 - getWeekday(today));
+  const monday = getWeekStart(today);
   return Array.from({ length: CHART_WEEK_COUNT }, (_, index) =>
     addDays(monday, 7 * (index + 1 - CHART_WEEK_COUNT)),
   );

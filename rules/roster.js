@@ -12,7 +12,7 @@ import {
   nameSchema,
   timeSchema,
 } from "./fields.js";
-import { addDays, formatDate } from "./schoolTime.js";
+import { addDays, formatFullDate } from "./schoolTime.js";
 
 export const MAX_CLASS_SIZE = 500;
 
@@ -136,11 +136,12 @@ export function isDateInRange(date, range) {
 /** An admin's summary of a student's class, with any move or leaving date. */
 export function describeMembership(student) {
   const { class_label: classLabel, next_class_label: nextClassLabel, ends_on: endsOn } = student;
-  const formatDay = (date) => formatDate(date, "D MMM YYYY");
   if (endsOn === null)
-    return student.active ? classLabel : `joins ${classLabel} on ${formatDay(student.joined_on)}`;
+    return student.active
+      ? classLabel
+      : `joins ${classLabel} on ${formatFullDate(student.joined_on)}`;
 
-  const changeDay = formatDay(addDays(endsOn, 1));
+  const changeDay = formatFullDate(addDays(endsOn, 1));
   if (!student.active) return `left ${classLabel} on ${changeDay}`;
   return nextClassLabel
     ? `${classLabel}, moves to ${nextClassLabel} on ${changeDay}`

@@ -51,6 +51,11 @@ export function formatDate(date, pattern) {
   return dayjs.utc(date).format(pattern);
 }
 
+/** "11 Jan 2027" */
+export function formatFullDate(date) {
+  return formatDate(date, "D MMM YYYY");
+}
+
 export function isCalendarDate(text) {
   return text >= MIN_DATE && text <= MAX_DATE && formatDate(text, DATE_FORMAT) === text;
 }
@@ -66,6 +71,11 @@ export function countDaysBetween(startDate, endDate) {
 /** The ISO weekday of `date`: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date) {
   return dayjs.utc(date).day() || 7;
+}
+
+/** The Monday of the week that `date` is in. */
+export function getWeekStart(date) {
+  return addDays(date, 1 - getWeekday(date));
 }
 
 export function getWeekdayName(weekday) {

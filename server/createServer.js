@@ -11,10 +11,9 @@ import { createConnectionRegistry } from "./realtime/connectionRegistry.js";
 import { startEventListener } from "./realtime/eventListener.js";
 import { attachSocketServer } from "./realtime/socketServer.js";
 import { ConfigurationError } from "./runCommand.js";
+import { systemClock } from "./systemClock.js";
 
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
-
-const systemClock = { now: () => new Date() };
 
 /**
  * Migrates the database and assembles one server process.

@@ -1,7 +1,7 @@
 import { idSchema } from "@chalkpost/rules/fields.js";
 import { assignmentChangesSchema, assignmentSchema } from "@chalkpost/rules/roster.js";
-import { formatDate } from "@chalkpost/rules/schoolTime.js";
 import * as v from "valibot";
+import { describeDates } from "../audit/describeDates.js";
 import { emptySql, sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { toSinglePage } from "../http/pagination.js";
@@ -80,17 +80,17 @@ function removeAssignment(tx, actor, assignment) {
 }
 
 function describeAssignment(assignment) {
-  const {
-    staff_name: staffName,
-    class_label: classLabel,
-    covers_staff_name: coveredName,
-  } = assignment;
-  if (!coveredName) return { name: `${staffName} as ${assignment.role} teacher of ${classLabel}` };
-  const [firstDay, lastDay] = [assignment.starts_on, assignment.ends_on].map((date) =>
-    formatDate(date, "D MMM YYYY"),
-  );
+  const { staff_name: staffName, class_label: classLabel, role } = assignment;
+  if (!assignment.covers_staff_id)
+    return {
+      name: `${staffName} as ${role} teacher of ${classLabel}`,
+      values: { role: `${role} teacher` },
+    };
+  const dates = describeDates(assignment);
   return {
-    name: `${staffName} as cover for ${coveredName} in ${classLabel} (${firstDay} – ${lastDay})`,
+    name: `${staffName} as cover for ${assignment.covers_staff_name} in ${classLabel}`,
+    note: dates,
+    values: { "date range": dates },
   };
 }
 

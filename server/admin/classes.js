@@ -71,6 +71,14 @@ async function removeClass(tx, actor, { id, label }) {
     WHERE id = ${id}`);
 }
 
+function describeClass({ label, class_teacher_name: teacherName }) {
+  return {
+    name: `class ${label}`,
+    note: teacherName ?? "no class teacher",
+    values: { name: label, "class teacher": teacherName },
+  };
+}
+
 export const classResource = {
   path: "/admin/classes",
   entity: "class",
@@ -86,7 +94,5 @@ export const classResource = {
   create: createClass,
   update: updateClass,
   remove: removeClass,
-  describe: (schoolClass) => ({
-    name: `class ${schoolClass.label} (${schoolClass.class_teacher_name ?? "no class teacher"})`,
-  }),
+  describe: describeClass,
 };

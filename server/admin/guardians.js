@@ -99,6 +99,21 @@ async function updateGuardian(tx, actor, guardian, changes) {
   await inheritRestriction(tx, guardian.id);
 }
 
+function describeGuardian(guardian) {
+  const { email, phone, relation, restricted } = guardian;
+  const name = `${guardian.name}, guardian of ${guardian.student_name}`;
+  return {
+    name,
+    note: `${email ?? "no e-mail"}${restricted ? ", restricted" : ""}`,
+    values: { name: guardian.name, relation, "e-mail": email, phone },
+    state: {
+      value: restricted,
+      summary: restricted ? `Restricted ${name}` : `Lifted the restriction on ${name}`,
+    },
+    studentId: guardian.student_id,
+  };
+}
+
 export const guardianResource = {
   path: "/admin/guardians",
   entity: "guardian",
@@ -114,8 +129,5 @@ export const guardianResource = {
   update: updateGuardian,
   remove: (tx, actor, { id }) =>
     tx.execute(sql`UPDATE guardians SET archived_at = ${actor.now} WHERE id = ${id}`),
-  describe: (guardian) => ({
-    name: `${guardian.restricted ? "restricted guardian" : "guardian"} ${guardian.name} (${guardian.email ?? "no e-mail"}) of ${guardian.student_name}`,
-    studentId: guardian.student_id,
-  }),
+  describe: describeGuardian,
 };

@@ -71,6 +71,16 @@ async function removePeriod(tx, actor, { id }) {
   await tx.execute(sql`UPDATE periods SET archived_at = ${actor.now} WHERE id = ${id}`);
 }
 
+function describePeriod(period) {
+  const { subject, index, teacher_name: teacher } = period;
+  const day = getWeekdayName(period.weekday);
+  return {
+    name: `${period.class_label}'s period ${index} on ${day}`,
+    note: `${subject}, ${teacher ?? "no teacher"}`,
+    values: { day, number: index, subject, teacher, time: `${period.starts}–${period.ends}` },
+  };
+}
+
 export const periodResource = {
   path: "/admin/periods",
   entity: "period",
@@ -85,7 +95,5 @@ export const periodResource = {
   create: createPeriod,
   update: updatePeriod,
   remove: removePeriod,
-  describe: (period) => ({
-    name: `${period.class_label} ${period.subject} (${getWeekdayName(period.weekday)} period ${period.index}, ${period.teacher_name ?? "no teacher"})`,
-  }),
+  describe: describePeriod,
 };

@@ -1,10 +1,9 @@
 import { requireSchoolRow } from "../access/policy.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
+import { summarizeCreation, summarizeRemoval, summarizeUpdate } from "../audit/summarizeChange.js";
 import { idParamsSchema } from "../http/requestSchemas.js";
 import { definePage, NO_CONTENT } from "../http/responseSchemas.js";
 import { runRosterChange } from "./runRosterChange.js";
-
-const SUMMARY_VERBS = { create: "Added", update: "Changed", delete: "Removed" };
 
 /**
  * Adds the list, get, create, update and delete routes of one admin resource, each change audited.
@@ -12,22 +11,20 @@ const SUMMARY_VERBS = { create: "Added", update: "Changed", delete: "Removed" };
  * `resource` has `path`, `entity`, `schemas: { query, create, update, response }` and the functions
  * list(db, actor, query), find(db, actor, id), create(tx, actor, input) returning the id,
  * update(tx, actor, row, changes), remove(tx, actor, row) and describe(row), which returns
- * `{ name, studentId? }` for the audit log.
+ * the description that audit/summarizeChange.js takes.
  */
 export function registerResourceRoutes(app, db, resource) {
-  const { path, entity, schemas } = resource;
+  const { path, entity, schemas, describe } = resource;
   const itemPath = `${path}/:id`;
 
   const requireRow = async (connection, actor, id) =>
     requireSchoolRow(actor, await resource.find(connection, actor, id));
 
-  function auditChange(tx, actor, verb, row, previousRow = row) {
-    const { name, studentId } = resource.describe(row);
-    const previousName = resource.describe(previousRow).name;
-    const subject = previousName === name ? name : `${previousName} to ${name}`;
+  function auditChange(tx, actor, verb, row, summary) {
+    const { studentId } = describe(row);
     return recordAuditEntry(tx, actor, {
       action: `${entity}.${verb}`,
-      summary: `${SUMMARY_VERBS[verb]} ${subject}`,
+      summary,
       targetId: row.id,
       studentId,
     });
@@ -64,7 +61,7 @@ export function registerResourceRoutes(app, db, resource) {
       reply.code(201);
       return runRosterChange(db, actor, async (tx) => {
         const row = await requireRow(tx, actor, await resource.create(tx, actor, body));
-        await auditChange(tx, actor, "create", row);
+        await auditChange(tx, actor, "create", row, summarizeCreation(describe(row)));
         return row;
       });
     },
@@ -83,7 +80,8 @@ export function registerResourceRoutes(app, db, resource) {
         const previousRow = await requireRow(tx, actor, params.id);
         await resource.update(tx, actor, previousRow, body);
         const row = await requireRow(tx, actor, params.id);
-        await auditChange(tx, actor, "update", row, previousRow);
+        const summary = summarizeUpdate(describe(previousRow), describe(row));
+        await auditChange(tx, actor, "update", row, summary);
         return row;
       }),
   });
@@ -99,7 +97,7 @@ export function registerResourceRoutes(app, db, resource) {
       await runRosterChange(db, actor, async (tx) => {
         const row = await requireRow(tx, actor, params.id);
         await resource.remove(tx, actor, row);
-        await auditChange(tx, actor, "delete", row);
+        await auditChange(tx, actor, "delete", row, summarizeRemoval(describe(row)));
       });
       return reply.code(204).send();
     },

@@ -86,6 +86,17 @@ async function deactivateStaff(tx, actor, staff) {
     WHERE teacher_id = ${staff.id} AND archived_at IS NULL AND class_id IN (${openClassIds})`);
 }
 
+function describeStaff({ display_name: name, is_admin: isAdmin }) {
+  return {
+    name: `${isAdmin ? "admin" : "teacher"} ${name}`,
+    values: { name },
+    state: {
+      value: isAdmin,
+      summary: isAdmin ? `Made ${name} an admin` : `Took admin rights from ${name}`,
+    },
+  };
+}
+
 export const staffResource = {
   path: "/admin/staff",
   entity: "staff",
@@ -100,5 +111,5 @@ export const staffResource = {
   create: inviteStaff,
   update: updateStaff,
   remove: deactivateStaff,
-  describe: (staff) => ({ name: `${staff.is_admin ? "admin" : "teacher"} ${staff.display_name}` }),
+  describe: describeStaff,
 };

@@ -137,6 +137,20 @@ async function removeStudent(tx, actor, { id }) {
   await tx.execute(sql`UPDATE students SET archived_at = ${actor.now} WHERE id = ${id}`);
 }
 
+function describeStudent(student) {
+  const membership = describeMembership(student);
+  return {
+    name: `student ${student.full_name}`,
+    note: membership,
+    values: { name: student.full_name, "roll number": student.roll_no, ID: student.external_id },
+    state: {
+      value: membership,
+      summary: `Changed student ${student.full_name}: ${student.active ? `now in ${membership}` : membership}`,
+    },
+    studentId: student.id,
+  };
+}
+
 export const studentResource = {
   path: "/admin/students",
   entity: "student",
@@ -151,8 +165,5 @@ export const studentResource = {
   create: createStudent,
   update: updateStudent,
   remove: removeStudent,
-  describe: (student) => ({
-    name: `student ${student.full_name} (${describeMembership(student)})`,
-    studentId: student.id,
-  }),
+  describe: describeStudent,
 };

@@ -1,5 +1,5 @@
 import { addMilliseconds, HOUR_MS } from "@chalkpost/rules/durations.js";
-import { formatDate } from "@chalkpost/rules/schoolTime.js";
+import { formatFullDate } from "@chalkpost/rules/schoolTime.js";
 import { sql } from "../database/sql.js";
 import { recordAuditEntry } from "./recordAuditEntry.js";
 
@@ -20,7 +20,7 @@ export function recordArchiveRead(db, actor, classId) {
     if (recentEntry) return;
     await recordAuditEntry(tx, actor, {
       action: ACTION,
-      summary: `Read archived class ${label} (ended ${formatDate(lastDay, "D MMM YYYY")})`,
+      summary: `Read archived class ${label} (ended ${formatFullDate(lastDay)})`,
       targetId: classId,
     });
   });

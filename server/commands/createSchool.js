@@ -6,6 +6,7 @@ import { createSmtpMailer } from "../mail/smtpMailer.js";
 import { ConfigurationError, runCommand } from "../runCommand.js";
 import { createSchool } from "../schools/createSchool.js";
 import { readSettings } from "../settings.js";
+import { systemClock } from "../systemClock.js";
 
 const USAGE =
   "Usage: npm run school:create -- --name N --timezone Z --admin-name A --admin-email E";
@@ -42,7 +43,7 @@ await runCommand(async () => {
   const db = await openDatabase(settings.databaseUrl, createLogger());
   try {
     await createSchool(
-      { db, settings, mailer: createSmtpMailer(settings), clock: { now: () => new Date() } },
+      { db, settings, mailer: createSmtpMailer(settings), clock: systemClock },
       input,
     );
     console.log(

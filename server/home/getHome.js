@@ -1,5 +1,6 @@
 import { getAttendanceStatus } from "@chalkpost/rules/attendanceStatus.js";
 import { getStaffScope } from "../access/policy.js";
+import { TOTALS_SQL } from "../attendance/totalsSql.js";
 import { buildStaffBroadcastsSql, buildUnreadBroadcastCountSql } from "../broadcasts/queries.js";
 import { buildUnreadChatsSql } from "../chat/threads.js";
 import { buildAssignedClassesSql, toAssignedClasses } from "../classes/assignedClasses.js";
@@ -23,10 +24,8 @@ function selectHomes(db, scopes) {
          SELECT assigned.*, (
            SELECT coalesce(json_agg(json_build_object('period_id', session.period_id, 'totals', totals)), '[]')
            FROM attendance_sessions session, LATERAL (
-             SELECT count(*) FILTER (WHERE status = 'present') AS present, count(*) FILTER (WHERE status = 'absent') AS absent,
-                    count(*) FILTER (WHERE status = 'late') AS late, count(*) FILTER (WHERE status = 'excused') AS excused
-             FROM attendance_marks WHERE session_id = session.id
-           ) totals
+             SELECT ${TOTALS_SQL} AS totals FROM attendance_marks WHERE session_id = session.id
+           ) counted
            WHERE session.class_id = assigned.id AND session.date = ${SCOPE.today}
          ) AS sessions
          FROM (${buildAssignedClassesSql(SCOPE)}) assigned

@@ -1,10 +1,10 @@
 import { closureChangesSchema, closureSchema } from "@chalkpost/rules/office.js";
 import * as v from "valibot";
+import { describeDates } from "../audit/describeDates.js";
 import { sql } from "../database/sql.js";
 import { toSinglePage } from "../http/pagination.js";
 import { parseInput } from "../http/requestSchemas.js";
 import { DATE, defineObject, STRING, UUID } from "../http/responseSchemas.js";
-import { describeDates } from "./describeDates.js";
 
 /** Current and future closures in date order, then past ones from the most recent. */
 async function listClosures(db, actor) {
@@ -30,6 +30,15 @@ function updateClosure(tx, actor, closure, changes) {
     WHERE id = ${closure.id}`);
 }
 
+function describeClosure(closure) {
+  const dates = describeDates(closure);
+  return {
+    name: `the closure ${closure.name}`,
+    note: dates,
+    values: { name: closure.name, "date range": dates },
+  };
+}
+
 export const closureResource = {
   path: "/admin/closed-days",
   entity: "closure",
@@ -44,5 +53,5 @@ export const closureResource = {
   create: createClosure,
   update: updateClosure,
   remove: (tx, actor, { id }) => tx.execute(sql`DELETE FROM closed_days WHERE id = ${id}`),
-  describe: (closure) => ({ name: `the closure ${closure.name} (${describeDates(closure)})` }),
+  describe: describeClosure,
 };

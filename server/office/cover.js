@@ -2,12 +2,12 @@ import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { coverChangesSchema, coverSchema } from "@chalkpost/rules/office.js";
 import * as v from "valibot";
 import { requireActiveStaff } from "../admin/references.js";
+import { describeDates } from "../audit/describeDates.js";
 import { sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { toSinglePage } from "../http/pagination.js";
 import { parseInput, requireUnchanged } from "../http/requestSchemas.js";
 import { DATE, defineArray, defineObject, STRING, UUID } from "../http/responseSchemas.js";
-import { describeDates } from "./describeDates.js";
 
 // A cover is the set of dated assignments with the same substitute, teacher and dates.
 // The id of any of those assignments identifies it.
@@ -90,6 +90,15 @@ async function updateCover(tx, actor, cover, changes) {
   await insertAssignments(tx, updated);
 }
 
+function describeCover(cover) {
+  const dates = describeDates(cover);
+  return {
+    name: `${cover.staff_name} as cover for ${cover.covers_staff_name}`,
+    note: dates,
+    values: { "date range": dates },
+  };
+}
+
 export const coverResource = {
   path: "/admin/cover",
   entity: "cover",
@@ -106,7 +115,5 @@ export const coverResource = {
   update: updateCover,
   remove: (tx, actor, cover) =>
     tx.execute(sql`DELETE FROM teacher_assignments WHERE id = ANY (${cover.assignment_ids})`),
-  describe: (cover) => ({
-    name: `${cover.staff_name} as cover for ${cover.covers_staff_name} (${describeDates(cover)})`,
-  }),
+  describe: describeCover,
 };

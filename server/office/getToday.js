@@ -1,9 +1,9 @@
 import { findClosure, isSchoolDay } from "@chalkpost/rules/attendanceStatus.js";
 import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { getWeekday } from "@chalkpost/rules/schoolTime.js";
+import { TOTALS_SQL } from "../attendance/totalsSql.js";
 import { sql } from "../database/sql.js";
 import { buildIsReachableSql } from "../notifications/reachableSql.js";
-import { TOTALS_SQL } from "../reports/totalsSql.js";
 import { buildCalendarSql } from "../schools/calendar.js";
 
 const compareByClassLabel = (first, second) =>

@@ -39,13 +39,20 @@ export async function writePhotoFiles(photoDirectory, photoKey, bytesBySize) {
   await syncDirectory(directory);
 }
 
-export async function sendPhotoFile(reply, photoDirectory, photoKey, size) {
+/** Resolves to the JPEG's bytes, or to null if the file is missing. */
+export async function readPhotoFile(photoDirectory, photoKey, size) {
   try {
-    const bytes = await readFile(getPhotoPath(photoDirectory, photoKey, size));
-    return reply.type("image/jpeg").send(bytes);
+    return await readFile(getPhotoPath(photoDirectory, photoKey, size));
   } catch (error) {
-    throw error.code === "ENOENT" ? new NotFoundError() : error;
+    if (error.code === "ENOENT") return null;
+    throw error;
   }
+}
+
+export async function sendPhotoFile(reply, photoDirectory, photoKey, size) {
+  const bytes = await readPhotoFile(photoDirectory, photoKey, size);
+  if (!bytes) throw new NotFoundError();
+  return reply.type("image/jpeg").send(bytes);
 }
 
 export function deletePhotoFiles(photoDirectory, photoKey) {

@@ -1,10 +1,10 @@
 import { countTotals, indexMarks } from "@chalkpost/rules/attendance.js";
 import { requireSchoolRow } from "../access/policy.js";
+import { TOTALS_SQL } from "../attendance/totalsSql.js";
 import { emptySql, sql } from "../database/sql.js";
 import { ForbiddenError } from "../http/errors.js";
 import { PAGE_SIZE, toPage } from "../http/pagination.js";
 import { buildIsReadableSql, buildMarksSql, buildSessionsSql } from "./scope.js";
-import { TOTALS_SQL } from "./totalsSql.js";
 
 /** A page of registers, newest first. With `filter.student_id`, each has that student's status and note. */
 export async function listRegisters(db, actor, { cursor, marks, ...filter }) {

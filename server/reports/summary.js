@@ -1,25 +1,22 @@
 import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { calculateAttendancePercent, sumTotals } from "@chalkpost/rules/reports.js";
-import { addDays, getWeekday } from "@chalkpost/rules/schoolTime.js";
+import { getWeekStart } from "@chalkpost/rules/schoolTime.js";
+import { TOTALS_SQL } from "../attendance/totalsSql.js";
 import { sql } from "../database/sql.js";
+import { groupBy } from "../groupBy.js";
 import { buildMarksSql } from "./scope.js";
-import { TOTALS_SQL } from "./totalsSql.js";
 
 const MAX_SERIES_LENGTH = 13;
 
 // Finest first.
 const INTERVALS = [
   { name: "day", getStart: (date) => date },
-  { name: "week", getStart: (date) => addDays(date, 1 - getWeekday(date)) },
+  { name: "week", getStart: getWeekStart },
   { name: "month", getStart: (date) => `${date.slice(0, 7)}-01` },
   { name: "year", getStart: (date) => `${date.slice(0, 4)}-01-01` },
 ];
 
-function groupRows(rows, getKey) {
-  const groups = new Map(rows.map((row) => [getKey(row), []]));
-  for (const row of rows) groups.get(getKey(row)).push(row);
-  return [...groups.values()];
-}
+const groupRows = (rows, getKey) => [...groupBy(rows, getKey).values()];
 
 function summarizeRows(rows) {
   const totals = sumTotals(rows.map((row) => row.totals));

@@ -1,7 +1,6 @@
-import { readFile } from "node:fs/promises";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { sql } from "../database/sql.js";
-import { getPhotoPath } from "../photos/photoFiles.js";
+import { readPhotoFile } from "../photos/photoFiles.js";
 import { createZipStream } from "./createZipStream.js";
 import { requireLeaver, requireStudent } from "./leavers.js";
 import { renderExport } from "./renderExport.js";
@@ -36,21 +35,12 @@ async function loadDocument(db, actor, exportType, { student, reason }) {
   };
 }
 
-async function readPhotoIfPresent(photoDirectory, photoKey) {
-  try {
-    return await readFile(getPhotoPath(photoDirectory, photoKey, "full"));
-  } catch (error) {
-    if (error.code === "ENOENT") return null;
-    throw error;
-  }
-}
-
 // Photos come first, so that the page can say which ones are missing.
 async function* generateFiles(name, document, photoDirectory) {
   const messages = document.conversations.flatMap((conversation) => conversation.messages);
   const photoPathsByKey = new Map();
   for (const photoKey of new Set(messages.flatMap((message) => message.photo_key ?? []))) {
-    const bytes = await readPhotoIfPresent(photoDirectory, photoKey);
+    const bytes = await readPhotoFile(photoDirectory, photoKey, "full");
     if (!bytes) continue;
     const path = `photos/${photoKey}.jpg`;
     photoPathsByKey.set(photoKey, path);

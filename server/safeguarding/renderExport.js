@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { formatDate } from "@chalkpost/rules/schoolTime.js";
+import { formatFullDate } from "@chalkpost/rules/schoolTime.js";
 import { Eta } from "eta";
 
 const templates = new Eta({ views: join(import.meta.dirname, "templates"), cache: true });
@@ -14,7 +14,7 @@ export function renderExport(templateName, document, photoPathsByKey) {
   return templates.render(templateName, {
     ...document,
     photoPathsByKey,
-    formatDay: (date) => date && formatDate(date, "D MMM YYYY"),
+    formatDay: (date) => date && formatFullDate(date),
     formatInstant: (instant) => instant && instantFormat.format(new Date(instant)),
     formatRegister: ({ period_index: index, subject }) =>
       subject ? `Period ${index}, ${subject}` : "Day",

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { formatDate } from "@chalkpost/rules/schoolTime.js";
+import { formatFullDate } from "@chalkpost/rules/schoolTime.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { sql } from "../database/sql.js";
 import { YEAR_END_ACTION } from "./getSchoolYear.js";
-import { planYearEnd, StalePreviewError } from "./planYearEnd.js";
+import { planYearEnd, StaleYearEndError } from "./planYearEnd.js";
 
 async function archiveClasses(tx, classIds, { last_day: lastDay, first_day: firstDay }) {
   await tx.execute(sql`UPDATE classes SET archived_on = ${lastDay} WHERE id = ANY (${classIds})`);
@@ -51,13 +51,13 @@ function summarizePlan(plan) {
     (newClass) => `${newClass.source_labels.join(" and ")} became ${newClass.label}`,
   );
   const changes = [...moves, ...plan.leaving_classes.map(({ label }) => `${label} left`)];
-  return `Ended the school year on ${formatDate(plan.last_day, "D MMM YYYY")}: ${changes.join(", ")}`;
+  return `Ended the school year on ${formatFullDate(plan.last_day)}: ${changes.join(", ")}`;
 }
 
 /** Carries out the plan that `input.preview_hash` identifies, or nothing if the plan is now different. */
 export async function applyYearEnd(tx, actor, input) {
   const plan = await planYearEnd(tx, actor, input);
-  if (plan.preview_hash !== input.preview_hash) throw new StalePreviewError();
+  if (plan.preview_hash !== input.preview_hash) throw new StaleYearEndError();
 
   const archivedClassIds = plan.archived_classes.map(({ id }) => id);
   await archiveClasses(tx, archivedClassIds, plan);

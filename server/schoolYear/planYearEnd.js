@@ -1,11 +1,12 @@
 import { createHash } from "node:crypto";
 import { MAX_CLASS_SIZE } from "@chalkpost/rules/roster.js";
-import { addDays, formatDate } from "@chalkpost/rules/schoolTime.js";
+import { addDays, formatFullDate } from "@chalkpost/rules/schoolTime.js";
 import { sql } from "../database/sql.js";
+import { groupBy } from "../groupBy.js";
 import { HttpError, ValidationError } from "../http/errors.js";
 import { getSchoolYear } from "./getSchoolYear.js";
 
-export class StalePreviewError extends HttpError {
+export class StaleYearEndError extends HttpError {
   constructor() {
     super(
       409,
@@ -21,21 +22,21 @@ function requireValidLastDay(actor, year, lastDay) {
   if (lastDay > actor.today)
     throw new ValidationError({ last_day: "End the year on its last day, or after it" });
   if (year.last_used_on && lastDay < year.last_used_on) {
-    const lastUsedOn = formatDate(year.last_used_on, "D MMM YYYY");
+    const lastUsedOn = formatFullDate(year.last_used_on);
     throw new ValidationError({ last_day: `The classes were still in use on ${lastUsedOn}` });
   }
   if (year.previous_year_end_on && lastDay <= year.previous_year_end_on) {
-    const endedOn = formatDate(year.previous_year_end_on, "D MMM YYYY");
+    const endedOn = formatFullDate(year.previous_year_end_on);
     throw new ValidationError({ last_day: `A year was already ended on ${endedOn}` });
   }
 }
 
 /** Adds to each of `openClasses` its `outcome`, its `newLabel` and the `nameField` for errors. */
 function applyMappings(openClasses, mappings) {
-  if (mappings.length !== openClasses.length) throw new StalePreviewError();
+  if (mappings.length !== openClasses.length) throw new StaleYearEndError();
   return openClasses.map((schoolClass) => {
     const index = mappings.findIndex((mapping) => mapping.class_id === schoolClass.id);
-    if (index === -1) throw new StalePreviewError();
+    if (index === -1) throw new StaleYearEndError();
     const { outcome, name } = mappings[index];
     return { ...schoolClass, outcome, newLabel: name, nameField: `classes.${index}.name` };
   });
@@ -59,11 +60,7 @@ function listStudentIds(enrolments) {
 }
 
 function groupByNewLabel(movingClasses) {
-  const groups = new Map();
-  for (const schoolClass of movingClasses) {
-    const key = schoolClass.newLabel.toLowerCase();
-    groups.set(key, [...(groups.get(key) ?? []), schoolClass]);
-  }
+  const groups = groupBy(movingClasses, ({ newLabel }) => newLabel.toLowerCase());
   return [...groups.values()];
 }
 

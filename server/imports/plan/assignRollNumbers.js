@@ -1,5 +1,5 @@
 import { MAX_CLASS_SIZE } from "@chalkpost/rules/roster.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 
 function assignInClass(review, placements, reservedNumbers) {
   const takenNumbers = new Set(reservedNumbers);

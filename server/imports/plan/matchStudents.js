@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { cleanText, stripZeroFraction, toNameKey } from "../read/text.js";
 
 const toClassNameKey = (classId, name) => `${classId} ${toNameKey(name)}`;

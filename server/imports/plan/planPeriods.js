@@ -1,5 +1,5 @@
 import { getWeekdayName } from "@chalkpost/rules/schoolTime.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { cleanText, toNameKey } from "../read/text.js";
 
 const toSlotKey = (period) => `${period.class_id} ${period.weekday} ${period.index}`;

@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { isSameName, toNameKey } from "../read/text.js";
 
 function checkAccount(review, [first, ...others], existing, takenEmails) {

@@ -1,5 +1,5 @@
 import { GUARDIAN_NUMBERS } from "@chalkpost/rules/imports.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { splitWords } from "./text.js";
 
 export const MAX_TITLE_ROWS = 30;

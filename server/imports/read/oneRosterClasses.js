@@ -1,6 +1,6 @@
-import { formatDate, isCalendarDate } from "@chalkpost/rules/schoolTime.js";
+import { formatFullDate, isCalendarDate } from "@chalkpost/rules/schoolTime.js";
 import * as v from "valibot";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { readClass, readOptionalCell } from "./cells.js";
 import { hasKeyword, isDeleted, splitIds } from "./oneRosterTables.js";
 import { toMatchKey } from "./text.js";
@@ -25,7 +25,7 @@ export function includesDate({ startDate, endDate }, date) {
 
 function reportNoEnrolments(review, enrolments, date) {
   const hasEnded = ({ ranges }) => ranges.every(({ endDate }) => endDate && endDate <= date);
-  const day = formatDate(date, "D MMM YYYY");
+  const day = formatFullDate(date);
   const cause = enrolments.every(hasEnded)
     ? `Every enrolment in this file has ended by ${day}.`
     : `No enrolment in this file covers ${day}.`;

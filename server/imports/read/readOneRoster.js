@@ -1,4 +1,4 @@
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { CELL_SCHEMAS, readCell, readName } from "./cells.js";
 import { createGuardianFilter, readGuardian } from "./contacts.js";
 import {

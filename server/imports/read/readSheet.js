@@ -1,6 +1,6 @@
 import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { IMPORT_FIELD_LABELS, IMPORT_KIND_LABELS } from "@chalkpost/rules/imports.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import { FileError } from "./FileError.js";
 import { detectKind, isSensitiveHeader, matchHeaders, toHeaderKey } from "./headers.js";
 import { readStaffRows, readTimetableRows } from "./staffRows.js";

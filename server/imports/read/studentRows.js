@@ -1,5 +1,5 @@
 import { GUARDIAN_ATTRIBUTES, GUARDIAN_NUMBERS } from "@chalkpost/rules/imports.js";
-import { groupBy } from "../groupBy.js";
+import { groupBy } from "../../groupBy.js";
 import {
   CELL_SCHEMAS,
   filterActiveRows,

@@ -22,6 +22,33 @@ test("an entry says who did what and when", async () => {
   });
 });
 
+for (const [resourceName, changes, expectedSummary] of [
+  ["guardians", { restricted: true }, "Restricted Farah Haddad, guardian of Amir Haddad"],
+  [
+    "guardians",
+    { relation: "Aunt", phone: "020 7946 0001" },
+    "Changed Farah Haddad, guardian of Amir Haddad: relation is now Aunt (was Mother); phone is now 020 7946 0001 (was blank)",
+  ],
+  ["staff", { is_admin: true }, "Made Maya Okafor an admin"],
+  ["students", { roll_no: 9 }, "Changed student Amir Haddad: roll number is now 9 (was 1)"],
+  ["students", { active: false }, "Changed student Amir Haddad: left 5B on 11 Jan 2027"],
+  ["classes", { name: "5B" }, "Saved class 5B"],
+]) {
+  test(`an update reads "${expectedSummary}"`, async () => {
+    const { admin, teacher, schoolClass, students, guardians } = await createTestClassroom(server, {
+      studentCount: 1,
+    });
+    const rows = {
+      guardians: guardians[0],
+      staff: teacher,
+      students: students[0],
+      classes: schoolClass,
+    };
+    await admin.client.patch(`/admin/${resourceName}/${rows[resourceName].id}`, changes);
+    assert.equal((await listFieldValues(admin, PATH, "summary"))[0], expectedSummary);
+  });
+}
+
 test("pages list each entry once, newest first", async () => {
   const school = await createTestSchool(server);
   const labels = Array.from({ length: PAGE_SIZE + 2 }, (_, index) => `C${index}`);

@@ -5,7 +5,7 @@ import { renderTypedText } from "../../../server/familyMail/typedText.js";
 const buildLink = (url) => `<a href="${url}" rel="noreferrer">${url}</a>`;
 
 for (const [description, text, expectedHtml] of [
-  ["escapes markup", "<b>&lt;", "&lt;b>&amp;lt;"],
+  ["escapes markup", "<b>&lt;", "&lt;b&gt;&amp;lt;"],
   ["escapes a URL's query", "https://a.example/?x&y", buildLink("https://a.example/?x&amp;y")],
   [
     "leaves out surrounding punctuation",

@@ -16,6 +16,7 @@ import { setUpSecuritySuite } from "./support/suite.js";
 const ROUTE_TABLE = readAccessTable("Routes");
 const DATA_TABLE = readAccessTable("Data");
 const CONVERSATION_EXPORT = "POST /admin/students/:id/conversation-export";
+const OPENED_LINK = /^POST \/family\/|^GET \/family\/:secret\/item/;
 const LOGGED_READ = /archived-classes\/:id|in an archived class|imports\/export/;
 
 const server = await setUpSecuritySuite();
@@ -39,7 +40,7 @@ async function tryRequest(person, request) {
 function isVisible(item, label, personName) {
   if (label === CONVERSATION_EXPORT && item.startsWith("Chat")) return !item.includes("classmate");
   // Whoever opens the parent's link acts as the parent.
-  const viewerName = label.startsWith("POST /family/") ? "parent" : personName;
+  const viewerName = OPENED_LINK.test(label) ? "parent" : personName;
   return DATA_TABLE[item][viewerName] === "yes";
 }
 
@@ -93,7 +94,8 @@ describe("each person can read all the data that the table gives them", () => {
     test(personName, async () => {
       const revealedData = [];
       for (const [label, statuses] of Object.entries(ROUTE_TABLE)) {
-        if (!label.startsWith("GET") || statuses[personName] !== 200) continue;
+        if (!label.startsWith("GET") || OPENED_LINK.test(label) || statuses[personName] !== 200)
+          continue;
         const response = await tryRequest(person, buildRequest(label, school, person));
         revealedData.push(...response.revealedData);
       }

@@ -22,7 +22,7 @@ export function QueryView({ query, children }) {
     <StatusMessage
       icon={query.error instanceof NetworkError ? "cloud-offline-outline" : "alert-circle-outline"}
       message={getErrorMessage(query.error)}
-      actionLabel="Retry"
+      actionLabel={query.error.status !== 404 && "Retry"}
       onAction={query.refetch}
     />
   );

@@ -6,14 +6,14 @@ import { useGoBack } from "@/hooks/useGoBack";
 
 /** Asks with `confirmation`, sends DELETE `path`, refreshes `topics` and leaves the screen. */
 export function useDeleteAction({ path, topics, confirmation, successMessage, onDeleted }) {
-  const { api, cache } = useSession();
+  const { cache } = useSession();
   const { confirmAction } = useDialogs();
   const goBack = useGoBack();
 
   return useAction(async () => {
     if (!(await confirmAction({ confirmLabel: "Delete", isDestructive: true, ...confirmation })))
       return;
-    await api.delete(path);
+    await cache.deleteItem(path);
     await onDeleted?.();
     goBack();
     cache.invalidateTopics(topics);

@@ -7,14 +7,20 @@ import { openUserSession } from "@/services/userSession";
 import { createMutex } from "@/utils/createMutex";
 
 /**
- * Owns who is signed in. `store` holds `{ isRestoring, session, hasExpired }`.
+ * Owns who is signed in. `store` holds `{ isRestoring, session, hasExpired, lastEmail }`, where
+ * `lastEmail` prefills the account forms.
  * The stored account is `{ profile }`, or `{ signedOutUserId }` until the server has heard of a sign-out.
  */
 export function createSessionManager(services) {
   const { apiUrl, sendRequest, tokenStorage, connectivity } = services;
   const { storage, appState } = services.device;
   const accountKey = `${getServerPrefix(apiUrl)}account`;
-  const store = createStore(() => ({ isRestoring: true, session: null, hasExpired: false }));
+  const store = createStore(() => ({
+    isRestoring: true,
+    session: null,
+    hasExpired: false,
+    lastEmail: "",
+  }));
   const runExclusive = createMutex();
   const runInBackground = (task) => runExclusive(task).catch(ignoreError);
 
@@ -24,7 +30,8 @@ export function createSessionManager(services) {
 
   async function stopSession({ hasExpired }) {
     const { session } = store.getState();
-    store.setState({ session: null, hasExpired });
+    const lastEmail = hasExpired ? session.initialProfile.user.email : "";
+    store.setState({ session: null, hasExpired, lastEmail });
     await session?.stop();
     return session;
   }
@@ -125,6 +132,7 @@ export function createSessionManager(services) {
 
   return {
     store,
+    setLastEmail: (lastEmail) => store.setState({ lastEmail }),
     restoreSession: () => runExclusive(restoreSession),
     signIn: (credentials) => runExclusive(() => signIn(credentials)),
     signOut: () => runExclusive(signOut),

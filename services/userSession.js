@@ -54,11 +54,13 @@ export async function openUserSession(
   const alerts = createAlerts({ cache, clock });
 
   cache.queryClient.setQueryData(PROFILE_QUERY.queryKey, profile, { updatedAt: 0 });
+  const reloadDrafts = () => drafts.reload().catch(ignoreError);
   const stopFunctions = [
     observeQuery(cache.queryClient, PROFILE_QUERY, onProfileChange),
     startOfflineDataSync({ cache, preferences, clearCachedFiles }),
     startLiveUpdates({ socket, cache, chatCache, outbox, alerts, connectivity, clock, appState }),
-    appState.subscribe(({ isActive }) => isActive && drafts.reload().catch(ignoreError)),
+    appState.subscribe(({ isActive }) => isActive && reloadDrafts()),
+    device.onStorageChange(`${userPrefix}drafts/`, reloadDrafts),
     outbox.stop,
     api.close,
     socket.stop,

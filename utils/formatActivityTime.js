@@ -1,5 +1,8 @@
 import { formatDate, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
 
+/** The stored end time of an activity that was given an end date only. */
+export const END_OF_DAY_TIME = "23:59";
+
 /** "13:10", "17:30–19:00", or with the end's date when it is another day. */
 export function formatActivityTime({ starts_at: startsAt, ends_at: endsAt }, utcOffsets) {
   const startTime = toSchoolTime(utcOffsets, startsAt);
@@ -7,7 +10,9 @@ export function formatActivityTime({ starts_at: startsAt, ends_at: endsAt }, utc
 
   const endDate = toSchoolDate(utcOffsets, endsAt);
   const endTime = toSchoolTime(utcOffsets, endsAt);
-  return endDate === toSchoolDate(utcOffsets, startsAt)
-    ? `${startTime}–${endTime}`
-    : `${startTime} to ${formatDate(endDate, "ddd D MMM")} ${endTime}`;
+  const hasEndTime = endTime !== END_OF_DAY_TIME;
+  if (endDate === toSchoolDate(utcOffsets, startsAt))
+    return hasEndTime ? `${startTime}–${endTime}` : startTime;
+  const range = `${startTime} to ${formatDate(endDate, "ddd D MMM")}`;
+  return hasEndTime ? `${range} ${endTime}` : range;
 }

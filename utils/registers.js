@@ -40,6 +40,13 @@ export function overlayMarks(register, queuedItem, edits = {}) {
   );
 }
 
+export function hasChangedMarks(register, edits) {
+  return overlayMarks(register, null, edits).some(
+    ({ status, note }, index) =>
+      status !== register.marks[index].status || note !== register.marks[index].note,
+  );
+}
+
 export function formatTotals(totals) {
   return joinDetails(
     ...ATTENDANCE_STATUSES.filter((status) => totals[status] > 0).map(

@@ -27,9 +27,16 @@ function describeIdleClass(assignedClass, calendar, today) {
   return joinDetails("No school today", findClosure(calendar, today)?.name);
 }
 
+/** The status that work still on this device gives a class, most urgent first, or null. */
+function getLocalStatus({ refusedItem, unsavedChange, queuedToday }) {
+  if (refusedItem) return "not_saved";
+  if (unsavedChange) return "changed";
+  return queuedToday.length > 0 ? "waiting" : null;
+}
+
 /**
  * One row of Home. `sessions` are today's saved registers; `queuedItems` and `drafts` are this device's.
- * `status` adds "waiting" and "not_saved" to the server's statuses. `registerKey` is the one to open next.
+ * `status` is that of getLocalStatus, or else the server's. `registerKey` is the one to open next.
  */
 export function summarizeClassDay({
   assignedClass,
@@ -68,16 +75,20 @@ export function summarizeClassDay({
   const totals = takenRegisters.find((register) => register.period_id === periodId)?.totals;
 
   const refusedItem = queuedToday.find((item) => item.state !== "waiting");
-  const queuedStatus = refusedItem ? "not_saved" : "waiting";
+  const unsavedChange = drafts
+    .filter(isForClassToday)
+    .find(({ registerKey }) => savedPeriodIds.includes(registerKey.period_id));
   const summary = {
     id: assignedClass.id,
     label: assignedClass.label,
-    status: queuedToday.length > 0 ? queuedStatus : progress,
+    status: getLocalStatus({ refusedItem, unsavedChange, queuedToday }) ?? progress,
     isDue: progress === "not_taken" || progress === "partial",
     isInProgress: Boolean(period) && period.starts <= time && time < period.ends,
     startsAt: period?.starts ?? "00:00",
     registerKey:
-      refusedItem?.payload.registerKey ?? createRegisterKey(assignedClass.id, today, periodId),
+      refusedItem?.payload.registerKey ??
+      unsavedChange?.registerKey ??
+      createRegisterKey(assignedClass.id, today, periodId),
   };
   if (progress === null)
     return { ...summary, title: describeIdleClass(assignedClass, calendar, today) };

@@ -9,7 +9,6 @@ import { EditorScreen } from "@/components/posts/EditorScreen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useActivityEditor } from "@/hooks/activities/useActivityEditor";
-import { useIsOffline } from "@/hooks/useIsOffline";
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/rules/posts";
 
 const KIND_OPTIONS = [
@@ -19,8 +18,7 @@ const KIND_OPTIONS = [
 const DATE_AND_TIME_WIDTHS = [190, 120];
 
 function ActivityEditor({ draftId, classId, activity }) {
-  const { form, classes, picker } = useActivityEditor({ draftId, classId, activity });
-  const isOffline = useIsOffline();
+  const { form, classes, picker, canPublish } = useActivityEditor({ draftId, classId, activity });
 
   return (
     <EditorScreen
@@ -35,7 +33,7 @@ function ActivityEditor({ draftId, classId, activity }) {
         <SubmitButton
           form={form}
           label={activity ? "Save changes" : "Publish"}
-          disabled={isOffline || picker.isPending}
+          disabled={!canPublish}
         />
       }
     >

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { NoPeriodMessage } from "@/components/attendance/NoPeriodMessage";
 import { RegisterFooter } from "@/components/attendance/RegisterFooter";
 import { RegisterNotices } from "@/components/attendance/RegisterNotices";
 import { RegisterSelector } from "@/components/attendance/RegisterSelector";
@@ -98,10 +99,7 @@ function ClassAttendance({ assignedClass, screenProps }) {
     <Screen {...screenProps}>
       <ScrollBody>
         <RegisterSelector selection={selection} />
-        <StatusMessage
-          icon="calendar-outline"
-          message={`You have no period with ${assignedClass.label} on this day. Choose another day or class.`}
-        />
+        <NoPeriodMessage classLabel={assignedClass.label} />
         <ClassReportLink assignedClass={assignedClass} />
       </ScrollBody>
     </Screen>

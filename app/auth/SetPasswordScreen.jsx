@@ -16,7 +16,7 @@ export function SetPasswordScreen({ navigation }) {
       <BrandedPage title="Password saved">
         <Notice
           tone="success"
-          message="Staff can now sign in here. Parents sign in from the parent app."
+          message="From now on, sign in with your e-mail address and this password."
         />
         <Button label="Go to sign in" onPress={goBack} />
       </BrandedPage>

@@ -8,7 +8,7 @@ import { Notice } from "@/components/Notice";
 import { useSignInForm } from "@/hooks/auth/useSignInForm";
 
 export function SignInScreen({ navigation }) {
-  const { form, hasExpired } = useSignInForm();
+  const { form, hasExpired, openForgotPassword } = useSignInForm();
   return (
     <BrandedPage
       title="Sign in"
@@ -45,12 +45,7 @@ export function SignInScreen({ navigation }) {
         onSubmit={form.submit}
       />
       <SubmitButton form={form} label="Sign in" />
-      <Button
-        label="Forgot password"
-        variant="text"
-        isCompact
-        onPress={() => navigation.navigate("ForgotPassword")}
-      />
+      <Button label="Forgot password" variant="text" isCompact onPress={openForgotPassword} />
     </BrandedPage>
   );
 }

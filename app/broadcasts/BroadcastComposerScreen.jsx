@@ -3,18 +3,17 @@ import { SelectField } from "@/components/form/SelectField";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { EditorScreen } from "@/components/posts/EditorScreen";
 import { useBroadcastComposer } from "@/hooks/broadcasts/useBroadcastComposer";
-import { useIsOffline } from "@/hooks/useIsOffline";
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/rules/posts";
 
 export function BroadcastComposerScreen() {
-  const { form, scopeOptions } = useBroadcastComposer();
-  const isOffline = useIsOffline();
+  const { form, scopeOptions, submitLabel, canSend } = useBroadcastComposer();
+
   return (
     <EditorScreen
       form={form}
       title="New broadcast"
       offlineMessage="Sending needs a connection. Your draft is kept."
-      footer={<SubmitButton form={form} label="Send broadcast" disabled={isOffline} />}
+      footer={<SubmitButton form={form} label={submitLabel} disabled={!canSend} />}
     >
       <FormField
         form={form}

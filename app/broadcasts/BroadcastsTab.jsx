@@ -1,37 +1,33 @@
 import { BroadcastRow } from "@/components/broadcasts/BroadcastRow";
 import { Screen } from "@/components/layout/Screen";
+import { Notice } from "@/components/Notice";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useProfile } from "@/contexts/SessionContext";
+import { useBroadcastList } from "@/hooks/broadcasts/useBroadcastList";
 import { useOpenBroadcast } from "@/hooks/broadcasts/useOpenBroadcast";
-import { usePagedQuery } from "@/hooks/useApiQuery";
-import { useSearch } from "@/hooks/useSearch";
-import { useSelectedClass } from "@/hooks/useSelectedClass";
 
 export function BroadcastsTab({ navigation }) {
-  const { user } = useProfile();
-  const { classes } = useSelectedClass();
-  const search = useSearch();
-  const query = usePagedQuery(ENDPOINTS.broadcasts, {
-    params: { search: search.term },
-    topics: ["broadcasts"],
-  });
+  const { query, search, broadcasts, updatedAt, isPartial, canCompose } = useBroadcastList();
   const openBroadcast = useOpenBroadcast();
-  const canCompose = user.is_admin || classes.length > 0;
   const openComposer = () => navigation.navigate("BroadcastComposer");
 
   return (
     <Screen
       title="Broadcasts"
       leading="home"
-      updatedAt={query.dataUpdatedAt}
+      updatedAt={updatedAt}
       addAction={canCompose && { label: "New broadcast", onPress: openComposer }}
     >
       <QueryList
         query={query}
+        items={broadcasts}
         search={search}
         isGrouped
+        footer={
+          isPartial ? (
+            <Notice tone="info" message="Earlier broadcasts will load when you reconnect." />
+          ) : null
+        }
         empty={
           <StatusMessage
             icon="megaphone-outline"

@@ -5,13 +5,14 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SplitView } from "@/components/layout/SplitView";
+import { NoClassesMessage } from "@/components/NoClassesMessage";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useThreadList } from "@/hooks/chat/useThreadList";
 import { useIsWide } from "@/hooks/useIsWide";
 
 export function ChatTab({ route, navigation }) {
-  const { query, search, threads } = useThreadList();
+  const { query, search, threads, hasNoClasses } = useThreadList();
   const isWide = useIsWide();
   const selectedGuardianId = route.params?.guardianId;
 
@@ -31,12 +32,14 @@ export function ChatTab({ route, navigation }) {
       leading="home"
       updatedAt={query.dataUpdatedAt}
       actions={
-        <Button
-          label="New chat"
-          icon="add"
-          isCompact
-          onPress={() => navigation.navigate("NewChat")}
-        />
+        !hasNoClasses && (
+          <Button
+            label="New chat"
+            icon="add"
+            isCompact
+            onPress={() => navigation.navigate("NewChat")}
+          />
+        )
       }
     >
       <QueryList
@@ -47,10 +50,14 @@ export function ChatTab({ route, navigation }) {
         isGrouped
         bottomPadding={24}
         empty={
-          <StatusMessage
-            icon="chatbubbles-outline"
-            message="No chats yet. Choose New chat to message a parent."
-          />
+          hasNoClasses ? (
+            <NoClassesMessage />
+          ) : (
+            <StatusMessage
+              icon="chatbubbles-outline"
+              message="No chats yet. Choose New chat to message a parent."
+            />
+          )
         }
         renderItem={renderThread}
       />

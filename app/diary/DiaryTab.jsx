@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { EntryCard } from "@/components/diary/EntryCard";
+import { FamiliesButton } from "@/components/diary/FamiliesButton";
 import { ClassScope } from "@/components/layout/ClassScope";
 import { Screen } from "@/components/layout/Screen";
-import { LinkCard } from "@/components/LinkCard";
 import { LocalDrafts } from "@/components/posts/LocalDrafts";
 import { QueryList } from "@/components/QueryList";
 import { SectionHeading } from "@/components/SectionHeading";
@@ -14,29 +13,24 @@ import { capitalize } from "@/utils/formatText";
 
 function ClassDiary({ assignedClass, screenProps }) {
   const { query, search, openEntry, openDraft, addEntry } = useEntryList(assignedClass.id);
-  const navigation = useNavigation();
   const { today } = useSchoolTime();
 
   return (
     <Screen
       {...screenProps}
+      actions={
+        <>
+          <FamiliesButton />
+          {screenProps.actions}
+        </>
+      }
       updatedAt={query.dataUpdatedAt}
       addAction={{ label: "New entry", onPress: addEntry }}
     >
       <QueryList
         query={query}
         search={search}
-        header={
-          <>
-            <LinkCard
-              icon="people"
-              title="Families"
-              subtitle="Who you are not reaching"
-              onPress={() => navigation.navigate("Families")}
-            />
-            <LocalDrafts kind="entry" classId={assignedClass.id} onOpen={openDraft} />
-          </>
-        }
+        header={<LocalDrafts kind="entry" classId={assignedClass.id} onOpen={openDraft} />}
         empty={
           <StatusMessage
             icon="book-outline"

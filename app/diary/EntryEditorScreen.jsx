@@ -13,7 +13,6 @@ import { EditorScreen } from "@/components/posts/EditorScreen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useEntryEditor } from "@/hooks/diary/useEntryEditor";
-import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "@/rules/posts";
 
 const TYPE_OPTIONS = [
@@ -22,12 +21,8 @@ const TYPE_OPTIONS = [
 ];
 
 function EntryEditor({ draftId, classId, entry }) {
-  const { form, picker, isPublished, isOffline, pendingStatus } = useEntryEditor({
-    draftId,
-    classId,
-    entry,
-  });
-  const { classes } = useSelectedClass();
+  const { form, classes, picker, isPublished, canSaveDraft, canPublish, pendingStatus } =
+    useEntryEditor({ draftId, classId, entry });
 
   const footer = (
     <>
@@ -37,14 +32,14 @@ function EntryEditor({ draftId, classId, entry }) {
           <Button
             label="Save draft"
             variant="secondary"
-            disabled={picker.isPending}
+            disabled={!canSaveDraft}
             isBusy={pendingStatus === "draft"}
             onPress={() => form.submit("draft")}
           />
         )}
         <Button
           label={isPublished ? "Save changes" : "Publish"}
-          disabled={isOffline || picker.isPending}
+          disabled={!canPublish}
           isBusy={pendingStatus === "published"}
           onPress={() => form.submit("published")}
           style={styles.publish}

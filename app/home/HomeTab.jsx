@@ -49,7 +49,7 @@ export function HomeTab({ navigation }) {
             key={draft.id}
             icon="alert"
             title={draft.title}
-            subtitle="You started this register but didn't save it"
+            subtitle="This register has marks that you didn't save"
             onPress={() => openRegister(draft.registerKey)}
           />
         ))}

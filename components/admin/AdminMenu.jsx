@@ -3,7 +3,7 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 
-const GROUPS = ["Set-up", "Office", "Records"];
+const GROUPS = ["Your school", "Office", "Records"];
 
 export function AdminMenu({ screens, activeName, onOpen }) {
   return GROUPS.map((group) => (

@@ -1,17 +1,21 @@
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { useDeleteAction } from "@/hooks/useDeleteAction";
 
 /**
  * Asks "`verb` `name`?" with `message`, deletes the admin resource at `path` and leaves the screen,
- * unless `onDeleted` does.
+ * unless `onDeleted` does. `form` is the screen's useResourceForm, whose changes are then dropped
+ * without a question. A `disabledReason` disables the button and is shown under it.
  */
 export function DeleteButton({
+  form,
   path,
   name,
   message,
   verb = "Delete",
   successMessage = "Deleted",
+  disabledReason,
   onDeleted,
 }) {
   const deletion = useDeleteAction({
@@ -19,7 +23,10 @@ export function DeleteButton({
     topics: ["roster"],
     confirmation: { title: `${verb} ${name}?`, message, confirmLabel: verb },
     successMessage,
-    onDeleted,
+    onDeleted() {
+      form?.allowLeaving();
+      onDeleted?.();
+    },
   });
   return (
     <>
@@ -27,9 +34,15 @@ export function DeleteButton({
       <Button
         label={`${verb} ${name}`}
         variant="danger"
+        disabled={Boolean(disabledReason)}
         isBusy={deletion.isPending}
         onPress={deletion.run}
       />
+      {Boolean(disabledReason) && (
+        <AppText variant="caption" color="muted" isCentered>
+          {disabledReason}
+        </AppText>
+      )}
     </>
   );
 }

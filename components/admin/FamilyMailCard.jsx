@@ -8,7 +8,7 @@ import { useDialogs } from "@/hooks/useDialogs";
 const START_CONFIRMATION = {
   title: "Start mailing families?",
   message:
-    "From now on, real guardians get an e-mail for everything that staff publish. Check their addresses first.",
+    "From now on, guardians get an e-mail for everything that staff publish. Check their addresses first.",
   confirmLabel: "Start",
 };
 const STOP_CONFIRMATION = {

@@ -1,3 +1,4 @@
+import { RegisterStatusLine } from "@/components/attendance/RegisterStatusLine";
 import { TotalsRow } from "@/components/attendance/TotalsRow";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -32,6 +33,7 @@ export function RegisterFooter({ register }) {
   const { marks, readOnlyReason, save } = register;
   return (
     <>
+      {!readOnlyReason && <RegisterStatusLine register={register} />}
       <TotalsRow totals={countTotals(marks)} />
       <Notice message={save.errorMessage} />
       {!readOnlyReason && (

@@ -3,7 +3,7 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 
 const CONFLICT_MESSAGE =
-  "This register was changed on another device while yours was waiting. Choose the right marks, then save.";
+  "This register was changed while yours was waiting. Choose the right marks, then save.";
 
 export function RegisterNotices({ register }) {
   const { queuedItem, readOnlyReason, hasEdits, openConflicts } = register;
@@ -23,7 +23,18 @@ export function RegisterNotices({ register }) {
         </Notice>
       )}
       {openConflicts.length > 0 && (
-        <ConflictCard conflicts={openConflicts} onEditMarks={register.editMarks} />
+        <ConflictCard
+          conflicts={openConflicts}
+          remoteSave={queuedItem.payload.remoteSave}
+          onEditMarks={register.editMarks}
+        />
+      )}
+      {register.mayBeTakenAlready && (
+        <Notice
+          tone="warning"
+          title="This register may already be taken"
+          message="Its saved marks couldn't be loaded. If you mark it now, you will be asked about any that differ."
+        />
       )}
       {readOnlyReason !== queuedItem?.reason && (
         <Notice tone="info" message={readOnlyReason}>

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
@@ -7,6 +7,11 @@ import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { ATTENDANCE_STATUSES } from "@/rules/attendance";
 import { capitalize } from "@/utils/formatText";
+
+// Below this window width, the roll number and part of the padding give way to the name.
+const NARROW_WINDOW_WIDTH = 360;
+const MIN_STUDENT_WIDTH = 108;
+const NARROW_MIN_STUDENT_WIDTH = 80;
 
 // Memoised on primitive props, so that a tap redraws one row.
 export const StudentMarkRow = memo(function MarkRow({
@@ -20,20 +25,32 @@ export const StudentMarkRow = memo(function MarkRow({
   onEditNote,
 }) {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const minStudentWidth = (isNarrow ? NARROW_MIN_STUDENT_WIDTH : MIN_STUDENT_WIDTH) * fontScale;
   const suggestsNote = !note && !isReadOnly && Boolean(status) && status !== "present";
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <Touchable
         aria-label={`Note for ${fullName}${note ? `: ${note}` : ""}`}
         disabled={isReadOnly}
         onPress={() => onEditNote(studentId, fullName, note)}
-        style={styles.student}
+        style={[styles.student, { flexBasis: minStudentWidth }]}
       >
-        <AppText variant="caption" color="muted" style={styles.rollNo}>
-          {rollNo}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="caption" color="muted" style={styles.rollNo}>
+            {rollNo}
+          </AppText>
+        )}
         <View style={styles.name}>
-          <AppText variant="strong">{fullName}</AppText>
+          <AppText variant="strong" style={isNarrow && styles.narrowName}>
+            {fullName}
+          </AppText>
+          {rollNo === null && (
+            <AppText variant="footnote" color="muted">
+              No longer in this class
+            </AppText>
+          )}
           {(Boolean(note) || suggestsNote) && (
             <AppText variant="footnote" color={note ? "muted" : "link"}>
               {note ?? "Add a note"}
@@ -75,16 +92,17 @@ const styles = StyleSheet.create({
     columnGap: 4,
     paddingVertical: 6,
   },
+  narrowRow: { marginLeft: -4, marginRight: -8 },
   student: {
     flexDirection: "row",
     alignItems: "center",
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 108,
     gap: 4,
   },
   rollNo: { minWidth: 18, flexShrink: 0 },
   name: { flex: 1 },
+  narrowName: { fontSize: 14, lineHeight: 18 },
   toggles: { flexDirection: "row", gap: 2 },
   toggle: { alignItems: "center", justifyContent: "center", borderRadius: CONTROL_RADIUS },
 });

@@ -41,17 +41,19 @@ function MessagePhoto({ message }) {
   );
 }
 
-function FailureNotice({ item }) {
+function FailureNotice({ item, isClosed }) {
   const { retryItem, discardItem } = useOutboxActions();
   return (
-    <Notice message={item.reason}>
-      <Button label="Retry" variant="secondary" isCompact onPress={() => retryItem(item)} />
+    <Notice message={isClosed ? "This message was not sent." : item.reason}>
+      {!isClosed && (
+        <Button label="Retry" variant="secondary" isCompact onPress={() => retryItem(item)} />
+      )}
       <Button label="Discard" variant="secondary" isCompact onPress={() => discardItem(item)} />
     </Notice>
   );
 }
 
-export function MessageBubble({ message, utcOffsets }) {
+export function MessageBubble({ message, utcOffsets, isClosed }) {
   const palette = usePalette();
   const isOwn = message.sender_role === "staff";
   const detailColor = isOwn ? "onVioletMuted" : "muted";
@@ -88,7 +90,9 @@ export function MessageBubble({ message, utcOffsets }) {
           )}
         </View>
       </View>
-      {message.status === "failed" && <FailureNotice item={message.queuedItem} />}
+      {message.status === "failed" && (
+        <FailureNotice item={message.queuedItem} isClosed={isClosed} />
+      )}
     </View>
   );
 }

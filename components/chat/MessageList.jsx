@@ -13,7 +13,13 @@ import { capitalize } from "@/utils/formatText";
 
 const getMessageKey = (message) => `${message.sender_role} ${message.client_id}`;
 
-const MessageRow = memo(function DatedMessage({ message, previousCreatedAt, today, utcOffsets }) {
+const MessageRow = memo(function DatedMessage({
+  message,
+  previousCreatedAt,
+  today,
+  utcOffsets,
+  isClosed,
+}) {
   const date = toSchoolDate(utcOffsets, message.created_at);
   const startsDay = !previousCreatedAt || toSchoolDate(utcOffsets, previousCreatedAt) !== date;
   return (
@@ -23,13 +29,13 @@ const MessageRow = memo(function DatedMessage({ message, previousCreatedAt, toda
           <Badge label={capitalize(formatDay(date, today))} />
         </View>
       )}
-      <MessageBubble message={message} utcOffsets={utcOffsets} />
+      <MessageBubble message={message} utcOffsets={utcOffsets} isClosed={isClosed} />
     </View>
   );
 });
 
 /** `messages` run newest first. `olderPage` is the action that loads more, or null at the start of the thread. */
-export function MessageList({ messages, olderPage }) {
+export function MessageList({ messages, olderPage, isClosed }) {
   const { today, utcOffsets } = useSchoolTime();
   const listRef = useRef(null);
   const newestQueuedId = messages[0].queuedItem?.id;
@@ -44,6 +50,7 @@ export function MessageList({ messages, olderPage }) {
       previousCreatedAt={messages[index + 1]?.created_at}
       today={today}
       utcOffsets={utcOffsets}
+      isClosed={isClosed}
     />
   );
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { CountBadge } from "@/components/Badge";
+import { ContactWarning } from "@/components/families/ContactWarning";
 import { ListRow } from "@/components/ListRow";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { formatTimeOrDay } from "@/utils/formatDates";
@@ -39,6 +40,7 @@ export function ThreadRow({ thread, onPress }) {
       }
       onPress={onPress}
     >
+      <ContactWarning guardian={thread} />
       <AppText variant="caption" color={unreadCount > 0 ? "ink" : "muted"} numberOfLines={1}>
         {preview}
       </AppText>

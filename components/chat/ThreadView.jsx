@@ -10,9 +10,19 @@ import { useThread } from "@/hooks/chat/useThread";
 import { CLOSED_THREAD_MESSAGE } from "@/rules/chat";
 import { describeContact } from "@/utils/formatPeople";
 
+function ClosedNotice({ contact }) {
+  if (!contact?.do_not_contact) return <Notice tone="info" message={CLOSED_THREAD_MESSAGE} />;
+  return (
+    <Notice
+      title="Do not contact"
+      message="Speak to the school office before you contact this guardian in any way."
+    />
+  );
+}
+
 export function ThreadView({ guardianId, leading }) {
   const { contact, query, messages, olderPage } = useThread(guardianId);
-  const closedNotice = query.data && <Notice tone="info" message={CLOSED_THREAD_MESSAGE} />;
+  const closedNotice = query.data && <ClosedNotice contact={contact} />;
 
   return (
     <Screen
@@ -26,7 +36,11 @@ export function ThreadView({ guardianId, leading }) {
     >
       {/* An inverted list would draw its empty state upside down. */}
       {messages.length > 0 ? (
-        <MessageList messages={messages} olderPage={olderPage} />
+        <MessageList
+          messages={messages}
+          olderPage={olderPage}
+          isClosed={contact?.is_open === false}
+        />
       ) : (
         <ScrollBody>
           <View style={styles.empty}>

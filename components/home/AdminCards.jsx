@@ -9,10 +9,18 @@ export function AdminCards({ onOpen }) {
   return (
     <>
       {school?.counts.students > 0 && <TodayLink onPress={() => onOpen("AdminToday")} />}
+      {nextStep && (
+        <LinkCard
+          icon="flag"
+          title="Next step"
+          subtitle={nextStep.label}
+          onPress={() => onOpen(nextStep.screen)}
+        />
+      )}
       <LinkCard
         icon="settings"
         title="Admin setup"
-        subtitle={nextStep ? `Next: ${nextStep.label}` : "Classes, students, staff and the office"}
+        subtitle="Classes, students, staff and the office"
         onPress={() => onOpen("AdminMenu")}
       >
         {school?.family_mail === false && (

@@ -1,3 +1,4 @@
+import { AppText } from "@/components/AppText";
 import { Avatar, MAX_CLASS_LABEL_LENGTH } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -11,14 +12,28 @@ const STATUS_BADGES = {
   partial: { label: "Partial", tone: "warning", icon: "contrast" },
   not_taken: { label: "Not taken", tone: "danger", icon: "ellipse-outline" },
   waiting: { label: "Waiting", tone: "warning", icon: "time-outline" },
+  changed: { label: "Changes not saved", tone: "warning", icon: "alert-circle" },
   not_saved: { label: "Not saved", tone: "danger", icon: "alert-circle" },
 };
 
+/** One line for each reason, such as "No period today: 3A, 3B". */
+function describeIdleClasses(idleDays) {
+  const reasons = new Set(idleDays.map(({ title }) => title));
+  return [...reasons].map((reason) => {
+    const labels = idleDays.filter(({ title }) => title === reason).map(({ label }) => label);
+    return `${reason}: ${labels.join(", ")}`;
+  });
+}
+
 export function TodayClassesCard({ classDays, nextClassDay, onOpenRegister }) {
+  const idleDays = classDays.filter(({ status }) => status === null);
+  const collapsedDays = idleDays.length > 1 ? idleDays : [];
+  const listedDays = classDays.filter((classDay) => !collapsedDays.includes(classDay));
+
   return (
     <Card title="Today's classes">
       <RowGroup>
-        {classDays.map(({ id, label, title, detail, status, registerKey }) => (
+        {listedDays.map(({ id, label, title, detail, status, registerKey }) => (
           <ListRow
             key={id}
             leading={<Avatar classLabel={label} />}
@@ -36,6 +51,11 @@ export function TodayClassesCard({ classDays, nextClassDay, onOpenRegister }) {
           onPress={() => onOpenRegister(nextClassDay.registerKey)}
         />
       )}
+      {describeIdleClasses(collapsedDays).map((line) => (
+        <AppText key={line} variant="caption" color="muted">
+          {line}
+        </AppText>
+      ))}
     </Card>
   );
 }

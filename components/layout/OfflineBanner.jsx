@@ -15,10 +15,10 @@ export function OfflineBanner({ message, updatedAt, style }) {
   const schoolTime = useSchoolTime();
   const { clock } = useServices();
   const { dataUpdatedAt: caughtUpAt } = useQuery({ ...CLASSES_QUERY, enabled: false });
-  const dataTime = updatedAt || caughtUpAt;
+  const dataTime = updatedAt ?? caughtUpAt;
   const ageMessage = dataTime
     ? `Last updated ${formatDayAndTime(clock.correctDeviceTime(dataTime), schoolTime)}`
-    : "Nothing has loaded yet";
+    : "This hasn't loaded yet";
 
   return (
     <View

@@ -1,17 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Photo } from "@/components/photos/Photo";
 import { Touchable } from "@/components/Touchable";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
 
 const PHOTO_COLUMN_COUNT = 3;
+
+function OverflowCount({ count }) {
+  return (
+    <View style={[styles.overflow, { backgroundColor: usePalette().slate }]}>
+      <AppText variant="label" color="onViolet">
+        +{count}
+      </AppText>
+    </View>
+  );
+}
 
 /** Thumbnails that open the viewer, unless `isPreview` because the whole card is a button. */
 export function PhotoGrid({ photoKeys, isPreview = false }) {
   const navigation = useNavigation();
   if (photoKeys.length === 0) return null;
+  const shownKeys = isPreview ? photoKeys.slice(0, PHOTO_COLUMN_COUNT) : photoKeys;
+  const hiddenCount = photoKeys.length - shownKeys.length;
   return (
     <View style={styles.grid}>
-      {photoKeys.slice(0, isPreview ? PHOTO_COLUMN_COUNT : undefined).map((photoKey, index) => {
+      {shownKeys.map((photoKey, index) => {
         const label = `Photo ${index + 1} of ${photoKeys.length}`;
         const photo = <Photo photo={{ photoKey }} label={label} style={styles.photo} />;
         return (
@@ -31,6 +46,7 @@ export function PhotoGrid({ photoKeys, isPreview = false }) {
           </View>
         );
       })}
+      {hiddenCount > 0 && <OverflowCount count={hiddenCount} />}
     </View>
   );
 }
@@ -39,4 +55,12 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
   cell: { width: "33.33%", padding: 3 },
   photo: { aspectRatio: 1.1 },
+  overflow: {
+    position: "absolute",
+    right: 9,
+    bottom: 9,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: CONTROL_RADIUS,
+  },
 });

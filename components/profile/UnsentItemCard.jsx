@@ -1,13 +1,9 @@
-import { StyleSheet } from "react-native";
-import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Row } from "@/components/layout/Row";
+import { UnsentCard } from "@/components/profile/UnsentCard";
+import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { countTotals } from "@/rules/attendance";
 import { formatDayAndTime } from "@/utils/formatDates";
 import { joinDetails } from "@/utils/formatText";
-import { formatTotals } from "@/utils/registers";
+import { formatTotals, isRegisterRecord } from "@/utils/registers";
 
 function describeState({ kind, state, reason, queuedAt }, schoolTime) {
   if (state === "waiting")
@@ -21,41 +17,23 @@ function describeState({ kind, state, reason, queuedAt }, schoolTime) {
     label: kind === "register" ? "Not saved" : "Failed",
     explanation:
       state === "conflict"
-        ? "This register was changed on another device. Open it to choose."
+        ? "This register was changed while yours was waiting. Open it to choose."
         : reason,
   };
 }
 
-export function UnsentItemCard({ item, schoolTime, onOpen, onRetry, onDiscard }) {
-  const { payload } = item;
-  const { tone, label, explanation } = describeState(item, schoolTime);
+export function UnsentItemCard({ item, ...handlers }) {
+  const schoolTime = useSchoolTime();
+  const { title, marks, photos, text } = item.payload;
+  const content = isRegisterRecord(item)
+    ? formatTotals(countTotals(marks))
+    : joinDetails(photos.length > 0 && "Photo", text);
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="strong" style={styles.title}>
-          {payload.title}
-        </AppText>
-        <Badge tone={tone} label={label} />
-      </Row>
-      <AppText selectable>
-        {item.kind === "register"
-          ? formatTotals(countTotals(payload.marks))
-          : joinDetails(payload.photos.length > 0 && "Photo", payload.text)}
-      </AppText>
-      <AppText variant="caption" color={tone}>
-        {explanation}
-      </AppText>
-      <Row>
-        {onOpen && <Button label="Open" variant="secondary" isCompact onPress={onOpen} />}
-        {item.state !== "conflict" && (
-          <Button label="Retry" variant="secondary" isCompact onPress={onRetry} />
-        )}
-        <Button label="Discard" variant="danger" isCompact onPress={onDiscard} />
-      </Row>
-    </Card>
+    <UnsentCard
+      title={title}
+      content={content}
+      {...describeState(item, schoolTime)}
+      {...handlers}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -1,15 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { showToast } from "@/components/ToastHost";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
+import { useIsOffline } from "@/hooks/useIsOffline";
+import { useOpenClassTab } from "@/hooks/useOpenClassTab";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { activitySchema, isUpcoming, MAX_ACTIVITY_PHOTO_COUNT } from "@/rules/activities";
 import { toInstant, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
 import { createFromDraft } from "@/services/createFromDraft";
+import { END_OF_DAY_TIME } from "@/utils/formatActivityTime";
 
 function getInitialValues(activity, classId, { now, utcOffsets }) {
   const {
@@ -21,6 +26,7 @@ function getInitialValues(activity, classId, { now, utcOffsets }) {
     ends_at: endsAt = null,
     photo_keys: photoKeys = [],
   } = activity ?? {};
+  const endTime = endsAt && toSchoolTime(utcOffsets, endsAt);
   return {
     class_id,
     kind,
@@ -28,8 +34,9 @@ function getInitialValues(activity, classId, { now, utcOffsets }) {
     description,
     start_date: toSchoolDate(utcOffsets, startsAt),
     start_time: toSchoolTime(utcOffsets, startsAt),
+    is_start_time_default: !activity,
     end_date: endsAt && toSchoolDate(utcOffsets, endsAt),
-    end_time: endsAt && toSchoolTime(utcOffsets, endsAt),
+    end_time: endTime === END_OF_DAY_TIME ? null : endTime,
     photos: photoKeys.map((photoKey) => ({ photoKey })),
   };
 }
@@ -39,11 +46,33 @@ function toActivityInput(values, utcOffsets) {
   const hasEnd = values.end_date || values.end_time;
   return {
     ...values,
-    starts_at: toInstant(utcOffsets, values.start_date, values.start_time),
+    starts_at: values.start_time && toInstant(utcOffsets, values.start_date, values.start_time),
     ends_at: hasEnd
-      ? toInstant(utcOffsets, values.end_date ?? values.start_date, values.end_time ?? "23:59")
+      ? toInstant(
+          utcOffsets,
+          values.end_date ?? values.start_date,
+          values.end_time ?? END_OF_DAY_TIME,
+        )
       : null,
   };
+}
+
+/** The current time suits only an activity of today, so another date or kind clears it unless it was chosen. */
+function useDefaultStartTimeReset({ subscribe, setValue }) {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, type, values }) {
+          if (type !== "change" || !values.is_start_time_default) return;
+          const isDefaultOutdated =
+            name === "start_date" || (name === "kind" && values.kind === "event");
+          if (isDefaultOutdated || name === "start_time") setValue("is_start_time_default", false);
+          if (isDefaultOutdated) setValue("start_time", null);
+        },
+      }),
+    [subscribe, setValue],
+  );
 }
 
 export function useActivityEditor({ draftId, classId, activity }) {
@@ -51,14 +80,12 @@ export function useActivityEditor({ draftId, classId, activity }) {
   const session = useSession();
   const schoolTime = useSchoolTime();
   const goBack = useGoBack();
-  const { classes, selectClass } = useSelectedClass();
+  const openClassTab = useOpenClassTab();
+  const { classes } = useSelectedClass();
 
   function showInFeed(saved) {
-    selectClass(saved.class_id);
-    navigation.popTo("Tabs", {
-      screen: "Activities",
-      params: { when: isUpcoming(saved, schoolTime.now) ? "upcoming" : "past" },
-    });
+    const when = isUpcoming(saved, schoolTime.now) ? "upcoming" : "past";
+    openClassTab("Activities", saved.class_id, { when });
   }
 
   const form = useDraftForm({
@@ -66,7 +93,7 @@ export function useActivityEditor({ draftId, classId, activity }) {
     draftFields: { kind: "activity", item: activity },
     initialValues: getInitialValues(activity, classId, schoolTime),
     schema: activitySchema,
-    fieldAliases: { starts_at: "start_date", ends_at: "end_date", photo_keys: "photos" },
+    fieldAliases: { starts_at: "start_time", ends_at: "end_date", photo_keys: "photos" },
     toInput: (values) => toActivityInput(values, schoolTime.utcOffsets),
     async onSubmit(input, values) {
       const saved = await session.photos.submitWithPhotos(values.photos, (photoKeys) => {
@@ -82,5 +109,15 @@ export function useActivityEditor({ draftId, classId, activity }) {
     },
   });
 
-  return { form, classes, picker: usePhotoPicker(form, MAX_ACTIVITY_PHOTO_COUNT) };
+  useDefaultStartTimeReset(form);
+  const picker = usePhotoPicker(form, MAX_ACTIVITY_PHOTO_COUNT);
+  const isOffline = useIsOffline();
+  const isClassUnassigned = useIsClassUnassigned(form);
+
+  return {
+    form,
+    classes,
+    picker,
+    canPublish: !isOffline && !isClassUnassigned && !picker.isPending,
+  };
 }

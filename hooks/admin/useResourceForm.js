@@ -21,5 +21,5 @@ export function useResourceForm({ path, row, successMessage = "Saved", onSaved, 
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form);
-  return form;
+  return { ...form, allowLeaving };
 }

@@ -3,13 +3,13 @@ import { useSchool } from "@/hooks/admin/useSchool";
 function listSetupSteps({ counts, family_mail: isMailingFamilies }) {
   return [
     {
-      label: "Add your classes, or import them",
-      screen: "AdminClasses",
+      label: "Add your classes from a file",
+      screen: "AdminImport",
       isDone: counts.classes > 0,
     },
     {
       label: "Add students and their guardians",
-      screen: "AdminStudents",
+      screen: counts.students > 0 ? "AdminStudents" : "AdminImport",
       isDone: counts.guardians > 0,
     },
     {

@@ -1,20 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
-import { selectionAsync } from "expo-haptics";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 import { useSession } from "@/contexts/SessionContext";
+import { useMarkAllPresent } from "@/hooks/attendance/useMarkAllPresent";
+import { useRegisterDraft } from "@/hooks/attendance/useRegisterDraft";
 import { useAction } from "@/hooks/useAction";
-import { useDialogs } from "@/hooks/useDialogs";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { useOutboxActions } from "@/hooks/useOutboxActions";
-import { autosaveDraft, useDraft, useOutboxItems } from "@/hooks/useStoredRecords";
-import {
-  isDateEditable,
-  MAX_NOTE_LENGTH,
-  noteSchema,
-  READ_ONLY_DATE_MESSAGE,
-} from "@/rules/attendance";
+import { autosaveDraft, useOutboxItems } from "@/hooks/useStoredRecords";
+import { isDateEditable, READ_ONLY_DATE_MESSAGE } from "@/rules/attendance";
 import { formatDate } from "@/rules/schoolTime";
 import { getRegisterQuery, getRosterQuery } from "@/services/cache/queries";
-import { ignoreError } from "@/services/errors";
 import { joinDetails } from "@/utils/formatText";
 import {
   buildBlankRegister,
@@ -35,16 +30,17 @@ function getReadOnlyReason({ date, today, mode }) {
 function useRegisterQuery(registerKey, today) {
   const { data, error, refetch, dataUpdatedAt } = useQuery(getRegisterQuery(registerKey));
   const { data: roster } = useQuery(getRosterQuery(registerKey.class_id));
+  const isOffline = useIsOffline();
   const blankRegister =
     roster && isDateEditable(registerKey.date, today)
       ? buildBlankRegister(roster, registerKey.date)
       : undefined;
-  return { data: data ?? blankRegister, error, refetch, dataUpdatedAt };
+  const hasLoadFailed = !data && (isOffline || Boolean(error));
+  return { data: data ?? blankRegister, hasLoadFailed, error, refetch, dataUpdatedAt };
 }
 
 export function useRegister(assignedClass, selection) {
   const { drafts, saveRegister } = useSession();
-  const { promptText } = useDialogs();
   const { discardItem } = useOutboxActions();
   const { date, today, mode } = selection;
   const periodId = mode.value === DAY_MODE ? null : mode.value;
@@ -60,39 +56,22 @@ export function useRegister(assignedClass, selection) {
   );
 
   const query = useRegisterQuery(registerKey, today);
-  const draft = useDraft(registerId);
+  const { draft, editMarks, editNote } = useRegisterDraft(registerKey, title);
   const [queuedItem] = useOutboxItems((item) => item.id === registerId);
   const marks = query.data ? overlayMarks(query.data, queuedItem, draft?.edits) : [];
 
-  const editMarks = useCallback(
-    (studentIds, change) => {
-      const edits = { ...drafts.get(registerId)?.edits };
-      for (const studentId of studentIds) edits[studentId] = { ...edits[studentId], ...change };
-      autosaveDraft(drafts, registerId, { kind: "register", registerKey, title, edits });
-      selectionAsync().catch(ignoreError);
-    },
-    [drafts, registerId, registerKey, title],
-  );
+  const { replacedMarks, markAllPresent, restoreReplacedMarks, clearReplacedMarks } =
+    useMarkAllPresent({ registerId, marks, editMarks });
 
-  const editNote = useCallback(
-    async (studentId, fullName, currentNote) => {
-      const note = await promptText({
-        title: fullName,
-        label: "Note",
-        schema: noteSchema,
-        maxLength: MAX_NOTE_LENGTH,
-        initialText: currentNote ?? "",
-        confirmLabel: "Done",
-      });
-      if (note !== undefined && note !== currentNote) editMarks([studentId], { note });
-    },
-    [promptText, editMarks],
-  );
+  function discardEdits() {
+    clearReplacedMarks();
+    return autosaveDraft(drafts, registerId, null);
+  }
 
   const save = useAction(async () => {
     const savedDraft = drafts.get(registerId);
     await saveRegister({ registerKey, title, register: query.data, edits: savedDraft?.edits });
-    if (drafts.get(registerId) === savedDraft) await autosaveDraft(drafts, registerId, null);
+    if (drafts.get(registerId) === savedDraft) await discardEdits();
   });
 
   return {
@@ -100,18 +79,18 @@ export function useRegister(assignedClass, selection) {
     marks,
     queuedItem,
     hasEdits: Boolean(draft),
+    // Today's saved registers are fetched ahead, so only an earlier one can be missing from the cache.
+    mayBeTakenAlready: query.hasLoadFailed && date < today && marks.length > 0 && !queuedItem,
     readOnlyReason: getReadOnlyReason(selection),
     openConflicts: (queuedItem?.payload.conflicts ?? []).filter(
       ({ local }) => !draft?.edits[local.student_id]?.status,
     ),
     editMarks,
     editNote,
-    markAllPresent: () =>
-      editMarks(
-        marks.map((mark) => mark.student_id),
-        { status: "present" },
-      ),
-    discardEdits: () => autosaveDraft(drafts, registerId, null),
+    replacedMarks,
+    markAllPresent,
+    restoreReplacedMarks,
+    discardEdits,
     discardQueuedItem: () => discardItem(queuedItem),
     save,
   };

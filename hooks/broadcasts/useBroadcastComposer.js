@@ -1,28 +1,28 @@
+import { useWatch } from "react-hook-form";
 import { showToast } from "@/components/ToastHost";
-import { ENDPOINTS } from "@/config/endpoints";
 import { useProfile, useSession } from "@/contexts/SessionContext";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { broadcastSchema } from "@/rules/broadcasts";
+import { sendBroadcast } from "@/services/sendBroadcast";
 
 const DRAFT_ID = "broadcast";
 
+function getSubmitLabel(classId, classes) {
+  if (classId === null) return "Send to the whole school";
+  const targetClass = classes.find(({ id }) => id === classId);
+  return targetClass ? `Send to ${targetClass.label}` : "Send";
+}
+
 export function useBroadcastComposer() {
-  const { api, cache, drafts, createId } = useSession();
+  const session = useSession();
   const { user } = useProfile();
   const { classes, selectedClass } = useSelectedClass();
   const goBack = useGoBack();
-
-  // A broadcast cannot be edited, so only a retry with the same content reuses its client_id.
-  async function getClientId(input) {
-    const content = JSON.stringify(input);
-    const draft = drafts.get(DRAFT_ID);
-    const attempt =
-      draft.attempt?.content === content ? draft.attempt : { content, clientId: createId() };
-    await drafts.set(DRAFT_ID, { ...draft, attempt });
-    return attempt.clientId;
-  }
+  const isOffline = useIsOffline();
 
   const form = useDraftForm({
     draftId: DRAFT_ID,
@@ -34,9 +34,8 @@ export function useBroadcastComposer() {
     },
     schema: broadcastSchema,
     async onSubmit(input) {
-      await api.post(ENDPOINTS.broadcasts, { ...input, client_id: await getClientId(input) });
+      await sendBroadcast(session, { draftId: DRAFT_ID, input });
       await form.deleteDraft();
-      cache.invalidateTopics(["broadcasts"]);
       showToast("Broadcast sent");
       goBack();
     },
@@ -57,5 +56,13 @@ export function useBroadcastComposer() {
       description: "Its teachers and families",
     })),
   ];
-  return { form, scopeOptions };
+  const classId = useWatch({ control: form.control, name: "class_id" });
+  const isClassUnassigned = useIsClassUnassigned(form);
+
+  return {
+    form,
+    scopeOptions,
+    submitLabel: getSubmitLabel(classId, classes),
+    canSend: !isOffline && !isClassUnassigned,
+  };
 }

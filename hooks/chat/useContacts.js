@@ -9,6 +9,7 @@ function listContacts(roster, assignedClass) {
     guardian_name: guardian.name,
     relation: guardian.relation,
     has_account: guardian.has_account,
+    do_not_contact: guardian.do_not_contact,
     is_open: !guardian.do_not_contact,
     student_name: roster.enrolments.find(
       (enrolment) => enrolment.student_id === guardian.student_id,

@@ -10,16 +10,17 @@ const textSchema = v.object({ text: messageSchema.entries.text });
 
 export function useMessageComposer({ guardian_id: guardianId, guardian_name: guardianName }) {
   const { sendMessage } = useSession();
+  const title = `Message to ${guardianName}`;
 
   const form = useDraftForm({
     draftId: `message:${guardianId}`,
-    draftFields: { kind: "message" },
+    draftFields: { kind: "message", guardianId, title },
     initialValues: { text: "", photos: [] },
     schema: textSchema,
     async onSubmit(input, values) {
       await sendMessage({
         guardianId,
-        title: `Message to ${guardianName}`,
+        title,
         text: input.text,
         photos: values.photos,
       });

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useContacts } from "@/hooks/chat/useContacts";
 import { useSearch } from "@/hooks/useSearch";
+import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { useOutboxItems } from "@/hooks/useStoredRecords";
 import { THREADS_QUERY } from "@/services/cache/queries";
 import { matchesSearch } from "@/utils/formatText";
@@ -9,6 +10,7 @@ import { matchesSearch } from "@/utils/formatText";
 export function useThreadList() {
   const query = useQuery(THREADS_QUERY);
   const search = useSearch();
+  const { classesQuery } = useSelectedClass();
   const contacts = useContacts();
   const queuedItems = useOutboxItems((item) => item.kind === "message");
   const serverThreads = query.data?.items ?? [];
@@ -34,5 +36,5 @@ export function useThreadList() {
       search.term,
     ),
   );
-  return { query, search, threads };
+  return { query, search, threads, hasNoClasses: classesQuery.data?.items.length === 0 };
 }

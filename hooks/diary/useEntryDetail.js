@@ -28,10 +28,11 @@ export function useEntryDetail(entryId) {
 
   const reminder = useAction(async () => {
     // Also after a refusal: another device may have started the 12-hour window.
-    const result = await api
+    const { reminded_count: remindedCount } = await api
       .post(ENDPOINTS.remind(entryId))
       .finally(() => cache.invalidateTopics(TOPICS));
-    showToast(`Reminder sent to ${formatCount(result.reminded_count, "parent")}`);
+    if (remindedCount > 0) showToast(`Reminder sent to ${formatCount(remindedCount, "parent")}`);
+    else showToast("The reminder couldn't reach any parent", { tone: "warning" });
   });
 
   const deletion = useDeleteAction({

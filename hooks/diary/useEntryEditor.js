@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { showToast } from "@/components/ToastHost";
 import { ENDPOINTS } from "@/config/endpoints";
@@ -5,8 +6,11 @@ import { useSession } from "@/contexts/SessionContext";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
 import { useIsOffline } from "@/hooks/useIsOffline";
+import { useOpenClassTab } from "@/hooks/useOpenClassTab";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
+import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { entrySchema, MAX_ENTRY_PHOTO_COUNT } from "@/rules/diary";
 import { createFromDraft } from "@/services/createFromDraft";
 import { NetworkError } from "@/services/errors";
@@ -35,17 +39,22 @@ function getInitialValues(entry, classId) {
 
 /** `entry` is the server's draft or published entry being edited, or null. */
 export function useEntryEditor({ draftId, classId, entry }) {
+  const navigation = useNavigation();
   const session = useSession();
   const { today } = useSchoolTime();
   const isOffline = useIsOffline();
   const goBack = useGoBack();
+  const openClassTab = useOpenClassTab();
+  const { classes } = useSelectedClass();
   const [submittedStatus, setSubmittedStatus] = useState(null);
   const isPublished = entry?.status === "published";
+  const labelsByClassId = new Map(classes.map(({ id, label }) => [id, label]));
 
   async function saveOnServer(input, values) {
+    const otherClassIds = input.status === "published" ? values.other_class_ids : [];
     const classIds = new Set([
       values.class_id,
-      ...(input.status === "published" ? values.other_class_ids : []),
+      ...otherClassIds.filter((id) => labelsByClassId.has(id)),
     ]);
     for (const targetClassId of classIds) {
       await session.photos.submitWithPhotos(values.photos, (photoKeys) => {
@@ -59,7 +68,7 @@ export function useEntryEditor({ draftId, classId, entry }) {
     session.cache.invalidateTopics(["diary"]);
     if (input.status === "draft") return "Draft saved";
     if (isPublished) return "Entry updated";
-    return classIds.size > 1 ? `Published to ${classIds.size} classes` : "Published";
+    return `Published to ${[...classIds].map((id) => labelsByClassId.get(id)).join(", ")}`;
   }
 
   async function saveOnDevice() {
@@ -90,15 +99,21 @@ export function useEntryEditor({ draftId, classId, entry }) {
     async onSubmit(input, values) {
       setSubmittedStatus(input.status);
       showToast(await saveEntry(input, values));
-      goBack();
+      if (isPublished) goBack();
+      else if (navigation.isFocused()) openClassTab("Diary", values.class_id);
     },
   });
 
+  const picker = usePhotoPicker(form, MAX_ENTRY_PHOTO_COUNT);
+  const canSaveDraft = !useIsClassUnassigned(form) && !picker.isPending;
+
   return {
     form,
-    picker: usePhotoPicker(form, MAX_ENTRY_PHOTO_COUNT),
+    classes,
+    picker,
     isPublished,
-    isOffline,
+    canSaveDraft,
+    canPublish: canSaveDraft && !isOffline,
     pendingStatus: form.isSubmitting ? submittedStatus : null,
   };
 }

@@ -72,7 +72,24 @@ export function createQueryCache({ api, storage, prefix }) {
   const ensureQuery = (queryOptions) =>
     queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(queryOptions));
 
-  async function invalidate(filters) {
+  const deletedPaths = new Set();
+  const isDeleted = ({ queryKey: [path] }) =>
+    [...deletedPaths].some((deletedPath) => path.startsWith(deletedPath));
+
+  /** Sends DELETE `path`. Its queries stop following changes first, since the event can precede the response. */
+  async function deleteItem(path) {
+    deletedPaths.add(path);
+    try {
+      await api.delete(path);
+    } catch (error) {
+      deletedPaths.delete(path);
+      throw error;
+    }
+    await queryClient.invalidateQueries({ predicate: isDeleted, refetchType: "none" });
+  }
+
+  async function invalidate(matches) {
+    const filters = { predicate: (query) => matches(query) && !isDeleted(query) };
     // A fetch already under way may predate the change, so it is repeated. Cancelling it instead
     // would starve a slow network.
     const fetchingQueries = queryClient
@@ -96,11 +113,10 @@ export function createQueryCache({ api, storage, prefix }) {
     queryClient,
     read,
     freeSpace: cacheStorage.freeSpace,
-    invalidateAll: () => invalidate({}),
+    deleteItem,
+    invalidateAll: () => invalidate(() => true),
     invalidateTopics: (topics) =>
-      invalidate({
-        predicate: (query) => topics.some((topic) => query.meta.topics.includes(topic)),
-      }),
+      invalidate((query) => topics.some((topic) => query.meta.topics.includes(topic))),
 
     /** Replaces the query's data in memory and on disk, unless `getNextData(current)` is undefined. */
     async write(queryOptions, getNextData) {

@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { clearCachedFiles } from "@/services/device/cachedFiles";
 import { openPhotoFiles } from "@/services/device/photoFiles";
+import { onStorageChange } from "@/services/device/storageEvents";
 import { openTokenStorage } from "@/services/device/tokenStorage";
 
 export function createDevice() {
@@ -14,6 +15,7 @@ export function createDevice() {
 
   return {
     storage: AsyncStorage,
+    onStorageChange,
     appState,
     createId: () => randomUUID(),
     openPhotoFiles,

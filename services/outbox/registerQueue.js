@@ -40,6 +40,7 @@ function addSessionToHome(home, register) {
  * - `attempt`: a save that may have reached the server. It is repeated until answered, and a newer
  *   save is then rebased on that answer, so a teacher never conflicts with herself.
  * - `conflicts`: the students to ask about while the item's state is "conflict"
+ * - `remoteSave`: the author and time of the save that those conflict with
  */
 export function createRegisterQueue({ api, cache, outbox, connectivity, createId }) {
   // A save made online overwrites whatever its first attempt finds. It still names its base and is
@@ -59,8 +60,18 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
       localMarks: item.payload.marks,
       remoteMarks: register.marks,
     });
+    const remoteSave = {
+      authorId: register.taken_by,
+      authorName: register.taken_by_name,
+      savedAt: register.saved_at,
+    };
     return {
-      ...updatePayload(rebaseItem(item, register), { marks, conflicts, clientId: createId() }),
+      ...updatePayload(rebaseItem(item, register), {
+        marks,
+        conflicts,
+        remoteSave,
+        clientId: createId(),
+      }),
       state: conflicts.length > 0 ? "conflict" : "waiting",
     };
   }

@@ -192,7 +192,7 @@ test("a draft with a photo survives a reload and an expired sign-in", async ({
   await findText(page, "Fractions").click();
   await pressButton(page, "Publish");
 
-  await expectText(page, "Published");
+  await expectText(page, "Published to 5B");
   const [photoKeys] = await listFieldValues(classroom.guardian, "/parent/diary", "photo_keys");
   expect(photoKeys).toHaveLength(1);
 });

@@ -132,7 +132,7 @@ test("a class broadcast reaches the class's parents", async ({ page }) => {
   await fillField(page, "Title", "Swimming kit");
   await fillField(page, "Message", "Bring it on Tuesday.");
 
-  await pressButton(page, "Send broadcast");
+  await pressButton(page, "Send to 5B");
 
   await expect(findButton(page, /Swimming kit 09:00 · You 5B/)).toBeVisible();
   expect(await listAsParent("/parent/broadcasts")).toMatchObject([{ title: "Swimming kit" }]);

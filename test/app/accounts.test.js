@@ -6,6 +6,7 @@ import {
   expectNoText,
   expectTexts,
   fillFields,
+  getControl,
   press,
   runAndFlush,
 } from "./support/actions.js";
@@ -91,6 +92,25 @@ describe("Sign in", () => {
     await app.launch();
     expectTexts("Forgot password");
     await expectNothingStored();
+  });
+
+  it("carries the typed e-mail address to Forgot password", async () => {
+    await fillFields({ "E-mail": "maya@school.example" });
+    await press("Forgot password");
+    expectTexts("Send link");
+    expect(getControl("E-mail")).toHaveDisplayValue("maya@school.example");
+  });
+
+  it("prefills the e-mail address after an expired sign-in", async () => {
+    await app.signIn();
+    await app.expireSignIn();
+    expect(getControl("E-mail")).toHaveDisplayValue(app.teacher.email);
+  });
+
+  it("prefills nothing after a sign-out", async () => {
+    await app.signIn();
+    await press("Profile", "Sign out");
+    expect(getControl("E-mail")).toHaveDisplayValue("");
   });
 
   it("requests a reset link from Forgot password", async () => {

@@ -12,6 +12,7 @@ import { pickDateTime } from "./support/pickers.js";
 import { createTestApp, DISK_FULL_MESSAGE, startTeacherApp } from "./support/testApp.js";
 
 const READ_ONLY_MESSAGE = "Attendance more than 7 days old is read-only";
+const UNCHECKED_MESSAGE = "This register may already be taken";
 
 const takeRegister = () =>
   press("Take attendance for 5B", "Mark all present", "Absent, Bea Ortega", "Save");
@@ -34,6 +35,23 @@ describe("Home", () => {
     await takeRegister();
     await press("Home");
     expectTexts("Done", "1 present · 1 absent");
+  });
+
+  it("flags an unsaved change to a saved register", async () => {
+    await startTeacherApp();
+    await takeRegister();
+    await press("Present, Bea Ortega");
+    expectTexts("Changes not saved");
+    await press("Home");
+    expectTexts("Changes not saved");
+    expectNoText("Done");
+  });
+
+  it("shows Done again once that change is reversed", async () => {
+    await startTeacherApp();
+    await takeRegister();
+    await press("Present, Bea Ortega", "Absent, Bea Ortega", "Home");
+    expectTexts("Done");
   });
 
   it("gives a class without students no status", async () => {
@@ -61,6 +79,24 @@ describe("Attendance", () => {
     expect(getControl("Save (1 still to mark)")).toBeDisabled();
     await press("Excused, Bea Ortega");
     expect(getControl("Save")).toBeEnabled();
+  });
+
+  it("names the last student still to mark", async () => {
+    await startTeacherApp("Attendance", "Late, Amir Haddad");
+    expectTexts("Still to mark: Bea Ortega");
+  });
+
+  it("explains a marked student who has since left the class", async () => {
+    const app = await startTeacherApp();
+    const register = await app.teacher.send(
+      "PUT",
+      "/attendance",
+      app.buildRegister(["present", "late"]),
+    );
+    register.marks[1].roll_no = null;
+    app.network.setResponse("GET /attendance", register);
+    await press("Attendance");
+    expectTexts("No longer in this class");
   });
 
   it("saves the marks and shows the totals", async () => {
@@ -105,6 +141,66 @@ describe("Attendance", () => {
     await app.restart();
     await press("Diary");
     expectTexts("No homework or notes for 6A yet.");
+  });
+});
+
+describe("Mark all present over an absence", () => {
+  beforeEach(() => startTeacherApp("Attendance", "Absent, Bea Ortega", "Mark all present"));
+
+  it("sets every student to present and says what it replaced", () => {
+    expectTexts("2 present", "1 absent changed to present");
+  });
+
+  it("restores only the absence on Undo", async () => {
+    await press("Undo");
+    expect(getControl("Absent, Bea Ortega")).toBeChecked();
+    expect(getControl("Present, Amir Haddad")).toBeChecked();
+  });
+
+  it("can still be undone after a second press", async () => {
+    await press("Mark all present", "Undo");
+    expect(getControl("Absent, Bea Ortega")).toBeChecked();
+  });
+
+  it.each(["Save", "Late, Bea Ortega", "Previous day"])(
+    "offers no Undo after “%s”",
+    async (controlName) => {
+      await press(controlName);
+      expectNoText("Undo");
+    },
+  );
+});
+
+describe("a subject teacher with a period today in one of three classes", () => {
+  beforeEach(async () => {
+    const app = await createTestApp();
+    const teacher = await app.addStaff("Tom Reid");
+    await app.addPeriod(teacher);
+    for (const [name, weekday] of [
+      ["3A", 2],
+      ["3B", 3],
+    ]) {
+      const { id } = await app.addRecord("classes", { name });
+      await app.addRecord("students", {
+        class_id: id,
+        full_name: "Chen Zhao",
+        joined_on: "2026-09-01",
+      });
+      await app.addPeriod(teacher, { class_id: id, weekday });
+    }
+    await app.launchAndSignIn(teacher);
+  });
+
+  it("sees the other classes on one line of Home", () => {
+    expectTexts("Take attendance for 5B", "No period today: 3A, 3B");
+    expectNoText("No period today");
+  });
+
+  it("reaches today's register from an empty Attendance tab", async () => {
+    await press("Attendance");
+    expectTexts(/^You have no period with 3A/);
+    await press("Take attendance for 5B");
+    expectTexts("P2 Maths", "Bea Ortega");
   });
 });
 
@@ -175,6 +271,32 @@ describe("offline", () => {
     await app.setOnline(true);
     await press("Other device: late, Bea Ortega", "Save");
     expectTexts("1 late", /^Saved today/);
+  });
+
+  it("names the colleague whose marks conflict, and when they saved", async () => {
+    const app = await startOfflineOnMonday();
+    await takeRegister();
+    const colleague = await app.addStaff("Tom Reid");
+    await app.teacher.send("PUT", "/attendance", app.buildRegister(["present", "late"]));
+    app.db.registers.find({ date: "2027-01-11" }).taken_by = colleague.id;
+    await app.setOnline(true);
+    expectTexts("Tom Reid saved different marks today at 08:30.", "Mine: absent", "Theirs: late");
+  });
+
+  it("warns that an earlier register which was never loaded may be taken", async () => {
+    await startOfflineOnMonday();
+    await press("Attendance");
+    expectNoText(UNCHECKED_MESSAGE);
+    await press("Previous day");
+    expectTexts(UNCHECKED_MESSAGE);
+  });
+
+  it("gives no such warning for an earlier register that is on the device", async () => {
+    await startOfflineOnMonday();
+    await press("Attendance");
+    await pickDate("2027-01-08");
+    expectTexts("1 absent");
+    expectNoText(UNCHECKED_MESSAGE);
   });
 
   it("reports a full disk instead of a waiting register", async () => {

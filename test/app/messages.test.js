@@ -89,13 +89,31 @@ describe("Chat", () => {
       expectTexts("sent");
     });
 
-    it("says why a queued message to a restricted guardian failed", async () => {
-      await sendFirstMessage("See you at 3");
-      await app.admin.send("PATCH", `/admin/guardians/${app.guardians[0].id}`, {
-        restricted: true,
+    describe("when the guardian of a queued message is restricted", () => {
+      beforeEach(async () => {
+        await app.addThread();
+        await sendFirstMessage("See you at 3");
+        await app.admin.send("PATCH", `/admin/guardians/${app.guardians[0].id}`, {
+          restricted: true,
+        });
+        await app.setOnline(true);
       });
-      await app.setOnline(true);
-      expectTexts("failed", /^This chat is closed/);
+
+      it("says Do not contact in the thread, and offers only Discard", () => {
+        expectTexts("failed", "Do not contact", "Discard");
+        expectNoText("Retry");
+      });
+
+      it("says Do not contact in the chat list", async () => {
+        await press("Back");
+        expectTexts("You: See you at 3", "Do not contact");
+      });
+
+      it("offers no Retry under Not sent yet", async () => {
+        await press("Back", "Home", "See what hasn't been sent");
+        expectTexts("See you at 3", "Discard");
+        expectNoText("Retry");
+      });
     });
 
     it("reports a full disk, keeps the text and does not say waiting", async () => {
@@ -109,10 +127,10 @@ describe("Chat", () => {
 });
 
 describe("Broadcasts", () => {
-  async function composeBroadcast() {
+  async function composeBroadcast(submitLabel = "Send to 5B") {
     await press("Broadcasts", "New broadcast");
     await fillFields({ Title: "Sports day", Message: "Bring trainers" });
-    await press("Send broadcast");
+    await press(submitLabel);
   }
 
   it("shows the latest 3 on Home", async () => {
@@ -142,8 +160,49 @@ describe("Broadcasts", () => {
   it("sends an admin's broadcast to the school", async () => {
     const app = await createTestApp();
     await app.launchAndSignIn(app.admin);
-    await composeBroadcast();
+    await composeBroadcast("Send to the whole school");
     expectTexts("Sports day", "School");
+  });
+
+  describe("after a lost response", () => {
+    let app;
+    const listSentTitles = () => app.db.broadcasts.list().map(({ title }) => title);
+
+    beforeEach(async () => {
+      app = await startTeacherApp();
+      app.network.setFault("POST /broadcasts", "lostResponse");
+      await composeBroadcast();
+      app.network.clearFaults();
+      await app.setOnline(true);
+    });
+
+    it("says that the outcome is unknown", () => {
+      expectTexts(/may or may not have been sent/);
+    });
+
+    it("does not send the same text twice", async () => {
+      await press("Send to 5B");
+      expectTexts("Broadcast sent");
+      expect(listSentTitles()).toEqual(["Sports day"]);
+    });
+
+    it("says that the first version went out before it sends a corrected one", async () => {
+      await fillFields({ Title: "Sports afternoon" });
+      await press("Send to 5B");
+      expectTexts(/^Your earlier version, “Sports day”, did go out/);
+      expect(listSentTitles()).toEqual(["Sports day"]);
+      await press("Send to 5B");
+      expect(listSentTitles()).toEqual(["Sports day", "Sports afternoon"]);
+    });
+  });
+
+  it("shows Home's broadcasts when the list is first opened offline", async () => {
+    const app = await createTestApp();
+    await app.addBroadcast();
+    await app.launchAndSignIn();
+    await app.setOnline(false);
+    await press("See all");
+    expectTexts("Early finish", "Earlier broadcasts will load when you reconnect.");
   });
 
   it("does not let a teacher choose the school scope", async () => {

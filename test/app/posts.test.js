@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { createForbiddenError, createValidationError } from "../standIns/errors.js";
 import {
   expectNoText,
@@ -31,6 +32,32 @@ describe("Entry editor", () => {
     await press("Publish");
     expectTexts("The due date can't be before the entry date");
     expect(app.network.listRequests("POST /diary")).toEqual([]);
+  });
+
+  it("opens the diary of the class that was chosen in the editor", async () => {
+    const app = await startEditor("Diary", "New entry");
+    await runAndFlush(() =>
+      app.addRecord("classes", { name: "6A", class_teacher_id: app.teacher.id }),
+    );
+    await press("Class 5B, change class", "Class teacher · 0 students", "Publish");
+    expectTexts("Published to 6A", "Volcanoes");
+    expect(getControl("Class 6A, change class")).toBeOnTheScreen();
+  });
+
+  it("opens the diary after publishing from an editor that a link reopened", async () => {
+    const app = await startTeacherApp();
+    const draft = await app.addEntry({ status: "draft" });
+    Linking.getInitialURL.mockResolvedValueOnce(`chalkpost://diary/edit/${draft.id}`);
+    await app.restart();
+    await press("Publish");
+    expectTexts("Fractions", "seen by 0 of 2 parents");
+  });
+
+  it("counts the photos that the entry's card has no room for", async () => {
+    await startEditor("Diary", "New entry");
+    await pickFromLibrary(...Array(5).fill({}));
+    await press("Publish");
+    expectTexts("+2");
   });
 
   it("saves a draft on the server", async () => {
@@ -78,6 +105,13 @@ describe("Entry detail", () => {
     expectReminderBlocked();
   });
 
+  it("says so when a reminder reaches nobody", async () => {
+    await openEntry();
+    app.network.setResponse("POST /diary/:id/remind", { reminded_count: 0 });
+    await press("Remind unseen");
+    expectTexts("The reminder couldn't reach any parent");
+  });
+
   it("shows the 429 when another device reminded first", async () => {
     await openEntry();
     await app.teacher.send("POST", `/diary/${entry.id}/remind`);
@@ -100,6 +134,15 @@ describe("Entry detail", () => {
     expectTexts("Delete this entry?");
     await press("Delete");
     expectTexts("No homework or notes for 5B yet.");
+  });
+
+  it("does not request an entry again once it is deleted", async () => {
+    await openEntry();
+    const countRequests = () =>
+      ["GET /diary/:id", "GET /diary/:id/receipts"].flatMap(app.network.listRequests).length;
+    const initialCount = countRequests();
+    await press("Delete", "Delete");
+    expect(countRequests()).toBe(initialCount);
   });
 
   it("offers another teacher neither Edit nor Delete", async () => {
@@ -133,6 +176,26 @@ describe("Activities", () => {
     expectTexts("No past events or activities for 5B.");
   });
 
+  it.each([
+    ["another date", () => pickDateTime(/^Start date/, "2027-01-20T12:00")],
+    ["an event", () => press("Event")],
+  ])("asks for a start time for %s", async (name, changeField) => {
+    const app = await startEditor("Activities", "New activity");
+    await changeField();
+    await press("Publish");
+    expectTexts("Choose a date and time");
+    expect(app.db.activities.list()).toEqual([]);
+  });
+
+  it("keeps a chosen start time and shows no end time that was not chosen", async () => {
+    await startEditor("Activities", "New activity");
+    await pickDateTime(/^Start time/, "2020-01-15T14:00");
+    await pickDateTime(/^Start date/, "2027-01-20T12:00");
+    await pickDateTime(/^End date/, "2027-01-21T12:00");
+    await press("Publish");
+    expectTexts("Activity · 14:00 to Thu 21 Jan");
+  });
+
   it("stores 09:00 on the day that London's clocks change as 08:00Z", async () => {
     const app = await startEditor("Activities", "New activity");
     await pickDateTime(/^Start date/, "2027-03-28T12:00");
@@ -155,7 +218,7 @@ describe.each([
   {
     tab: "Broadcasts",
     opener: "New broadcast",
-    submitLabel: "Send broadcast",
+    submitLabel: /^Send( to 5B)?$/,
     routeName: "POST /broadcasts",
     extraFields: { Message: "Bring a model" },
   },
@@ -176,6 +239,13 @@ describe.each([
       expect(getControl("Title")).toHaveDisplayValue("Volcanoes");
     },
   );
+
+  it("cannot be submitted once the class is taken away, and says why", async () => {
+    const assignment = app.db.assignments.find({ staff_id: app.teacher.id });
+    await runAndFlush(() => app.admin.send("DELETE", `/admin/assignments/${assignment.id}`));
+    expect(getControl(submitLabel)).toBeDisabled();
+    expectTexts(/^You are no longer assigned to this class/);
+  });
 
   it("cannot be submitted offline, and says why", async () => {
     await app.setOnline(false);

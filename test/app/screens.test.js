@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { createForbiddenError, createValidationError } from "../standIns/errors.js";
-import { advanceTime, expectNoText, expectTexts, fillFields, press } from "./support/actions.js";
+import { createForbiddenError, createValidationError, ResponseError } from "../standIns/errors.js";
+import {
+  advanceTime,
+  expectNoText,
+  expectTexts,
+  fillFields,
+  getControl,
+  press,
+} from "./support/actions.js";
 import { pickDateTime } from "./support/pickers.js";
 import { createTestApp, UNREACHABLE_MESSAGE } from "./support/testApp.js";
 
@@ -34,7 +41,7 @@ describe.each([
   ["Chat list", [/^Chat/], ["GET /threads"], "Farah Haddad"],
   ["New chat", [/^Chat/, "New chat"], ["GET /classes/:id/roster"], "Bea Ortega"],
   ["Chat thread", [/^Chat/, "Farah Haddad"], ["GET /threads/:id/messages"], "Thank you"],
-  ["Broadcasts", [/^Broadcasts/], ["GET /broadcasts"], "Early finish"],
+  ["Broadcasts", [/^Broadcasts/], ["GET /broadcasts", "GET /me/home"], "Early finish"],
 ])("%s", (name, controlNames, routeNames, contentText) => {
   async function openScreen(fault) {
     await Promise.all([app.addEntry(), app.addActivity(), app.addBroadcast()]);
@@ -74,6 +81,34 @@ it("offers Admin setup to no teacher", async () => {
   expectNoText("Admin setup");
 });
 
+it.each(["Diary", "Chat"])("leads an admin without a class from %s to Admin setup", async (tab) => {
+  await app.launchAndSignIn(app.admin);
+  await press(tab);
+  expectNoText("New chat");
+  await press("Open Admin setup");
+  expectTexts("Their teachers and timetables");
+});
+
+it("offers no Retry for something that was removed", async () => {
+  await app.addActivity();
+  app.network.setFault(
+    "GET /activities/:id",
+    new ResponseError(404, "not_found", "It may have been removed."),
+  );
+  await app.launchAndSignIn();
+  await press("Activities", "Museum trip");
+  expectTexts("It may have been removed.");
+  expectNoText("Retry");
+});
+
+it("gives no update time for a list that was never loaded", async () => {
+  await app.launchAndSignIn();
+  await app.setOnline(false);
+  await press("Activities");
+  expectTexts("Offline", UNREACHABLE_MESSAGE);
+  expectNoText(/^Last updated/);
+});
+
 describe("Admin setup", () => {
   beforeEach(async () => {
     await app.launchAndSignIn(app.admin);
@@ -110,6 +145,27 @@ describe("Admin setup", () => {
     await fillFields({ Name: "Otters" });
     await press("Save");
     expectTexts("Otters");
+  });
+
+  it("says why a class with students cannot be deleted", async () => {
+    await press("Classes", "5B");
+    expect(getControl("Delete this class")).toBeDisabled();
+    expectTexts(/^5B still has students/);
+  });
+
+  it("shows an existing account's e-mail address as text", async () => {
+    await press("Staff", "Maya Okafor");
+    expectTexts("Edit staff", app.teacher.email);
+    expect(screen.queryByLabelText("E-mail")).not.toBeOnTheScreen();
+  });
+
+  it("opens Needs a teacher after deactivating from a changed form", async () => {
+    app.network.setResponse("GET /admin/vacancies", { items: [] });
+    await press("Staff", "Maya Okafor");
+    await fillFields({ Name: "Maya O" });
+    await press("Deactivate this account", "Deactivate");
+    expectTexts("Needs a teacher");
+    expectNoText("Leave without saving?");
   });
 
   it("removes a guardian after confirming", async () => {

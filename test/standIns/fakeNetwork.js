@@ -26,6 +26,7 @@ function rejectOnAbort(signal) {
  */
 export function createFakeNetwork(server, { readFile } = {}) {
   const faultsByRouteName = new Map();
+  const cannedBodiesByRouteName = new Map();
   const changeHandlers = new Set();
   const sockets = [];
   const requests = [];
@@ -52,6 +53,12 @@ export function createFakeNetwork(server, { readFile } = {}) {
     const fault = faultsByRouteName.get(request.routeName);
     if (fault === "timeout") return rejectOnAbort(options.signal);
     if (fault === "captivePortal") return new Response("<h1>Guest wifi</h1>");
+    if (fault === "lostResponse") {
+      server.handleRequest(request);
+      throw new Error("Connection reset");
+    }
+    const cannedBody = cannedBodiesByRouteName.get(request.routeName);
+    if (cannedBody) return toResponse({ status: 200, body: cannedBody });
     try {
       if (fault) throw fault;
       return toResponse(server.handleRequest(request));
@@ -79,7 +86,9 @@ export function createFakeNetwork(server, { readFile } = {}) {
     },
 
     listRequests: (routeName) => requests.filter((request) => request.routeName === routeName),
-    /** `fault` is a ResponseError, "timeout" or "captivePortal". It applies until `clearFaults`. */
+    /** Answers `routeName` with `body`, for a route or a state that the in-memory server lacks. */
+    setResponse: (routeName, body) => cannedBodiesByRouteName.set(routeName, body),
+    /** `fault` is a ResponseError, "timeout", "captivePortal" or "lostResponse". It applies until `clearFaults`. */
     setFault: (routeName, fault) => faultsByRouteName.set(routeName, fault),
     clearFaults: () => faultsByRouteName.clear(),
     setOnline(nextIsOnline) {

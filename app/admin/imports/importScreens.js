@@ -6,7 +6,7 @@ export const IMPORT_SCREENS = [
     title: "Import",
     component: ImportScreen,
     menu: {
-      group: "Set-up",
+      group: "Your school",
       icon: "cloud-upload-outline",
       description: "Students, staff and timetables from a file",
     },

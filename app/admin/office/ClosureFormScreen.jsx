@@ -27,6 +27,7 @@ function ClosureForm({ closure }) {
       after={
         closure && (
           <DeleteButton
+            form={form}
             path={`${PATH}/${closure.id}`}
             name="these closed days"
             message="Teachers will be asked for registers on these dates."

@@ -49,6 +49,7 @@ function CoverForm({ cover }) {
       after={
         cover && (
           <DeleteButton
+            form={form}
             path={`${PATH}/${cover.id}`}
             verb={cover.starts_on > today ? "Remove" : "End"}
             name="this cover"

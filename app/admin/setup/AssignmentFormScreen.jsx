@@ -38,6 +38,7 @@ function AssignmentForm({ classId, assignment }) {
       after={
         assignment && (
           <DeleteButton
+            form={form}
             path={`${PATH}/${assignment.id}`}
             verb="Remove"
             name={`from ${assignment.class_label}`}

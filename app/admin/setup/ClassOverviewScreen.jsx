@@ -60,7 +60,7 @@ export function ClassOverviewScreen({ route, navigation }) {
     >
       <ScrollBody onRefresh={query.refetch}>
         <QueryView query={query}>
-          {({ student_count: studentCount, vacant_period_count: vacantCount }) => (
+          {({ label, student_count: studentCount, vacant_period_count: vacantCount }) => (
             <>
               <LinkCard
                 icon="people-outline"
@@ -85,6 +85,9 @@ export function ClassOverviewScreen({ route, navigation }) {
               <DeleteButton
                 path={`${ENDPOINTS.admin.classes}/${classId}`}
                 name="this class"
+                disabledReason={
+                  studentCount > 0 && `${label} still has students. Move or remove them first.`
+                }
                 message="If it has a diary or past attendance, it is archived and stays readable."
               />
             </>

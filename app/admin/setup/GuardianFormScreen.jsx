@@ -27,6 +27,7 @@ function GuardianForm({ studentId, guardian }) {
       after={
         guardian && (
           <DeleteButton
+            form={form}
             path={`${PATH}/${guardian.id}`}
             verb="Remove"
             name="this guardian"
@@ -55,7 +56,7 @@ function GuardianForm({ studentId, guardian }) {
         form={form}
         name="restricted"
         label="Restricted"
-        hint="Stops the feed, photos, chat, mail and pushes for this child and their class. Teachers see “Do not contact” and no reason."
+        hint="Stops the diary, photos, chat, mail and notifications for this child and their class. Teachers see “Do not contact” and no reason."
         component={SwitchField}
       />
     </FormScreen>

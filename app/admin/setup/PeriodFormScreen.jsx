@@ -8,29 +8,32 @@ import { SelectField } from "@/components/form/SelectField";
 import { ENDPOINTS } from "@/config/endpoints";
 import { WEEKDAY_OPTIONS } from "@/constants/weekdays";
 import { useStaffOptions } from "@/hooks/admin/useAdminOptions";
-import { usePeriodList } from "@/hooks/admin/useAdminQueries";
+import { usePeriodList, useSchoolClass } from "@/hooks/admin/useAdminQueries";
 import { useResourceForm } from "@/hooks/admin/useResourceForm";
 import { periodSchema } from "@/rules/roster";
 import { parseNumber } from "@/utils/formatText";
 
 const PATH = ENDPOINTS.admin.periods;
 
-/** The day's next period number, with the times that number has on another day. */
-function suggestPeriod(periods, weekday) {
-  const index =
-    Math.max(
-      0,
-      ...periods.filter((period) => period.weekday === weekday).map((period) => period.index),
-    ) + 1;
+function getNextIndex(periods, weekday) {
+  const indexes = periods.filter((period) => period.weekday === weekday).map(({ index }) => index);
+  return Math.max(0, ...indexes) + 1;
+}
+
+/** The period that `params` name, or else the day's next, with the times its number has on another day. */
+function suggestPeriod(periods, params) {
+  const weekday = Number(params.weekday ?? 1);
+  const index = Number(params.index ?? getNextIndex(periods, weekday));
   const { starts = null, ends = null } = periods.find((period) => period.index === index) ?? {};
   return { weekday, index, starts, ends, subject: "", teacher_id: null };
 }
 
 function PeriodForm({ params, period }) {
   const staffOptions = useStaffOptions();
+  const { data: schoolClass } = useSchoolClass(params.classId);
   const { data: periods = [] } = usePeriodList(params.classId);
   const { weekday, index, starts, ends, subject, teacher_id } =
-    period ?? suggestPeriod(periods, Number(params.weekday ?? 1));
+    period ?? suggestPeriod(periods, params);
   const form = useResourceForm({
     path: PATH,
     row: period,
@@ -47,9 +50,11 @@ function PeriodForm({ params, period }) {
     <FormScreen
       form={form}
       title={period ? "Edit period" : "New period"}
+      subtitle={schoolClass?.label}
       after={
         period && (
           <DeleteButton
+            form={form}
             path={`${PATH}/${period.id}`}
             name="this period"
             message="Attendance already taken for it is kept."

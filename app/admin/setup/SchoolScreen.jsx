@@ -13,10 +13,16 @@ import { useApiForm } from "@/hooks/useApiForm";
 import { useListQuery } from "@/hooks/useApiQuery";
 import { schoolChangesSchema } from "@/rules/roster";
 
-const toZoneOption = (zone) => ({
-  value: zone,
-  label: zone.replace(/_/g, " ").split("/").reverse().join(", "),
-});
+/** "America/Indiana/Knox" is labelled "Knox, Indiana" and described as "Americas". */
+function toZoneOption(zone) {
+  const [region, ...locations] = zone.replace(/_/g, " ").split("/");
+  if (locations.length === 0) return { value: zone, label: region };
+  return {
+    value: zone,
+    label: locations.reverse().join(", "),
+    description: region === "America" ? "Americas" : region,
+  };
+}
 
 function SchoolDetailsCard({ school, onSave }) {
   const { data: zones = [school.timezone] } = useListQuery(ENDPOINTS.admin.timeZones);

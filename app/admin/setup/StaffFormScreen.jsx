@@ -2,6 +2,8 @@ import { DeleteButton } from "@/components/admin/DeleteButton";
 import { FormScreen } from "@/components/admin/FormScreen";
 import { InviteButton } from "@/components/admin/Invitations";
 import { ResourceLoader } from "@/components/admin/ResourceLoader";
+import { AppText } from "@/components/AppText";
+import { FieldFrame } from "@/components/form/FieldFrame";
 import { FormField } from "@/components/form/FormField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { EMAIL_INPUT_PROPS } from "@/components/form/TextField";
@@ -31,6 +33,7 @@ function StaffForm({ staff, onDeactivated }) {
         />
       )}
       <DeleteButton
+        form={form}
         path={`${PATH}/${staff.id}`}
         verb="Deactivate"
         name="this account"
@@ -49,23 +52,24 @@ function StaffForm({ staff, onDeactivated }) {
       after={accountActions}
     >
       <FormField form={form} name="display_name" label="Name" autoCapitalize="words" />
-      <FormField
-        form={form}
-        name="email"
-        label="E-mail"
-        readOnly={Boolean(staff)}
-        hint={
-          staff
-            ? "An account's address can't be changed."
-            : "They get a link to choose their own password."
-        }
-        {...EMAIL_INPUT_PROPS}
-      />
+      {staff ? (
+        <FieldFrame label="E-mail" hint="An account's address can't be changed.">
+          <AppText selectable>{email}</AppText>
+        </FieldFrame>
+      ) : (
+        <FormField
+          form={form}
+          name="email"
+          label="E-mail"
+          hint="They get a link to choose their own password."
+          {...EMAIL_INPUT_PROPS}
+        />
+      )}
       <FormField
         form={form}
         name="is_admin"
         label="School admin"
-        hint="Can change the set-up and send to the whole school"
+        hint="Can open Admin setup and send to the whole school"
         component={SwitchField}
       />
     </FormScreen>

@@ -18,26 +18,34 @@ export const SETUP_SCREENS = [
     name: "AdminClasses",
     title: "Classes",
     component: ClassListScreen,
-    menu: { group: "Set-up", icon: "easel-outline", description: "Their teachers and timetables" },
+    menu: {
+      group: "Your school",
+      icon: "easel-outline",
+      description: "Their teachers and timetables",
+    },
   },
   {
     name: "AdminStudents",
     title: "Students",
     component: StudentListScreen,
-    menu: { group: "Set-up", icon: "people-outline", description: "Guardians, moves and leavers" },
+    menu: {
+      group: "Your school",
+      icon: "people-outline",
+      description: "Guardians, moves and leavers",
+    },
   },
   {
     name: "AdminStaff",
     title: "Staff",
     component: StaffListScreen,
-    menu: { group: "Set-up", icon: "id-card-outline", description: "Invitations and admins" },
+    menu: { group: "Your school", icon: "id-card-outline", description: "Invitations and admins" },
   },
   {
     name: "AdminSchool",
     title: "School",
     component: SchoolScreen,
     menu: {
-      group: "Set-up",
+      group: "Your school",
       icon: "school-outline",
       description: "Name, time zone and mail to families",
     },

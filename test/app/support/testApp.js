@@ -74,6 +74,15 @@ export async function startTeacherApp(...controlNames) {
   return app;
 }
 
+/** A test app with the admin signed in, in which each route of `bodiesByRouteName` has that fixed response. */
+export async function startAdminApp(bodiesByRouteName) {
+  const app = await createTestApp();
+  for (const [routeName, body] of Object.entries(bodiesByRouteName))
+    app.network.setResponse(routeName, body);
+  await app.launchAndSignIn(app.admin);
+  return app;
+}
+
 export function openFirstChat() {
   return press("Chat", "New chat", "Amir Haddad", "Farah Haddad");
 }

@@ -49,6 +49,7 @@ function getRegister(request, registerKey) {
     marks,
     editable,
     totals: countTotals(marks),
+    taken_by: saved?.taken_by ?? null,
     saved_at: saved?.saved_at ?? null,
   };
 }
@@ -68,7 +69,7 @@ function saveRegister(request) {
   if (!current.editable) throw findSaveError(request, registerKey);
   if (baseSavedAt !== undefined && baseSavedAt !== current.saved_at)
     throw new ResponseError(409, "conflict", "This register was changed on another device", {
-      current,
+      current: { ...current, taken_by_name: db.staff.find({ id: current.taken_by })?.display_name },
     });
   if (!matchesRoster(marks, current.marks))
     throw createValidationError(

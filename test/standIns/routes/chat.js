@@ -23,6 +23,7 @@ function toThreadResponse(db, thread) {
     class_id: student.class_id,
     class_label: getClassLabel(db, student.class_id),
     is_open: !guardian.restricted,
+    do_not_contact: guardian.restricted,
     last_message_at: lastMessage?.created_at ?? null,
     last_message: lastMessage
       ? { sender_role: lastMessage.sender_role, text: lastMessage.text }

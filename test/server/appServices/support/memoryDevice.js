@@ -45,6 +45,7 @@ export function createMemoryDevice(disk, killSignal) {
       removeItem: (key) => write(() => values.delete(key), key),
       multiRemove: (keys) => write(() => keys.forEach((key) => values.delete(key))),
     },
+    onStorageChange: () => () => {},
     appState: createStore(() => ({ isActive: true })),
     createId: randomUUID,
     openPhotoFiles: (directory) => ({

@@ -11,7 +11,8 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-async function withMaintenanceClient(databaseUrl, callback) {
+/** Calls `callback(client, databaseName)` with a connection to the same server's "postgres" database. */
+export async function runMaintenance(databaseUrl, callback) {
   const client = await connectClient(replaceDatabaseName(databaseUrl, "postgres"));
   try {
     await callback(client, new URL(databaseUrl).pathname.slice(1));
@@ -21,7 +22,7 @@ async function withMaintenanceClient(databaseUrl, callback) {
 }
 
 export function createDatabaseIfMissing(databaseUrl) {
-  return withMaintenanceClient(databaseUrl, async (client, name) => {
+  return runMaintenance(databaseUrl, async (client, name) => {
     const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [name]);
     if (rowCount === 0)
       await client.query(
@@ -31,7 +32,7 @@ export function createDatabaseIfMissing(databaseUrl) {
 }
 
 export function dropDatabase(databaseUrl) {
-  return withMaintenanceClient(databaseUrl, (client, name) =>
+  return runMaintenance(databaseUrl, (client, name) =>
     client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`),
   );
 }

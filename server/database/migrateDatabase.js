@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import { Logger, runMigrations as migrateJobQueue } from "graphile-worker";
 import { runner as migrateSchema } from "node-pg-migrate";
 
-const MIGRATIONS_DIRECTORY = resolve(import.meta.dirname, "../migrations");
+export const MIGRATIONS_DIRECTORY = resolve(import.meta.dirname, "../migrations");
 
 const discardLog = () => {};
 

@@ -4,6 +4,7 @@ import { devNull } from "node:os";
 import getPort from "get-port";
 import { createHttpClient } from "../support/httpClient.js";
 import { startServerProcess } from "../support/serverProcess.js";
+import { createEmptyDatabase } from "../support/testDatabase.js";
 import { startTestServer } from "../support/testServer.js";
 import { startDatabaseProxy, startTcpProxy } from "./tcpProxy.js";
 
@@ -48,7 +49,10 @@ async function startInstance(sharedEnvironment) {
  * proxies and runs no jobs. It builds the fixtures and answers the final reads.
  */
 export async function startDeployment() {
-  const referenceServer = await startTestServer({ clock: { now: () => new Date() } });
+  const referenceServer = await startTestServer({
+    createDatabase: createEmptyDatabase,
+    clock: { now: () => new Date() },
+  });
   const { environment } = referenceServer;
   const smtpProxy = await startTcpProxy(environment.SMTP_URL);
   const photoSymlink = `${environment.PHOTO_DIR}-symlink`;

@@ -10,16 +10,16 @@ import { sql } from "../../server/database/sql.js";
 import { createSmtpMailer } from "../../server/mail/smtpMailer.js";
 import { readSettings } from "../../server/settings.js";
 import { createHttpClient } from "./httpClient.js";
-import { createTestDatabase } from "./testDatabase.js";
+import { createEmptyDatabase, createMigratedDatabase } from "./testDatabase.js";
 
 /** A Monday morning in London. */
 export const TEST_START_TIME = "2027-01-11T09:00:00.000Z";
 export const TEST_TODAY = "2027-01-11";
 
 /** A throwaway database, photo directory and SMTP listener, with the environment that names them. */
-export async function createTestResources() {
+export async function createTestResources(createDatabase = createEmptyDatabase) {
   const [database, smtp, photoDirectory, port] = await Promise.all([
-    createTestDatabase(),
+    createDatabase(),
     startSmtpListener(),
     mkdtemp(join(tmpdir(), "chalkpost-photos-")),
     getPort({ host: "127.0.0.1" }),
@@ -48,9 +48,10 @@ export async function createTestResources() {
 export async function startTestServer({
   now = TEST_START_TIME,
   settings: settingOverrides,
+  createDatabase = createMigratedDatabase,
   ...parts
 } = {}) {
-  const { smtp, environment, release } = await createTestResources();
+  const { smtp, environment, release } = await createTestResources(createDatabase);
   const settings = { ...readSettings(environment), ...settingOverrides };
   const pushes = [];
   let currentTime = new Date(now);

@@ -7,7 +7,9 @@ import { assertStatus } from "../../support/responseAssertions.js";
 import { startServerProcess } from "../../support/serverProcess.js";
 import { createTestResources } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
-import { BLOCKED_SESSIONS_SQL } from "./support/locks.js";
+
+const BLOCKED_SESSIONS_SQL =
+  "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
 
 const MIGRATIONS_URL = new URL("../../../server/migrations", import.meta.url);
 
@@ -22,10 +24,7 @@ test("two processes that start on an empty database apply each migration once", 
     await Promise.allSettled(startups.map(async (startup) => (await startup).stop()));
     await release();
   });
-  await waitUntil(
-    async () => (await client.query(BLOCKED_SESSIONS_SQL.text)).rowCount === 2,
-    60000,
-  );
+  await waitUntil(async () => (await client.query(BLOCKED_SESSIONS_SQL)).rowCount === 2, 60000);
 
   await client.query("SELECT pg_advisory_unlock_all()");
 

@@ -1,10 +1,9 @@
 import { sql } from "../../../../server/database/sql.js";
 import { waitUntil } from "../../../support/waitUntil.js";
 
-// Other lock waits are left out: any commit may wait for the server-wide NOTIFY lock.
-export const BLOCKED_SESSIONS_SQL = sql`
-  SELECT FROM pg_stat_activity
-  WHERE datname = current_database() AND wait_event IN ('relation', 'advisory')`;
+const BLOCKED_WRITES_SQL = sql`
+  SELECT FROM pg_locks
+  WHERE NOT granted AND mode = 'RowExclusiveLock' AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
 
 /**
  * Calls `startWork`, holds that work at its first write to the `tableSql` table while `whileBlocked`
@@ -15,7 +14,7 @@ export async function pauseAtWrite({ db }, tableSql, { startWork, whileBlocked }
   await db.runTransaction(async (tx) => {
     await tx.execute(sql`LOCK TABLE ${tableSql} IN SHARE MODE`);
     result = startWork();
-    await waitUntil(() => db.execute(BLOCKED_SESSIONS_SQL));
+    await waitUntil(() => tx.execute(BLOCKED_WRITES_SQL));
     await whileBlocked();
   });
   return result;

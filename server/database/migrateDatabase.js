@@ -6,7 +6,7 @@ export const MIGRATIONS_DIRECTORY = resolve(import.meta.dirname, "../migrations"
 
 const discardLog = () => {};
 
-/** Holds an advisory lock until `client` disconnects, so processes that start together take turns. */
+/** Holds an advisory lock until `client` disconnects, so processes that start together migrate serially. */
 export async function migrateDatabase(client, pool) {
   await client.query("SELECT pg_advisory_lock(hashtext('chalkpost.migrations'))");
   await migrateJobQueue({ pgPool: pool, logger: new Logger(() => discardLog) });

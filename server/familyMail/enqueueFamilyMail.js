@@ -1,7 +1,7 @@
 import { sql } from "../database/sql.js";
 import { AUDIENCE_FUNCTIONS } from "./audiences.js";
 import { UNREAD_DELAY_MS } from "./planDelivery.js";
-import { wakeSender } from "./sendDueMail.js";
+import { enqueueImmediateSend } from "./sendDueMail.js";
 
 function insertItemMails(db, kind, notificationIds, now) {
   return db.execute(sql`
@@ -47,5 +47,5 @@ export async function enqueueFamilyMail({ db, clock }, notifications) {
       ? insertChatMails(db, ids, clock.now())
       : insertItemMails(db, kind, ids, clock.now()));
   }
-  if (queuedCount > 0) await wakeSender(db);
+  if (queuedCount > 0) await enqueueImmediateSend(db);
 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from "@chalkpost/rules/durations.js";
 import { consumeRateLimit } from "../access/rateLimits.js";
 import { sql } from "../database/sql.js";
 import { ForbiddenError } from "../http/errors.js";
-import { wakeSender } from "./sendDueMail.js";
+import { enqueueImmediateSend } from "./sendDueMail.js";
 
 const RENEWAL_LIMIT = { name: "family-link", maxAttempts: 10, windowMs: HOUR_MS };
 
@@ -17,6 +17,6 @@ export async function renewLink(db, { mail, parent, recipient }) {
     await tx.execute(
       sql`UPDATE family_mails SET due_at = ${parent.now}, failure_count = 0 WHERE id = ${mail.id}`,
     );
-    await wakeSender(tx);
+    await enqueueImmediateSend(tx);
   });
 }

@@ -13,8 +13,8 @@ function enqueueSender(db, key, delayMs) {
 }
 
 /** Call in the transaction that queues a mail, or after its commit. */
-export function wakeSender(db) {
-  return enqueueSender(db, "send_family_mail:wake", 0);
+export function enqueueImmediateSend(db) {
+  return enqueueSender(db, "send_family_mail:immediate", 0);
 }
 
 /** How many more attempts settings.mailPerMinute allows in the minute up to `now`, and when the next is allowed. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@chalkpost/rules/durations.js";
 import cookie from "@fastify/cookie";
 import cors from "@fastify/cors";
 import Fastify, { LogController } from "fastify";
@@ -12,7 +13,7 @@ import { toHttpError } from "./toHttpError.js";
 import { registerWebApp } from "./webApp.js";
 
 const MAX_BODY_BYTES = 256 * 1024;
-const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 // The app corrects its clock by this header, and treats a response without it as a proxy's or a captive portal's.
 const SERVER_TIME_HEADER = "Chalkpost-Time";

@@ -7,12 +7,26 @@ import { getRosterHash } from "./rosterSnapshot.js";
 import { StalePreviewError } from "./StalePreviewError.js";
 import { WRITE_STEPS } from "./writeSteps.js";
 
-function summarizeCounts({ leavers, ...entityCounts }) {
-  const parts = Object.entries(entityCounts)
-    .filter(([, { added, changed }]) => added + changed > 0)
-    .map(([entity, { added, changed }]) => `${entity}: ${added} added, ${changed} changed`);
-  if (leavers > 0) parts.push(`leavers: ${leavers}`);
-  return `Imported a file (${parts.join("; ") || "no changes"})`;
+const ENTITY_NOUNS = {
+  classes: ["class", "classes"],
+  students: ["student", "students"],
+  guardians: ["guardian", "guardians"],
+  staff: ["member of staff", "members of staff"],
+  periods: ["period", "periods"],
+};
+
+const formatCount = (count, [singular, plural]) => `${count} ${count === 1 ? singular : plural}`;
+
+function summarizeCounts(counts) {
+  const parts = ["added", "changed"].flatMap((action) => {
+    const items = Object.entries(ENTITY_NOUNS)
+      .filter(([entity]) => counts[entity][action] > 0)
+      .map(([entity, nouns]) => formatCount(counts[entity][action], nouns));
+    return items.length > 0 ? `${action} ${items.join(", ")}` : [];
+  });
+  if (counts.leavers > 0)
+    parts.push(`recorded ${formatCount(counts.leavers, ["leaver", "leavers"])}`);
+  return `Imported a file: ${parts.join("; ") || "no changes"}`;
 }
 
 async function requireApplicable(tx, actor, preview) {

@@ -13,7 +13,7 @@ async function unlockAbandonedJobs(db) {
     HAVING count(*) > 0`);
 }
 
-/** An interrupted job that was replaced under its key has no attempts left, and would stay for good. */
+/** An interrupted job that was replaced under its key has no attempts left, and would never be deleted. */
 function deleteExhaustedJobs(db) {
   return db.execute(sql`
     SELECT FROM graphile_worker.complete_jobs(ARRAY(

@@ -6,7 +6,7 @@ import { ConfigurationError } from "../runCommand.js";
 export const PHOTO_SIZES = ["full", "thumb"];
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o750 };
 
-export function getPhotoPath(photoDirectory, photoKey, size) {
+function getPhotoPath(photoDirectory, photoKey, size) {
   return join(photoDirectory, photoKey.slice(0, 2), `${photoKey}.${size}.jpg`);
 }
 

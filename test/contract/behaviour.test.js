@@ -109,14 +109,18 @@ describeOnBothBackends((context) => {
 
   it("refuses an oversized upload, a text file and an unknown photo key", async () => {
     const { teacher, buildEntry } = context;
-    const upload = (bytes) => teacher.request("POST", "/uploads", bytes);
-    assertErrorCode(await upload(Buffer.from("plain text")), 422, "invalid_photo");
+    const requestUpload = (bytes) => teacher.request("POST", "/uploads", bytes);
+    assertErrorCode(await requestUpload(Buffer.from("plain text")), 422, "invalid_photo");
     assertErrorCode(
       await teacher.request("POST", "/diary", buildEntry({ photo_keys: [randomUUID()] })),
       422,
       "photo_missing",
     );
-    assertErrorMessage(await upload(Buffer.alloc(MAX_PHOTO_BYTES + 1)), 413, "Photo too large");
+    assertErrorMessage(
+      await requestUpload(Buffer.alloc(MAX_PHOTO_BYTES + 1)),
+      413,
+      "Photo too large",
+    );
   });
 
   it("acknowledges a repeated message.send with the same message", async () => {

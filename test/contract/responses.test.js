@@ -21,34 +21,34 @@ async function collectResponses(backend) {
   await guardians[0].send("POST", `/parent/diary/${entry.id}/ack`);
   await classroom.sendParentMessage(thread, "Thank you");
 
-  const read = (path) => (path.startsWith("/admin") ? admin : teacher).send("GET", path);
+  const readPath = (path) => (path.startsWith("/admin") ? admin : teacher).send("GET", path);
   const {
     user,
     school: { utc_offsets: utcOffsets, ...school },
-  } = await read("/me");
+  } = await readPath("/me");
   return {
     profile: { user, school },
     notifications: await teacher.send("PATCH", "/me/notifications", { notify_chat: false }),
-    home: await read("/me/home"),
-    classes: await read("/me/classes"),
-    roster: await read(`/classes/${classId}/roster`),
-    register: await read(`/attendance?class_id=${classId}&date=${START_DATE}&mode=day`),
-    sessions: await read(`/attendance/sessions?class_id=${classId}&date=${START_DATE}`),
-    diary: await read(`/diary?class_id=${classId}`),
-    receipts: await read(`/diary/${entry.id}/receipts`),
-    upcomingActivities: await read(`/activities?class_id=${classId}&when=upcoming`),
-    pastActivities: await read(`/activities?class_id=${classId}&when=past`),
-    broadcasts: await read("/broadcasts"),
+    home: await readPath("/me/home"),
+    classes: await readPath("/me/classes"),
+    roster: await readPath(`/classes/${classId}/roster`),
+    register: await readPath(`/attendance?class_id=${classId}&date=${START_DATE}&mode=day`),
+    sessions: await readPath(`/attendance/sessions?class_id=${classId}&date=${START_DATE}`),
+    diary: await readPath(`/diary?class_id=${classId}`),
+    receipts: await readPath(`/diary/${entry.id}/receipts`),
+    upcomingActivities: await readPath(`/activities?class_id=${classId}&when=upcoming`),
+    pastActivities: await readPath(`/activities?class_id=${classId}&when=past`),
+    broadcasts: await readPath("/broadcasts"),
     readBroadcast: await teacher.send("POST", `/broadcasts/${broadcast.id}/read`),
-    threads: await read("/threads"),
-    messages: await read(`/threads/${thread.id}/messages`),
-    adminSchool: await read("/admin/school"),
-    adminStaff: await read(`/admin/staff/${teacher.id}`),
-    adminClasses: await read("/admin/classes"),
-    adminAssignments: await read(`/admin/assignments?class_id=${classId}`),
-    adminPeriod: await read(`/admin/periods/${period.id}`),
-    adminStudents: await read(`/admin/students?class_id=${classId}`),
-    adminGuardians: await read(`/admin/guardians?student_id=${students[0].id}`),
+    threads: await readPath("/threads"),
+    messages: await readPath(`/threads/${thread.id}/messages`),
+    adminSchool: await readPath("/admin/school"),
+    adminStaff: await readPath(`/admin/staff/${teacher.id}`),
+    adminClasses: await readPath("/admin/classes"),
+    adminAssignments: await readPath(`/admin/assignments?class_id=${classId}`),
+    adminPeriod: await readPath(`/admin/periods/${period.id}`),
+    adminStudents: await readPath(`/admin/students?class_id=${classId}`),
+    adminGuardians: await readPath(`/admin/guardians?student_id=${students[0].id}`),
   };
 }
 

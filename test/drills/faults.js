@@ -119,14 +119,15 @@ const FAULTS = {
 /** Lists `faultCount` faults, in shuffled rounds that each hold every kind once. */
 export function planFaults(seed, faultCount) {
   const kinds = Object.keys(FAULTS);
-  const sample = (arbitrary) => fc.sample(fc.noBias(arbitrary), { seed, numRuns: faultCount });
-  const kindSequence = sample(fc.shuffledSubarray(kinds, { minLength: kinds.length })).flat();
+  const sampleValues = (arbitrary) =>
+    fc.sample(fc.noBias(arbitrary), { seed, numRuns: faultCount });
+  const kindSequence = sampleValues(fc.shuffledSubarray(kinds, { minLength: kinds.length })).flat();
   const parameters = fc.record({
     instanceIndex: fc.nat(1),
     durationMs: fc.integer({ min: 1000, max: 4000 }),
     pauseMs: fc.integer({ min: 500, max: 2500 }),
   });
-  return sample(parameters).map((fault, index) => ({ ...fault, kind: kindSequence[index] }));
+  return sampleValues(parameters).map((fault, index) => ({ ...fault, kind: kindSequence[index] }));
 }
 
 export async function injectFault(deployment, { kind, instanceIndex, durationMs, pauseMs }) {

@@ -59,6 +59,11 @@ describe("fields", () => {
       assert.deepEqual(listInvalidFields(entrySchema, { ...ENTRY, title }), ["title"]);
   });
 
+  test("an entry takes five photos and no more", () => {
+    assert.equal(isValid(entrySchema, { ...ENTRY, photo_keys: [..."abcde"] }), true);
+    assert.equal(isValid(entrySchema, { ...ENTRY, photo_keys: [..."abcdef"] }), false);
+  });
+
   test("an e-mail address is trimmed and lower-cased", () => {
     assert.deepEqual(validateInput(emailSchema, " Sam.O'Neil+5B@School.Example "), {
       value: "sam.o'neil+5b@school.example",

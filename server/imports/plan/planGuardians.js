@@ -97,7 +97,7 @@ function listChangedFields(guardian, known) {
  * Returns `{ guardian, known, changedFields }` for each guardian of a student that may be imported.
  * Holds each row that names a restricted guardian, or would add or change a blocked one.
  */
-export function screenGuardians(review, blockedGuardians, guardians, knownGuardians) {
+export function filterImportableGuardians(review, blockedGuardians, guardians, knownGuardians) {
   const distinctGuardians = removeDuplicates(
     review,
     guardians.filter(({ row }) => !review.isSkipped(row)),
@@ -122,7 +122,7 @@ export function screenGuardians(review, blockedGuardians, guardians, knownGuardi
   });
 }
 
-/** Plans one result of screenGuardians. Returns its description, or null if nothing changes. */
+/** Plans one result of filterImportableGuardians. Returns its description, or null if nothing changes. */
 export function planGuardian({ review, plan }, studentId, { guardian, known, changedFields }) {
   if (!known) {
     const { email, phone } = guardian;

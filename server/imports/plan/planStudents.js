@@ -3,7 +3,7 @@ import { compareByLabel } from "@chalkpost/rules/classes.js";
 import { isSameName, splitWords, toNameKey } from "../read/text.js";
 import { assignRollNumbers } from "./assignRollNumbers.js";
 import { listExistingStudents, matchStudents } from "./matchStudents.js";
-import { indexBlockedGuardians, planGuardian, screenGuardians } from "./planGuardians.js";
+import { indexBlockedGuardians, planGuardian, filterImportableGuardians } from "./planGuardians.js";
 
 /** A move, start or leaving date that the admin has set for later outranks the file. */
 function findSkipReason({ roster }, record, student, isJoining) {
@@ -29,7 +29,7 @@ function placeStudent(context, blockedGuardians, record, student) {
     return null;
   }
 
-  const guardians = screenGuardians(
+  const guardians = filterImportableGuardians(
     review,
     blockedGuardians,
     record.guardians,

@@ -60,7 +60,7 @@ test("a year with nine classes, ending with a week offline, stays inside Android
   const { phone, guardian } = fixture;
   const { roster, register, diary, threads, messages } = await buildFullResponses(fixture);
   const classIds = buildList(CLASS_COUNT, () => randomUUID());
-  const write = (query, data) => phone.session.cache.write(query, () => data);
+  const writeQuery = (query, data) => phone.session.cache.write(query, () => data);
   await phone.goOffline();
   let peakBytes = 0;
 
@@ -68,8 +68,8 @@ test("a year with nine classes, ending with a week offline, stays inside Android
     // The budget must also count what earlier launches stored.
     if (day % 30 === 0) {
       await phone.restart();
-      await write(queries.THREADS_QUERY, { items: threads });
-      for (const classId of classIds) await write(queries.getRosterQuery(classId), roster);
+      await writeQuery(queries.THREADS_QUERY, { items: threads });
+      for (const classId of classIds) await writeQuery(queries.getRosterQuery(classId), roster);
     }
     const { chatCache, saveRegister: queueRegister, sendMessage } = phone.session;
     for (const [index, classId] of classIds.entries()) {
@@ -79,10 +79,10 @@ test("a year with nine classes, ending with a week offline, stays inside Android
         null,
       );
       const thread = threads[(day * CLASS_COUNT + index) % threads.length];
-      await write(queries.getRegisterQuery(registerKey), register);
-      await write(chatCache.getMessagesQuery(thread.id), { messages });
+      await writeQuery(queries.getRegisterQuery(registerKey), register);
+      await writeQuery(chatCache.getMessagesQuery(thread.id), { messages });
       if (day % 5 === 0)
-        await write(queries.defineQuery("/diary", { params: { class_id: classId } }), diary);
+        await writeQuery(queries.defineQuery("/diary", { params: { class_id: classId } }), diary);
       if (day < SCHOOL_DAY_COUNT - OFFLINE_DAY_COUNT) continue;
       await queueRegister({ registerKey, register, title: "Attendance" });
       await sendMessage({ guardianId: guardian.id, title: "Message", text: TEXT, photos: [] });

@@ -38,6 +38,12 @@ function listRevisions(schoolClass) {
 }
 
 describe("a day register", () => {
+  test("cannot be opened for a future date", async () => {
+    const { teacher, schoolClass } = await createRegister({ studentCount: 1 });
+    const key = buildRegisterKey(schoolClass, { date: "2027-01-12" });
+    assertInvalidFields(await teacher.client.get("/attendance", key), "date");
+  });
+
   test("lists the roster by roll number with no statuses until it is taken", async () => {
     const { readRegister } = await createRegister({ studentCount: 2 });
     const register = await readRegister();

@@ -110,7 +110,7 @@ describe("applying", () => {
     const entry = await server.db.queryRow(
       sql`SELECT summary FROM audit_log WHERE target_id = ${preview.id}`,
     );
-    assert.match(entry.summary, /students: 1 added/);
+    assert.match(entry.summary, /^Imported a file: added .*1 student\b/);
     assertProperties(await findStoredImport(preview), { plan: null, progress_percent: 100 });
   });
 

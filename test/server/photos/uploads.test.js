@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { connect } from "node:net";
 import { describe, test } from "node:test";
-import { MAX_PHOTO_BYTES } from "@chalkpost/rules/photos.js";
 import sharp from "sharp";
 import { createActivity, createImage, uploadPhoto } from "../../support/apiRequests.js";
 import { createTestClassroom } from "../../support/fixtures.js";
@@ -12,6 +11,8 @@ import {
   assertStatus,
 } from "../../support/responseAssertions.js";
 import { setUpServerSuite } from "../../support/serverSuite.js";
+
+const TEN_MEGABYTES = 10 * 1024 * 1024;
 
 const server = await setUpServerSuite();
 
@@ -103,15 +104,15 @@ describe("an upload", async () => {
 
   test("is accepted at 10 MB and answers 413 above it", async () => {
     const jpeg = await createImage().jpeg().toBuffer();
-    assertStatus(await requestUpload(Buffer.concat([jpeg], MAX_PHOTO_BYTES)), 201);
+    assertStatus(await requestUpload(Buffer.concat([jpeg], TEN_MEGABYTES)), 201);
 
-    const response = await requestUpload(Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1));
+    const response = await requestUpload(Buffer.concat([jpeg], TEN_MEGABYTES + 1));
     assertStatus(response, 413);
     assert.equal(response.body.error.message, "Photo too large");
   });
 
   test("that is too large answers 413 to a client that reads only after it has sent everything", async () => {
-    const byteCount = 3 * MAX_PHOTO_BYTES;
+    const byteCount = 3 * TEN_MEGABYTES;
     const socket = connect(server.environment.PORT, "127.0.0.1");
     const headerLines = [
       "POST /uploads HTTP/1.1",

@@ -31,11 +31,11 @@ async function createSharedClassroom() {
   const musicTeacher = await school.addStaff("Tomas Dvorak");
   const maths = await school.addPeriod(schoolClass, teacher);
   const music = await school.addPeriod(schoolClass, musicTeacher, { index: 3, subject: "Music" });
-  const save = (person, period) =>
+  const saveMarks = (person, period) =>
     saveRegister(person, buildRegisterKey(schoolClass, { period }), buildMarks(students));
-  await save(teacher);
-  await save(teacher, maths);
-  await save(musicTeacher, music);
+  await saveMarks(teacher);
+  await saveMarks(teacher, maths);
+  await saveMarks(musicTeacher, music);
   return { ...classroom, musicTeacher, music };
 }
 

@@ -32,15 +32,15 @@ async function createMarkedClassroom(statusesByDate) {
 }
 
 describe("the percentage", () => {
-  const calculate = (totals) =>
+  const calculatePercent = (totals) =>
     calculateAttendancePercent({ present: 0, absent: 0, late: 0, excused: 0, ...totals });
 
   test("counts late as attended and excused as missed", () => {
-    assert.equal(calculate({ present: 4, late: 3, absent: 2, excused: 1 }), 70);
+    assert.equal(calculatePercent({ present: 4, late: 3, absent: 2, excused: 1 }), 70);
   });
 
   test("is low just under 90 and not at 90", () => {
-    assert.equal(calculate({ present: 8999, absent: 1001 }), 89.9);
+    assert.equal(calculatePercent({ present: 8999, absent: 1001 }), 89.9);
     assert.deepEqual([89.9, 90, null].map(isLowAttendance), [true, false, false]);
   });
 });

@@ -22,7 +22,7 @@ export function createDisk() {
 export function createMemoryDevice(disk, killSignal) {
   const { values, secrets, photoUris } = disk;
 
-  async function write(applyChange, key) {
+  async function writeToDisk(applyChange, key) {
     disk.beforeWrite?.(key);
     killSignal.throwIfAborted();
     applyChange();
@@ -41,19 +41,19 @@ export function createMemoryDevice(disk, killSignal) {
       getItem: async (key) => values.get(key) ?? null,
       getAllKeys: async () => [...values.keys()],
       multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-      setItem: (key, value) => write(() => setValue(key, value), key),
-      removeItem: (key) => write(() => values.delete(key), key),
-      multiRemove: (keys) => write(() => keys.forEach((key) => values.delete(key))),
+      setItem: (key, value) => writeToDisk(() => setValue(key, value), key),
+      removeItem: (key) => writeToDisk(() => values.delete(key), key),
+      multiRemove: (keys) => writeToDisk(() => keys.forEach((key) => values.delete(key))),
     },
     onStorageChange: () => () => {},
     appState: createStore(() => ({ isActive: true })),
     createId: randomUUID,
     openPhotoFiles: (directory) => ({
-      save: (localId, uri) => write(() => photoUris.set(`${directory}/${localId}`, uri)),
+      save: (localId, uri) => writeToDisk(() => photoUris.set(`${directory}/${localId}`, uri)),
       getUri: async (localId) => photoUris.get(`${directory}/${localId}`) ?? null,
-      remove: (localId) => write(() => photoUris.delete(`${directory}/${localId}`)),
+      remove: (localId) => writeToDisk(() => photoUris.delete(`${directory}/${localId}`)),
       clear: () =>
-        write(() => {
+        writeToDisk(() => {
           for (const path of photoUris.keys()) {
             if (path.startsWith(`${directory}/`)) photoUris.delete(path);
           }
@@ -62,8 +62,8 @@ export function createMemoryDevice(disk, killSignal) {
     openTokenStorage: (key) => ({
       usesCookie: false,
       read: async () => secrets.get(key) ?? null,
-      write: (token) => write(() => secrets.set(key, token)),
-      clear: () => write(() => secrets.delete(key)),
+      write: (token) => writeToDisk(() => secrets.set(key, token)),
+      clear: () => writeToDisk(() => secrets.delete(key)),
     }),
     async clearCachedFiles() {
       disk.cachedFilesClearCount += 1;

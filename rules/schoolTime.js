@@ -58,7 +58,7 @@ export function formatFullDate(date) {
 
 export function isCalendarDate(text) {
   // dayjs parses a long run of digits slowly.
-  if (text.length !== DATE_FORMAT.length) return false;
+  if (text?.length !== DATE_FORMAT.length) return false;
   return text >= MIN_DATE && text <= MAX_DATE && formatDate(text, DATE_FORMAT) === text;
 }
 

@@ -112,3 +112,7 @@ describe("calendar dates", () => {
     assert.deepEqual(dates.filter(isCalendarDate), ["2028-02-29"]);
   });
 });
+
+test("the null of a cleared date field is not a calendar date", () => {
+  assert.equal(isCalendarDate(null), false);
+});

@@ -44,7 +44,7 @@ const SECTIONS = [
   {
     title: "How long",
     paragraphs: [
-      "Records stay until the school removes them. Deleted entries and activities are hidden, not erased.",
+      "Records stay until the school removes them. A deleted entry or activity is hidden at once. Its text is kept, and its photos are erased within 31 days.",
       "Once a student has left, the school office can export all their records or erase them. Erasing does not reach class posts and their photos, backups or e-mail already sent.",
     ],
   },

@@ -136,6 +136,18 @@ describe("upload cleanup", () => {
     );
   });
 
+  test("deletes the photos of deleted entries and activities", async () => {
+    const { teacher, schoolClass, photoKey: entryKey } = await createUpload();
+    const activityKey = await uploadPhoto(teacher);
+    const entry = await createEntry(teacher, schoolClass, { photo_keys: [entryKey] });
+    const activity = await createActivity(teacher, schoolClass, { photo_keys: [activityKey] });
+    await teacher.client.delete(`/diary/${entry.id}`);
+    await teacher.client.delete(`/activities/${activity.id}`);
+
+    await runCleanupAfter(30);
+    assert.deepEqual(await Promise.all([entryKey, activityKey].map(countFiles)), [0, 0]);
+  });
+
   test("keeps the photos of drafts, activities and messages", async () => {
     const { teacher, guardians, schoolClass, photoKey: draftKey } = await createUpload();
     const activityKey = await uploadPhoto(teacher);

@@ -12,10 +12,6 @@ export function formatDay(date, today) {
   );
 }
 
-export function formatFullDate(date) {
-  return formatDate(date, "D MMM YYYY");
-}
-
 /** "Today – Fri 15 Jan", or one day when `range` starts and ends on it. */
 export function formatDayRange(range, today) {
   const dates = new Set([range.starts_on, range.ends_on]);

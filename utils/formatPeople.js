@@ -1,4 +1,4 @@
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 import { joinDetails } from "@/utils/formatText";
 
 export function formatRelation({ relation, student_name: studentName }) {

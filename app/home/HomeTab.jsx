@@ -2,6 +2,7 @@ import { AdminCards } from "@/components/home/AdminCards";
 import { LatestBroadcastsCard } from "@/components/home/LatestBroadcastsCard";
 import { ProfileButton } from "@/components/home/ProfileButton";
 import { TodayClassesCard } from "@/components/home/TodayClassesCard";
+import { UnreadChatCard } from "@/components/home/UnreadChatCard";
 import { UnsentNotice } from "@/components/home/UnsentNotice";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
@@ -14,7 +15,6 @@ import { useOpenBroadcast } from "@/hooks/broadcasts/useOpenBroadcast";
 import { useHome } from "@/hooks/home/useHome";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatDate } from "@/rules/schoolTime";
-import { formatCount } from "@/utils/formatText";
 
 function getGreeting(time) {
   if (time < "12:00") return "Good morning";
@@ -67,17 +67,9 @@ export function HomeTab({ navigation }) {
                   onOpenRegister={openRegister}
                 />
               )}
-              <LinkCard
-                icon="chatbubbles"
-                title={
-                  home.unread_chat_count > 0
-                    ? formatCount(home.unread_chat_count, "unread message")
-                    : "No unread messages"
-                }
-                subtitle={
-                  home.unread_chat_count > 0 &&
-                  `From ${formatCount(home.unread_family_count, "family", "families")}`
-                }
+              <UnreadChatCard
+                messageCount={home.unread_chat_count}
+                familyCount={home.unread_family_count}
                 onPress={() => navigation.navigate("Chat")}
               />
               <LatestBroadcastsCard

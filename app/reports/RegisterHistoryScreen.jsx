@@ -1,16 +1,13 @@
 import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { RevisionCard } from "@/components/reports/RevisionCard";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useRegisterHistory } from "@/hooks/reports/useRegisterHistory";
 import { formatDate } from "@/rules/schoolTime";
 import { joinDetails } from "@/utils/formatText";
 import { formatRegisterName } from "@/utils/registers";
 
 export function RegisterHistoryScreen({ route: { params } }) {
-  const query = useApiQuery(ENDPOINTS.registerHistory(params.registerId), {
-    topics: ["attendance"],
-  });
+  const query = useRegisterHistory(params.registerId);
   const register = query.data;
   const revisions = register?.revisions ?? [];
 

@@ -1,17 +1,9 @@
-import { Screen } from "@/components/layout/Screen";
-import { ScrollBody } from "@/components/layout/ScrollBody";
-import { QueryView } from "@/components/QueryView";
+import { PendingFormScreen } from "@/components/layout/PendingFormScreen";
 import { useCurrentRow } from "@/hooks/admin/useAdminQueries";
 
 /** Renders `children(row)` for the current row `id` at `path`, or `children(null)` when there is no `id`. */
 export function ResourceLoader({ title, path, id, children }) {
   const query = useCurrentRow(path, id);
   if (!id || query.data) return children(query.data ?? null);
-  return (
-    <Screen title={title} leading="close">
-      <ScrollBody>
-        <QueryView query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingFormScreen title={title} query={query} />;
 }

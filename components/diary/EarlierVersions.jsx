@@ -1,19 +1,13 @@
-import { useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { RowGroup } from "@/components/RowGroup";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useEarlierVersions } from "@/hooks/diary/useEarlierVersions";
 import { formatDayAndTime } from "@/utils/formatDates";
 
 export function EarlierVersions({ entryId, schoolTime }) {
-  const [isShown, setIsShown] = useState(false);
-  const query = useListQuery(ENDPOINTS.entryRevisions(entryId), {
-    topics: ["diary"],
-    enabled: isShown,
-  });
+  const { query, isShown, toggleShown } = useEarlierVersions(entryId);
   return (
     <>
       <Button
@@ -21,7 +15,7 @@ export function EarlierVersions({ entryId, schoolTime }) {
         variant="text"
         isCompact
         aria-expanded={isShown}
-        onPress={() => setIsShown(!isShown)}
+        onPress={toggleShown}
       />
       {isShown && (
         <QueryView query={query}>

@@ -2,25 +2,19 @@ import { Card } from "@/components/Card";
 import { ChipsField } from "@/components/form/ChipsField";
 import { FormField } from "@/components/form/FormField";
 import { SubmitButton } from "@/components/form/SubmitButton";
-import { showToast } from "@/components/ToastHost";
 import { WEEKDAY_OPTIONS } from "@/constants/weekdays";
-import { useApiForm } from "@/hooks/useApiForm";
-import { schoolChangesSchema } from "@/rules/roster";
+import { useSchoolForm } from "@/hooks/admin/useSchoolForm";
 
 const SHORT_WEEKDAY_OPTIONS = WEEKDAY_OPTIONS.map(({ value, label }) => ({
   value,
   label: label.slice(0, 3),
 }));
 
-export function SchoolDaysCard({ schoolDays, onSave }) {
-  const form = useApiForm({
-    schema: schoolChangesSchema,
+export function SchoolDaysCard({ schoolDays }) {
+  const form = useSchoolForm({
     defaultValues: { school_days: schoolDays },
     toInput: (values) => ({ school_days: [...values.school_days].sort() }),
-    async onSubmit(changes) {
-      await onSave(changes);
-      showToast("School days saved");
-    },
+    successMessage: "School days saved",
   });
   return (
     <Card title="Every week">

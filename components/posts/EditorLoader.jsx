@@ -1,7 +1,5 @@
 import { useState } from "react";
-import { Screen } from "@/components/layout/Screen";
-import { ScrollBody } from "@/components/layout/ScrollBody";
-import { QueryView } from "@/components/QueryView";
+import { PendingFormScreen } from "@/components/layout/PendingFormScreen";
 import { useSession } from "@/contexts/SessionContext";
 import { useApiQuery } from "@/hooks/useApiQuery";
 
@@ -17,11 +15,5 @@ export function EditorLoader({ title, params, getItemPath, topics, children }) {
 
   if (!isItemNeeded) return children(draft?.item ?? null);
   if (itemQuery.data) return children(itemQuery.data);
-  return (
-    <Screen title={title} leading="close">
-      <ScrollBody>
-        <QueryView query={itemQuery} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingFormScreen title={title} query={itemQuery} />;
 }

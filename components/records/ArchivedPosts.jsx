@@ -9,9 +9,8 @@ import { StatusMessage } from "@/components/StatusMessage";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useRecordList } from "@/hooks/records/useRecordQueries";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { toSchoolDate } from "@/rules/schoolTime";
+import { formatFullDate, toSchoolDate } from "@/rules/schoolTime";
 import { formatActivityTime } from "@/utils/formatActivityTime";
-import { formatFullDate } from "@/utils/formatDates";
 import { formatSeenCount } from "@/utils/formatPeople";
 import { joinDetails } from "@/utils/formatText";
 

@@ -3,7 +3,7 @@ import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useSearch } from "@/hooks/useSearch";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 import { joinDetails, matchesSearch } from "@/utils/formatText";
 
 /** Everyone who was ever in the archived class that `query` loads. */

@@ -9,7 +9,7 @@ import { Row } from "@/components/layout/Row";
 import { Notice } from "@/components/Notice";
 import { getNameField, getOutcomeField } from "@/hooks/records/useYearEnd";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 import { formatCount } from "@/utils/formatText";
 
 const STAFFING_OPTIONS = [

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 import { formatCount, joinDetails } from "@/utils/formatText";
 
 function NewClassRow({ newClass }) {

@@ -1,6 +1,6 @@
 import { LinkCard } from "@/components/LinkCard";
 import { Notice } from "@/components/Notice";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 
 export function YearEndResult({ plan, onOpen }) {
   return (

@@ -3,8 +3,7 @@ import { DateField } from "@/components/form/DateTimeFields";
 import { FieldPair } from "@/components/form/FieldPair";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { isCalendarDate } from "@/rules/schoolTime";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate, isCalendarDate } from "@/rules/schoolTime";
 
 const MODE_OPTIONS = [
   { value: "day", label: "Days" },

@@ -1,5 +1,5 @@
 import { ENDPOINTS } from "@/config/endpoints";
-import { useApiQuery, useListQuery } from "@/hooks/useApiQuery";
+import { useApiQuery, useListQuery, usePagedQuery } from "@/hooks/useApiQuery";
 import { UNCACHED } from "@/services/cache/queries";
 
 export function useStaffList() {
@@ -16,6 +16,43 @@ export function useSchoolClass(classId) {
 
 export function usePeriodList(classId) {
   return useListQuery(ENDPOINTS.admin.periods, { params: { class_id: classId } });
+}
+
+export function useStudentList(classId, searchTerm) {
+  return usePagedQuery(ENDPOINTS.admin.students, {
+    params: { class_id: classId, search: searchTerm },
+  });
+}
+
+export function useStudent(studentId) {
+  return useApiQuery(`${ENDPOINTS.admin.students}/${studentId}`);
+}
+
+export function useAssignmentList(classId) {
+  return useListQuery(ENDPOINTS.admin.assignments, { params: { class_id: classId } });
+}
+
+export function useGuardianList(studentId) {
+  return useListQuery(ENDPOINTS.admin.guardians, { params: { student_id: studentId } });
+}
+
+export function useUnreachableGuardianList(searchTerm) {
+  return usePagedQuery(ENDPOINTS.admin.unreachableGuardians, {
+    params: { search: searchTerm },
+    topics: ["reachability"],
+  });
+}
+
+export function useCoverList() {
+  return useListQuery(ENDPOINTS.admin.cover);
+}
+
+export function useClosureList() {
+  return useListQuery(ENDPOINTS.admin.closedDays);
+}
+
+export function useArchivedClassList() {
+  return useListQuery(ENDPOINTS.admin.archivedClasses);
 }
 
 /** Bypasses the cache: a form that started from a cached row could overwrite a colleague's later change. */

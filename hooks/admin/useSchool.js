@@ -5,14 +5,16 @@ import { defineQuery } from "@/services/cache/queries";
 
 const SCHOOL_QUERY = defineQuery(ENDPOINTS.admin.school);
 
-export function useSchool() {
+export function useUpdateSchool() {
   const { api, cache } = useSession();
 
-  async function updateSchool(changes) {
+  return async function updateSchool(changes) {
     const school = await api.patch(ENDPOINTS.admin.school, changes);
     await cache.write(SCHOOL_QUERY, () => school);
     cache.invalidateTopics(["roster"]);
-  }
+  };
+}
 
-  return { schoolQuery: useQuery(SCHOOL_QUERY), updateSchool };
+export function useSchool() {
+  return { schoolQuery: useQuery(SCHOOL_QUERY), updateSchool: useUpdateSchool() };
 }

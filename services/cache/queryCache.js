@@ -88,7 +88,7 @@ export function createQueryCache({ api, storage, prefix }) {
     await queryClient.invalidateQueries({ predicate: isDeleted, refetchType: "none" });
   }
 
-  async function invalidate(matches) {
+  async function invalidateMatching(matches) {
     const filters = { predicate: (query) => matches(query) && !isDeleted(query) };
     // A fetch already under way may predate the change, so it is repeated. Cancelling it instead
     // would starve a slow network.
@@ -114,9 +114,9 @@ export function createQueryCache({ api, storage, prefix }) {
     read,
     freeSpace: cacheStorage.freeSpace,
     deleteItem,
-    invalidateAll: () => invalidate(() => true),
+    invalidateAll: () => invalidateMatching(() => true),
     invalidateTopics: (topics) =>
-      invalidate((query) => topics.some((topic) => query.meta.topics.includes(topic))),
+      invalidateMatching((query) => topics.some((topic) => query.meta.topics.includes(topic))),
 
     /** Replaces the query's data in memory and on disk, unless `getNextData(current)` is undefined. */
     async write(queryOptions, getNextData) {

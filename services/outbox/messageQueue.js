@@ -38,7 +38,7 @@ export function createMessageQueue({ api, socket, outbox, chatCache, photos, cre
     return acknowledged ?? api.post(ENDPOINTS.messages(input.thread_id), input);
   }
 
-  async function send({ id, payload }) {
+  async function sendItem({ id, payload }) {
     const thread = await chatCache.openThread(payload.guardianId);
     const message = await photos.submitWithPhotos(payload.photos, ([photoKey = null]) =>
       deliverMessage({
@@ -61,7 +61,7 @@ export function createMessageQueue({ api, socket, outbox, chatCache, photos, cre
   });
 
   outbox.registerSender("message", {
-    send,
+    send: sendItem,
     expiryMs: MESSAGE_EXPIRY_MS,
     release: ({ payload }) => photos.removePhotos(payload.photos),
   });

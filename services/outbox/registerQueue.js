@@ -85,7 +85,7 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
     );
   }
 
-  async function send({ id, payload }) {
+  async function sendItem({ id, payload }) {
     const shouldOverwrite = overwritingClientIds.delete(payload.clientId);
     // Without an attempt, a newer save replaces this one, and marks since corrected are never sent.
     if (connectivity.isOffline()) throw new NetworkError();
@@ -119,7 +119,7 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
     }
   }
 
-  outbox.registerSender("register", { send });
+  outbox.registerSender("register", { send: sendItem });
 
   /** `register` is the one on screen, `edits` the taps made on it, and `title` its name for the user. */
   function saveRegister({ registerKey, register, edits, title }) {

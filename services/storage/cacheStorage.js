@@ -3,8 +3,8 @@ import { readByPrefix } from "@/services/storage/keys";
 import { createMutex } from "@/utils/createMutex";
 
 // Android's AsyncStorage holds 6 MB in all, and cannot read back a value over about 2 MB.
-export const CACHE_BUDGET_BYTES = 2_500_000;
-export const MAX_CACHE_VALUE_BYTES = 800_000;
+const CACHE_BUDGET_BYTES = 2_500_000;
+const MAX_CACHE_VALUE_BYTES = 800_000;
 
 const countBytes = (text) => new TextEncoder().encode(text).length;
 

@@ -6,15 +6,14 @@ import { QueryList } from "@/components/QueryList";
 import { QueryView } from "@/components/QueryView";
 import { SectionHeading } from "@/components/SectionHeading";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
+import { useClosureList } from "@/hooks/admin/useAdminQueries";
 import { useSchool } from "@/hooks/admin/useSchool";
-import { useListQuery } from "@/hooks/useApiQuery";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { formatDayRange } from "@/utils/formatDates";
 
 export function CalendarScreen({ navigation }) {
-  const { schoolQuery, updateSchool } = useSchool();
-  const closuresQuery = useListQuery(ENDPOINTS.admin.closedDays);
+  const { schoolQuery } = useSchool();
+  const closuresQuery = useClosureList();
   const { today } = useSchoolTime();
 
   return (
@@ -33,11 +32,7 @@ export function CalendarScreen({ navigation }) {
           <>
             <QueryView query={schoolQuery}>
               {({ school_days: schoolDays }) => (
-                <SchoolDaysCard
-                  key={schoolDays.join()}
-                  schoolDays={schoolDays}
-                  onSave={updateSchool}
-                />
+                <SchoolDaysCard key={schoolDays.join()} schoolDays={schoolDays} />
               )}
             </QueryView>
             <SectionHeading>Closed days</SectionHeading>

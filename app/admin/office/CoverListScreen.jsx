@@ -5,8 +5,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useCoverList } from "@/hooks/admin/useAdminQueries";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSearch } from "@/hooks/useSearch";
 import { isDateInRange } from "@/rules/roster";
@@ -16,7 +15,7 @@ import { matchesSearch } from "@/utils/formatText";
 const formatCoverTitle = (cover) => `${cover.staff_name} for ${cover.covers_staff_name}`;
 
 export function CoverListScreen({ navigation }) {
-  const query = useListQuery(ENDPOINTS.admin.cover);
+  const query = useCoverList();
   const { today } = useSchoolTime();
   const search = useSearch();
   const openNewCover = () => navigation.navigate("AdminCoverForm");

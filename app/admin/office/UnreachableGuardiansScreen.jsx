@@ -3,16 +3,12 @@ import { UnreachableGuardianRow } from "@/components/families/UnreachableGuardia
 import { Screen } from "@/components/layout/Screen";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { usePagedQuery } from "@/hooks/useApiQuery";
+import { useUnreachableGuardianList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
 
 export function UnreachableGuardiansScreen({ navigation }) {
   const search = useSearch();
-  const query = usePagedQuery(ENDPOINTS.admin.unreachableGuardians, {
-    params: { search: search.term },
-    topics: ["reachability"],
-  });
+  const query = useUnreachableGuardianList(search.term);
 
   function renderItem(item) {
     const openForm = (params) =>

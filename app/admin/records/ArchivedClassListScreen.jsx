@@ -4,17 +4,16 @@ import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
+import { useArchivedClassList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 import { formatCount, joinDetails, matchesSearch } from "@/utils/formatText";
 
 const formatTitle = (schoolClass) =>
   joinDetails(schoolClass.label, `ended ${formatFullDate(schoolClass.archived_on)}`);
 
 export function ArchivedClassListScreen({ navigation }) {
-  const query = useListQuery(ENDPOINTS.admin.archivedClasses);
+  const query = useArchivedClassList();
   const search = useSearch();
   const classes = query.data ?? [];
 

@@ -5,7 +5,7 @@ import { ArchivedRoster } from "@/components/records/ArchivedRoster";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useRecord } from "@/hooks/records/useRecordQueries";
-import { formatFullDate } from "@/utils/formatDates";
+import { formatFullDate } from "@/rules/schoolTime";
 
 const SECTION_OPTIONS = [
   { value: "roster", label: "Students" },

@@ -1,44 +1,13 @@
+import { ClassTeachersCard } from "@/components/admin/ClassTeachersCard";
 import { DeleteButton } from "@/components/admin/DeleteButton";
-import { Avatar } from "@/components/Avatar";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { LinkCard } from "@/components/LinkCard";
-import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
-import { RowGroup } from "@/components/RowGroup";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useSchoolClass } from "@/hooks/admin/useAdminQueries";
-import { useListQuery } from "@/hooks/useApiQuery";
 import { formatCount } from "@/utils/formatText";
-
-function TeachersCard({ classId, onOpen }) {
-  const query = useListQuery(ENDPOINTS.admin.assignments, { params: { class_id: classId } });
-  return (
-    <QueryView query={query}>
-      {(assignments) => (
-        <Card title="Teachers">
-          <RowGroup>
-            {assignments
-              .filter((assignment) => !assignment.covers_staff_id)
-              .map(({ id, staff_name: name, role }) => (
-                <ListRow
-                  key={id}
-                  leading={<Avatar name={name} />}
-                  title={name}
-                  subtitle={role === "class" ? "Class teacher" : "Subject teacher"}
-                  onPress={() => onOpen(id)}
-                />
-              ))}
-          </RowGroup>
-          <Button label="Link a teacher" icon="add" variant="secondary" onPress={onOpen} />
-        </Card>
-      )}
-    </QueryView>
-  );
-}
 
 export function ClassOverviewScreen({ route, navigation }) {
   const { classId } = route.params;
@@ -78,7 +47,7 @@ export function ClassOverviewScreen({ route, navigation }) {
                 }
                 onPress={() => navigation.navigate("AdminTimetable", { classId })}
               />
-              <TeachersCard
+              <ClassTeachersCard
                 classId={classId}
                 onOpen={(id) => navigation.navigate("AdminAssignmentForm", { classId, id })}
               />

@@ -4,8 +4,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { ENDPOINTS } from "@/config/endpoints";
-import { usePagedQuery } from "@/hooks/useApiQuery";
+import { useStudentList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
 import { describeMembership } from "@/rules/roster";
 import { capitalize, joinDetails } from "@/utils/formatText";
@@ -13,9 +12,7 @@ import { capitalize, joinDetails } from "@/utils/formatText";
 export function StudentListScreen({ route, navigation }) {
   const classId = route.params?.classId;
   const search = useSearch();
-  const query = usePagedQuery(ENDPOINTS.admin.students, {
-    params: { class_id: classId, search: search.term },
-  });
+  const query = useStudentList(classId, search.term);
   const addStudent = () => navigation.navigate("AdminStudentForm", { classId });
 
   return (

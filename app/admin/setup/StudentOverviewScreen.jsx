@@ -1,6 +1,5 @@
 import { DeleteButton } from "@/components/admin/DeleteButton";
-import { Avatar } from "@/components/Avatar";
-import { Badge } from "@/components/Badge";
+import { StudentGuardiansCard } from "@/components/admin/StudentGuardiansCard";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
@@ -11,43 +10,13 @@ import { QueryView } from "@/components/QueryView";
 import { SafeguardingCard } from "@/components/records/SafeguardingCard";
 import { RowGroup } from "@/components/RowGroup";
 import { ENDPOINTS } from "@/config/endpoints";
-import { useApiQuery, useListQuery } from "@/hooks/useApiQuery";
+import { useStudent } from "@/hooks/admin/useAdminQueries";
 import { describeMembership } from "@/rules/roster";
 import { capitalize, joinDetails } from "@/utils/formatText";
 
-function GuardiansCard({ studentId, onOpen }) {
-  const query = useListQuery(ENDPOINTS.admin.guardians, { params: { student_id: studentId } });
-  return (
-    <QueryView query={query}>
-      {(guardians) => (
-        <Card title="Guardians">
-          <RowGroup>
-            {guardians.map((guardian) => (
-              <ListRow
-                key={guardian.id}
-                leading={<Avatar name={guardian.name} />}
-                title={guardian.name}
-                subtitle={joinDetails(
-                  guardian.relation,
-                  guardian.email ?? "No e-mail",
-                  guardian.phone,
-                )}
-                badge={guardian.restricted && <Badge label="Restricted" tone="danger" icon="ban" />}
-                onPress={() => onOpen(guardian.id)}
-              />
-            ))}
-          </RowGroup>
-          <Button label="Add a guardian" icon="add" variant="secondary" onPress={onOpen} />
-        </Card>
-      )}
-    </QueryView>
-  );
-}
-
 export function StudentOverviewScreen({ route, navigation }) {
   const { studentId } = route.params;
-  const path = `${ENDPOINTS.admin.students}/${studentId}`;
-  const query = useApiQuery(path);
+  const query = useStudent(studentId);
 
   return (
     <Screen
@@ -83,7 +52,7 @@ export function StudentOverviewScreen({ route, navigation }) {
                   onPress={() => navigation.navigate("AdminMembershipForm", { studentId })}
                 />
               </Card>
-              <GuardiansCard
+              <StudentGuardiansCard
                 studentId={studentId}
                 onOpen={(id) => navigation.navigate("AdminGuardianForm", { studentId, id })}
               />
@@ -92,7 +61,7 @@ export function StudentOverviewScreen({ route, navigation }) {
                 onOpenRecords={() => navigation.navigate("AdminLeaver", { studentId })}
               />
               <DeleteButton
-                path={path}
+                path={`${ENDPOINTS.admin.students}/${studentId}`}
                 name="this student"
                 message="They leave the class today and disappear from these lists. Past attendance and chats are kept under Leavers. For a leaver, use Move or leave instead."
               />

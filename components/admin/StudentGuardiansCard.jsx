@@ -1,0 +1,38 @@
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { QueryView } from "@/components/QueryView";
+import { RowGroup } from "@/components/RowGroup";
+import { useGuardianList } from "@/hooks/admin/useAdminQueries";
+import { joinDetails } from "@/utils/formatText";
+
+export function StudentGuardiansCard({ studentId, onOpen }) {
+  const query = useGuardianList(studentId);
+  return (
+    <QueryView query={query}>
+      {(guardians) => (
+        <Card title="Guardians">
+          <RowGroup>
+            {guardians.map((guardian) => (
+              <ListRow
+                key={guardian.id}
+                leading={<Avatar name={guardian.name} />}
+                title={guardian.name}
+                subtitle={joinDetails(
+                  guardian.relation,
+                  guardian.email ?? "No e-mail",
+                  guardian.phone,
+                )}
+                badge={guardian.restricted && <Badge label="Restricted" tone="danger" icon="ban" />}
+                onPress={() => onOpen(guardian.id)}
+              />
+            ))}
+          </RowGroup>
+          <Button label="Add a guardian" icon="add" variant="secondary" onPress={onOpen} />
+        </Card>
+      )}
+    </QueryView>
+  );
+}

@@ -1,4 +1,4 @@
-import { applyMarks, ATTENDANCE_STATUSES } from "@/rules/attendance";
+import { applyMarks, ATTENDANCE_STATUSES, indexMarks } from "@/rules/attendance";
 import { isDateInRange } from "@/rules/roster";
 import { joinDetails } from "@/utils/formatText";
 
@@ -40,10 +40,12 @@ export function overlayMarks(register, queuedItem, edits = {}) {
   );
 }
 
-export function hasChangedMarks(register, edits) {
-  return overlayMarks(register, null, edits).some(
-    ({ status, note }, index) =>
-      status !== register.marks[index].status || note !== register.marks[index].note,
+export function hasChangedMarks(marks, edits) {
+  const marksByStudentId = indexMarks(marks);
+  return Object.entries(edits).some(([studentId, edit]) =>
+    Object.entries(edit).some(
+      ([field, value]) => value !== marksByStudentId.get(studentId)?.[field],
+    ),
   );
 }
 

@@ -11,9 +11,11 @@ export function useMarkAllPresent({ registerId, marks, editMarks }) {
   const clearReplacedMarks = () => setLastReplacement(null);
 
   function markAllPresent() {
-    const exceptions = marks.filter(({ status }) => status && status !== "present");
+    const changedMarks = marks.filter(({ status }) => status !== "present");
+    const exceptions = changedMarks.filter(({ status }) => status !== null);
     setLastReplacement({ registerId, marks: [...replacedMarks, ...exceptions] });
-    editMarks([...marksByStudentId.keys()], { status: "present" });
+    const studentIds = changedMarks.map((mark) => mark.student_id);
+    editMarks(studentIds, { status: "present" });
   }
 
   function restoreReplacedMarks() {

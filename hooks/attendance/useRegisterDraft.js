@@ -19,10 +19,11 @@ export function useRegisterDraft(registerKey, title) {
       const edits = { ...drafts.get(registerId)?.edits };
       for (const studentId of studentIds) edits[studentId] = { ...edits[studentId], ...change };
 
-      // Over a queued save, even an edit that matches the server is a decision to keep.
-      const isQueued = registerId in outbox.store.getState();
+      const queuedItem = outbox.store.getState()[registerId];
       const register = cache.queryClient.getQueryData(getRegisterQuery(registerKey).queryKey);
-      const isDraftNeeded = isQueued || !register || hasChangedMarks(register, edits);
+      const savedMarks = queuedItem?.payload.marks ?? register?.marks ?? [];
+      // In a conflict, an edit that changes nothing records that the teacher chose her own mark.
+      const isDraftNeeded = queuedItem?.state === "conflict" || hasChangedMarks(savedMarks, edits);
       autosaveDraft(
         drafts,
         registerId,

@@ -273,6 +273,22 @@ describe("offline", () => {
     expectTexts("1 late", /^Saved today/);
   });
 
+  it("still asks about another device's absence after Mark all present", async () => {
+    const app = await startOfflineOnMonday();
+    await takeRegister();
+    await app.teacher.send("PUT", "/attendance", app.buildRegister(["absent", "absent"]));
+    await app.setOnline(true);
+    await press("Mark all present");
+    expect(getControl("Other device: absent, Amir Haddad")).toBeOnTheScreen();
+  });
+
+  it("keeps a register waiting when a mark is pressed that it already has", async () => {
+    await startOfflineOnMonday();
+    await takeRegister();
+    await press("Absent, Bea Ortega");
+    expectTexts("Waiting to send");
+  });
+
   it("names the colleague whose marks conflict, and when they saved", async () => {
     const app = await startOfflineOnMonday();
     await takeRegister();

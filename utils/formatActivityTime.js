@@ -1,7 +1,5 @@
+import { END_OF_DAY } from "@/rules/activities";
 import { formatDate, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
-
-/** The stored end time of an activity that was given an end date only. */
-export const END_OF_DAY_TIME = "23:59";
 
 /** "13:10", "17:30–19:00", or with the end's date when it is another day. */
 export function formatActivityTime({ starts_at: startsAt, ends_at: endsAt }, utcOffsets) {
@@ -10,7 +8,7 @@ export function formatActivityTime({ starts_at: startsAt, ends_at: endsAt }, utc
 
   const endDate = toSchoolDate(utcOffsets, endsAt);
   const endTime = toSchoolTime(utcOffsets, endsAt);
-  const hasEndTime = endTime !== END_OF_DAY_TIME;
+  const hasEndTime = endTime !== END_OF_DAY;
   if (endDate === toSchoolDate(utcOffsets, startsAt))
     return hasEndTime ? `${startTime}–${endTime}` : startTime;
   const range = `${startTime} to ${formatDate(endDate, "ddd D MMM")}`;

@@ -11,10 +11,14 @@ import { useIsOffline } from "@/hooks/useIsOffline";
 import { useOpenClassTab } from "@/hooks/useOpenClassTab";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
-import { activitySchema, isUpcoming, MAX_ACTIVITY_PHOTO_COUNT } from "@/rules/activities";
+import {
+  activitySchema,
+  END_OF_DAY,
+  isUpcoming,
+  MAX_ACTIVITY_PHOTO_COUNT,
+} from "@/rules/activities";
 import { toInstant, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
 import { createFromDraft } from "@/services/createFromDraft";
-import { END_OF_DAY_TIME } from "@/utils/formatActivityTime";
 
 function getInitialValues(activity, classId, { now, utcOffsets }) {
   const {
@@ -36,7 +40,7 @@ function getInitialValues(activity, classId, { now, utcOffsets }) {
     start_time: toSchoolTime(utcOffsets, startsAt),
     is_start_time_default: !activity,
     end_date: endsAt && toSchoolDate(utcOffsets, endsAt),
-    end_time: endTime === END_OF_DAY_TIME ? null : endTime,
+    end_time: endTime === END_OF_DAY ? null : endTime,
     photos: photoKeys.map((photoKey) => ({ photoKey })),
   };
 }
@@ -48,11 +52,7 @@ function toActivityInput(values, utcOffsets) {
     ...values,
     starts_at: values.start_time && toInstant(utcOffsets, values.start_date, values.start_time),
     ends_at: hasEnd
-      ? toInstant(
-          utcOffsets,
-          values.end_date ?? values.start_date,
-          values.end_time ?? END_OF_DAY_TIME,
-        )
+      ? toInstant(utcOffsets, values.end_date ?? values.start_date, values.end_time ?? END_OF_DAY)
       : null,
   };
 }

@@ -28,9 +28,8 @@ function describeIdleClass(assignedClass, calendar, today) {
 }
 
 /** The status that work still on this device gives a class, most urgent first, or null. */
-function getLocalStatus({ refusedItem, unsavedChange, queuedToday }) {
+function getLocalStatus({ refusedItem, queuedToday }) {
   if (refusedItem) return "not_saved";
-  if (unsavedChange) return "changed";
   return queuedToday.length > 0 ? "waiting" : null;
 }
 
@@ -81,7 +80,8 @@ export function summarizeClassDay({
   const summary = {
     id: assignedClass.id,
     label: assignedClass.label,
-    status: getLocalStatus({ refusedItem, unsavedChange, queuedToday }) ?? progress,
+    status: getLocalStatus({ refusedItem, queuedToday }) ?? progress,
+    hasUnsavedChanges: Boolean(unsavedChange),
     isDue: progress === "not_taken" || progress === "partial",
     isInProgress: Boolean(period) && period.starts <= time && time < period.ends,
     startsAt: period?.starts ?? "00:00",

@@ -12,7 +12,6 @@ const STATUS_BADGES = {
   partial: { label: "Partial", tone: "warning", icon: "contrast" },
   not_taken: { label: "Not taken", tone: "danger", icon: "ellipse-outline" },
   waiting: { label: "Waiting", tone: "warning", icon: "time-outline" },
-  changed: { label: "Changes not saved", tone: "warning", icon: "alert-circle" },
   not_saved: { label: "Not saved", tone: "danger", icon: "alert-circle" },
 };
 
@@ -33,7 +32,7 @@ export function TodayClassesCard({ classDays, nextClassDay, onOpenRegister }) {
   return (
     <Card title="Today's classes">
       <RowGroup>
-        {listedDays.map(({ id, label, title, detail, status, registerKey }) => (
+        {listedDays.map(({ id, label, title, detail, status, hasUnsavedChanges, registerKey }) => (
           <ListRow
             key={id}
             leading={<Avatar classLabel={label} />}
@@ -42,7 +41,13 @@ export function TodayClassesCard({ classDays, nextClassDay, onOpenRegister }) {
             subtitle={detail}
             badge={status && <Badge {...STATUS_BADGES[status]} />}
             onPress={() => onOpenRegister(registerKey)}
-          />
+          >
+            {hasUnsavedChanges && (
+              <AppText variant="caption" color="danger">
+                Changes not saved
+              </AppText>
+            )}
+          </ListRow>
         ))}
       </RowGroup>
       {nextClassDay && (

@@ -38,6 +38,11 @@ const BROWSER_GLOBAL_RESTRICTIONS = [
   "fetch",
   "XMLHttpRequest",
   "WebSocket",
+  // Browser globals that would hide a forgotten import.
+  "Image",
+  "Screen",
+  "StyleSheet",
+  "Text",
 ].map((name) => ({ name, message: "It is missing or differs on a phone. Use services/device." }));
 
 const BROWSER_SYNTAX_RESTRICTIONS = [

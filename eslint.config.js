@@ -22,7 +22,7 @@ const PHONE_IMPORT_RESTRICTIONS = [
 const FILES_WITH_BROWSER_CODE = [
   "config/apiUrl.js",
   "services/device/**",
-  "components/form/{PickerTrigger,TextBox}.jsx",
+  "components/form/{CredentialsForm,PickerTrigger,TextBox}.jsx",
   "hooks/auth/useSetPasswordForm.js",
 ];
 

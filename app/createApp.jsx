@@ -6,7 +6,6 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 import { SignedInNavigator } from "@/app/navigation/SignedInNavigator";
 import { SignedOutNavigator } from "@/app/navigation/SignedOutNavigator";
-import { DialogProvider } from "@/components/dialog/DialogProvider";
 import { ICON_FONT } from "@/components/Icon";
 import { ToastHost } from "@/components/ToastHost";
 import { FONT_FILES } from "@/constants/typography";
@@ -32,10 +31,8 @@ function AppContent() {
   if (!session) return <SignedOutNavigator />;
   return (
     <SessionProvider session={session}>
-      <DialogProvider>
-        <SignedInNavigator />
-        <ToastHost />
-      </DialogProvider>
+      <SignedInNavigator />
+      <ToastHost />
     </SessionProvider>
   );
 }

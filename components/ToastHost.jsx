@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { TONE_ICONS } from "@/components/Notice";
 import { Touchable } from "@/components/Touchable";
-import { CARD_RADIUS } from "@/constants/layout";
+import { CARD_RADIUS, HEADER_HEIGHT } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 
 const CONFIRMATION_DURATION_MS = 2000;
@@ -39,17 +39,18 @@ function Banner({ isVisible, text1, text2, props, onPress }) {
         style={[
           styles.banner,
           {
-            backgroundColor: palette.card,
-            borderColor: palette[props.tone],
+            backgroundColor: palette.ink,
             boxShadow: `0 4px 20px ${palette.shadow}`,
           },
         ]}
       >
-        <Icon name={props.icon} color={props.tone} />
+        <Icon name={props.icon} color={`${props.tone}Tint`} />
         <View style={styles.text}>
-          <AppText variant="strong">{text1}</AppText>
+          <AppText variant="strong" color="paper">
+            {text1}
+          </AppText>
           {Boolean(text2) && (
-            <AppText variant="caption" color="muted" numberOfLines={2}>
+            <AppText variant="caption" color="paper" numberOfLines={2}>
               {text2}
             </AppText>
           )}
@@ -62,7 +63,13 @@ function Banner({ isVisible, text1, text2, props, onPress }) {
 const TOAST_TYPES = { banner: (toast) => <Banner {...toast} /> };
 
 export function ToastHost() {
-  return <Toast config={TOAST_TYPES} type="banner" topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast
+      config={TOAST_TYPES}
+      type="banner"
+      topOffset={useSafeAreaInsets().top + HEADER_HEIGHT + 8}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -74,7 +81,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 16,
     paddingVertical: 10,
-    borderWidth: 1,
     borderRadius: CARD_RADIUS,
   },
   text: { flexShrink: 1 },

@@ -2,11 +2,11 @@ import { SignInScreen } from "@/app/auth/SignInScreen";
 import { PUBLIC_SCREENS } from "@/app/navigation/publicScreens";
 import { StackContainer } from "@/app/navigation/StackContainer";
 
-const SCREENS = [
+export const SIGNED_OUT_SCREENS = [
   { name: "SignIn", title: "Sign in", link: "", component: SignInScreen },
   ...PUBLIC_SCREENS,
 ];
 
 export function SignedOutNavigator() {
-  return <StackContainer screens={SCREENS} />;
+  return <StackContainer screens={SIGNED_OUT_SCREENS} />;
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { CredentialsForm } from "@/components/form/CredentialsForm";
 import { Logo } from "@/components/Logo";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -32,7 +33,7 @@ export function BrandedPage({ title, footer, children }) {
           <AppText variant="brand" color="onViolet" maxFontSizeMultiplier={1.2}>
             Chalkpost
           </AppText>
-          <AppText color="onVioletMuted" isCentered>
+          <AppText color="onVioletMuted" isCentered maxFontSizeMultiplier={1.2}>
             From your classroom to every home
           </AppText>
         </View>
@@ -53,10 +54,16 @@ export function BrandedPage({ title, footer, children }) {
         )}
         <View style={[styles.body, isWide && styles.half, { paddingBottom: insets.bottom + 16 }]}>
           <Card style={styles.card}>
-            <AppText variant="title" color="plum" role="heading" aria-level={1}>
+            <AppText
+              variant="title"
+              color="plum"
+              role="heading"
+              aria-level={1}
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </AppText>
-            {children}
+            <CredentialsForm>{children}</CredentialsForm>
           </Card>
           {footer}
         </View>

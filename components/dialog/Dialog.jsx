@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+import { createContext, useContext, useEffect, useState } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
@@ -6,11 +7,20 @@ import { CARD_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useIsWide } from "@/hooks/useIsWide";
 
+const BackdropLockContext = createContext(null);
+
+/** While `isLocked`, a press on the backdrop closes the keyboard and leaves the dialog open. */
+export function useBackdropLock(isLocked) {
+  const setIsBackdropLocked = useContext(BackdropLockContext);
+  useEffect(() => setIsBackdropLocked(isLocked), [setIsBackdropLocked, isLocked]);
+}
+
 /** A bottom sheet on a phone and a centred card in the wide layout. */
 export function Dialog({ title, renderContent, isVisible, onClose, onDismiss }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [isBackdropLocked, setIsBackdropLocked] = useState(false);
   const cancel = () => onClose(undefined);
 
   return (
@@ -37,7 +47,7 @@ export function Dialog({ title, renderContent, isVisible, onClose, onDismiss }) 
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={cancel}
+          onResponderRelease={isBackdropLocked ? Keyboard.dismiss : cancel}
         />
         <View
           onAccessibilityEscape={cancel}
@@ -48,12 +58,20 @@ export function Dialog({ title, renderContent, isVisible, onClose, onDismiss }) 
           ]}
         >
           <View style={styles.header}>
-            <AppText variant="headline" color="plum" role="heading" aria-level={2}>
+            <AppText
+              variant="headline"
+              color="plum"
+              role="heading"
+              aria-level={2}
+              maxFontSizeMultiplier={1.6}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" color="muted" onPress={cancel} />
           </View>
-          {renderContent(onClose)}
+          <BackdropLockContext value={setIsBackdropLocked}>
+            {renderContent(onClose)}
+          </BackdropLockContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,23 +1,27 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { Dialog } from "@/components/dialog/Dialog";
 import { DialogContext } from "@/contexts/DialogContext";
+import { captureKeyboardFocus } from "@/services/device/keyboardFocus";
 
 /** Hosts the app's only Modal, because iOS shows one at a time. Further dialogs wait in a queue. */
-export function DialogProvider({ children }) {
+export function DialogProvider({ navigationRef, children }) {
   const [queue, setQueue] = useState([]);
   const [closing, setClosing] = useState(null);
   const nextIdRef = useRef(0);
   const [dialog] = queue;
 
   const showDialog = useCallback(
-    (options) =>
-      new Promise((resolve) => {
-        if (Keyboard.isVisible()) Keyboard.dismiss();
-        const request = { ...options, id: nextIdRef.current++, resolve };
+    (options) => {
+      const restoreFocus = captureKeyboardFocus();
+      const routeKey = navigationRef.getCurrentRoute().key;
+      if (Keyboard.isVisible()) Keyboard.dismiss();
+      return new Promise((resolve) => {
+        const request = { ...options, id: nextIdRef.current++, routeKey, resolve };
         setQueue((requests) => [...requests, request]);
-      }),
-    [],
+      }).finally(restoreFocus);
+    },
+    [navigationRef],
   );
 
   function settleDialog(result) {
@@ -31,6 +35,12 @@ export function DialogProvider({ children }) {
     if (Platform.OS === "ios") setClosing((current) => current ?? { result });
     else settleDialog(result);
   }
+
+  // The browser's Back button or a link can change the screen under a dialog.
+  const handleNavigation = useEffectEvent(() => {
+    if (dialog && dialog.routeKey !== navigationRef.getCurrentRoute().key) closeDialog(undefined);
+  });
+  useEffect(() => navigationRef.addListener("state", handleNavigation), [navigationRef]);
 
   return (
     <DialogContext value={showDialog}>

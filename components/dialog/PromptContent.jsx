@@ -1,5 +1,7 @@
+import { useFormState } from "react-hook-form";
 import * as v from "valibot";
 import { ConfirmContent } from "@/components/dialog/ConfirmContent";
+import { useBackdropLock } from "@/components/dialog/Dialog";
 import { FormField } from "@/components/form/FormField";
 import { useApiForm } from "@/hooks/useApiForm";
 
@@ -17,6 +19,9 @@ export function PromptContent({
     defaultValues: { text: initialText },
     onSubmit: ({ text }) => onClose(text),
   });
+  const { isDirty } = useFormState({ control: form.control });
+  useBackdropLock(isDirty);
+
   return (
     <ConfirmContent {...confirmProps} onClose={onClose} onConfirm={form.submit}>
       <FormField

@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { HiddenUsername } from "@/components/form/CredentialsForm";
 import { TextField } from "@/components/form/TextField";
 import { IconButton } from "@/components/IconButton";
 import { MIN_PASSWORD_LENGTH } from "@/rules/accounts";
 
-export function PasswordField({ isNew = false, ...fieldProps }) {
+/** `hasUsernameField` says that the form already names the account. */
+export function PasswordField({ isNew = false, hasUsernameField = !isNew, ...fieldProps }) {
   const [isShown, setIsShown] = useState(false);
   return (
     <TextField
@@ -13,6 +15,7 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
       autoCorrect={false}
       autoComplete={isNew ? "new-password" : "current-password"}
       hint={isNew && `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`}
+      leading={!hasUsernameField && <HiddenUsername />}
       trailing={
         <IconButton
           icon={isShown ? "eye-off-outline" : "eye-outline"}

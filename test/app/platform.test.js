@@ -120,7 +120,9 @@ describe("keyboard", () => {
 });
 
 it("queues a dialog that opens while another closes, and gives each its own answer", async () => {
-  const { result } = renderHook(useDialogs, { wrapper: DialogProvider });
+  const navigationRef = { getCurrentRoute: () => ({ key: "Home" }), addListener: jest.fn() };
+  const wrapper = (props) => <DialogProvider navigationRef={navigationRef} {...props} />;
+  const { result } = renderHook(useDialogs, { wrapper });
   const answers = [];
   const openDialog = (title) =>
     runAndFlush(() => {

@@ -26,10 +26,7 @@ export const test = baseTest.extend({
     const messages = [];
     context.on(
       "console",
-      (message) =>
-        NETWORK_MESSAGE.test(message.text()) ||
-        message.type() === "verbose" ||
-        messages.push(message.text()),
+      (message) => NETWORK_MESSAGE.test(message.text()) || messages.push(message.text()),
     );
     context.on("weberror", (webError) => messages.push(webError.error().stack));
     await provide(context);

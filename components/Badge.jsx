@@ -4,12 +4,12 @@ import { Icon } from "@/components/Icon";
 import { usePalette } from "@/contexts/PaletteContext";
 
 /** `tone` is "success", "danger", "warning", "info" or "muted". */
-export function Badge({ label, icon, tone = "muted" }) {
+export function Badge({ label, icon, tone = "muted", style }) {
   const palette = usePalette();
   return (
-    <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
+    <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }, style]}>
       {Boolean(icon) && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="badge" color={tone}>
+      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </View>
@@ -21,7 +21,7 @@ export function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.count, { backgroundColor: palette.apricot }, style]}>
-      <AppText variant="badge" color="onApricot" maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color="onApricot" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {count > 99 ? "99+" : count}
       </AppText>
     </View>

@@ -8,9 +8,9 @@ import { usePalette } from "@/contexts/PaletteContext";
 const VARIANTS = {
   primary: { background: "apricot", border: "apricot", content: "onApricot" },
   secondary: { background: "card", border: "link", content: "link" },
-  danger: { background: "dangerTint", border: "dangerTint", content: "danger" },
+  danger: { background: "dangerTint", border: "danger", content: "danger" },
   text: { content: "link" },
-  disabled: { background: "field", border: "field", content: "muted" },
+  disabled: { background: "field", border: "outline", content: "muted" },
 };
 
 export function Button({
@@ -46,7 +46,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <AppText variant={isCompact ? "label" : "button"} color={content} isCentered>
+      <AppText
+        variant={isCompact ? "label" : "button"}
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -58,6 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
+    maxWidth: "100%",
     gap: 8,
     paddingVertical: 8,
     borderRadius: CONTROL_RADIUS,

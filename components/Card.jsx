@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
+import { Row } from "@/components/layout/Row";
 import { Touchable } from "@/components/Touchable";
 import { CARD_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -22,12 +23,12 @@ export function Card({ title, action, onPress, style, children }) {
   return (
     <View style={cardStyle}>
       {Boolean(title) && (
-        <View style={styles.header}>
+        <Row isSpread>
           <AppText variant="heading" color="plum" role="heading" aria-level={2}>
             {title}
           </AppText>
-          <View style={styles.action}>{action}</View>
-        </View>
+          {Boolean(action) && <View style={styles.action}>{action}</View>}
+        </Row>
       )}
       {children}
     </View>
@@ -36,6 +37,5 @@ export function Card({ title, action, onPress, style, children }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: CARD_RADIUS, padding: 16, gap: 12 },
-  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
   action: { marginVertical: -10 },
 });

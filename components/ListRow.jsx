@@ -1,7 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
+
+const MIN_TEXT_WIDTH = 130;
 
 /**
  * `badge` sits beside the text and drops below it when space is short. `trailing` always ends the row;
@@ -12,20 +14,24 @@ export function ListRow({
   title,
   titleVariant = "strong",
   subtitle,
+  numberOfLines,
   badge,
   trailing,
   onPress,
   children,
   ...touchableProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.main}>
-        <View style={styles.text}>
-          <AppText variant={titleVariant}>{title}</AppText>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant={titleVariant} numberOfLines={numberOfLines}>
+            {title}
+          </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="muted">
+            <AppText variant="caption" color="muted" numberOfLines={numberOfLines}>
               {subtitle}
             </AppText>
           )}
@@ -58,6 +64,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });

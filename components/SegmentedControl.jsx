@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
+import { PairedRow } from "@/components/layout/PairedRow";
 import { Touchable } from "@/components/Touchable";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -8,10 +9,14 @@ import { usePalette } from "@/contexts/PaletteContext";
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const palette = usePalette();
   return (
-    <View
+    <PairedRow
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.field }, style]}
+      style={[
+        styles.track,
+        { backgroundColor: palette.field, borderColor: palette.outline },
+        style,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -24,7 +29,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={[
               styles.segment,
               { borderColor: palette.field },
-              isSelected && { backgroundColor: palette.card },
+              isSelected && { backgroundColor: palette.raised },
             ]}
           >
             <AppText
@@ -38,12 +43,12 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
           </Touchable>
         );
       })}
-    </View>
+    </PairedRow>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: CONTROL_RADIUS },
+  track: { borderWidth: 1, borderRadius: CONTROL_RADIUS + 1 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

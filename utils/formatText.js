@@ -7,19 +7,34 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 }
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+const FIRST_LETTER = /[A-Za-z\u00C0-\u1FFF]/;
+const LEFT_TO_RIGHT_MARK = "\u200E";
+const NO_BREAK_SPACE = "\u00A0";
+
+export function isRightToLeft(text) {
+  return RIGHT_TO_LEFT_LETTER.test(text.match(FIRST_LETTER)?.[0] ?? "");
+}
 
 // Without isolation, an Arabic or Hebrew name pulls the digits that follow it out of order.
 function isolateDirection(text) {
   return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
 }
 
+/** One left-to-right line, in which a count never wraps away from its noun. */
 export function joinDetails(...details) {
-  return details.filter(Boolean).map(isolateDirection).join(" · ");
+  const line = details
+    .filter(Boolean)
+    .map(isolateDirection)
+    .join(" · ")
+    .replace(/(· \d+) (?=[a-z])/g, `$1${NO_BREAK_SPACE}`);
+  return isRightToLeft(line) ? LEFT_TO_RIGHT_MARK + line : line;
 }
 
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  // Two Arabic initials would join and read as a word.
+  const outerWords =
+    words.length > 1 && !isRightToLeft(name) ? [words[0], words[words.length - 1]] : [words[0]];
   return outerWords
     .map((word) => [...word][0])
     .join("")

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
-import { CONTROL_RADIUS } from "@/constants/layout";
+import { CONTROL_RADIUS, LONG_NAME_LENGTH } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { ATTENDANCE_STATUSES } from "@/rules/attendance";
 import { capitalize } from "@/utils/formatText";
@@ -12,6 +12,12 @@ import { capitalize } from "@/utils/formatText";
 const NARROW_WINDOW_WIDTH = 360;
 const MIN_STUDENT_WIDTH = 108;
 const NARROW_MIN_STUDENT_WIDTH = 80;
+const LONG_NAME_MIN_STUDENT_WIDTH = 200;
+
+function getMinStudentWidth(fullName, isNarrow) {
+  if (fullName.length > LONG_NAME_LENGTH) return LONG_NAME_MIN_STUDENT_WIDTH;
+  return isNarrow ? NARROW_MIN_STUDENT_WIDTH : MIN_STUDENT_WIDTH;
+}
 
 // Memoised on primitive props, so that a tap redraws one row.
 export const StudentMarkRow = memo(function MarkRow({
@@ -27,7 +33,7 @@ export const StudentMarkRow = memo(function MarkRow({
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const minStudentWidth = (isNarrow ? NARROW_MIN_STUDENT_WIDTH : MIN_STUDENT_WIDTH) * fontScale;
+  const minStudentWidth = getMinStudentWidth(fullName, isNarrow) * fontScale;
   const suggestsNote = !note && !isReadOnly && Boolean(status) && status !== "present";
   return (
     <View style={[styles.row, isNarrow && styles.narrowRow]}>
@@ -96,13 +102,19 @@ const styles = StyleSheet.create({
   student: {
     flexDirection: "row",
     alignItems: "center",
-    flexGrow: 1,
+    // Takes the spare width, so the toggles stretch only on a line of their own.
+    flexGrow: 100,
     flexShrink: 1,
     gap: 4,
   },
   rollNo: { minWidth: 18, flexShrink: 0 },
   name: { flex: 1 },
   narrowName: { fontSize: 14, lineHeight: 18 },
-  toggles: { flexDirection: "row", gap: 2 },
-  toggle: { alignItems: "center", justifyContent: "center", borderRadius: CONTROL_RADIUS },
+  toggles: { flexDirection: "row", flexGrow: 1, gap: 2 },
+  toggle: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CONTROL_RADIUS,
+  },
 });

@@ -1,19 +1,24 @@
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
-import { Row } from "@/components/layout/Row";
+import { PairedRow } from "@/components/layout/PairedRow";
 import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
 import { ATTENDANCE_STATUSES } from "@/rules/attendance";
 
 export function TotalsRow({ totals }) {
   return (
-    <Row isSpread style={styles.totals}>
+    <PairedRow gap={4}>
       {ATTENDANCE_STATUSES.map((status) => (
-        <Badge key={status} tone={ATTENDANCE_TONES[status]} label={`${totals[status]} ${status}`} />
+        <Badge
+          key={status}
+          tone={ATTENDANCE_TONES[status]}
+          label={`${totals[status]} ${status}`}
+          style={styles.total}
+        />
       ))}
-    </Row>
+    </PairedRow>
   );
 }
 
 const styles = StyleSheet.create({
-  totals: { columnGap: 0, rowGap: 4 },
+  total: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 6 },
 });

@@ -7,6 +7,7 @@ import { Notice } from "@/components/Notice";
 import { Photo } from "@/components/photos/Photo";
 import { UploadProgress } from "@/components/photos/PhotoAttachment";
 import { Touchable } from "@/components/Touchable";
+import { TypedText } from "@/components/TypedText";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useOutboxActions } from "@/hooks/useOutboxActions";
 import { toSchoolTime } from "@/rules/schoolTime";
@@ -68,9 +69,7 @@ export function MessageBubble({ message, utcOffsets, isClosed }) {
       >
         <MessagePhoto message={message} />
         {Boolean(message.text) && (
-          <AppText color={isOwn ? "onViolet" : "ink"} selectable>
-            {message.text}
-          </AppText>
+          <TypedText color={isOwn ? "onViolet" : "ink"}>{message.text}</TypedText>
         )}
         <View style={styles.details}>
           <AppText variant="footnote" color={detailColor}>

@@ -30,9 +30,14 @@ export function ThreadRow({ thread, onPress }) {
       title={thread.guardian_name}
       titleVariant={unreadCount > 0 ? "bold" : "strong"}
       subtitle={describeContact(thread)}
+      numberOfLines={2}
       trailing={
         <View style={styles.status}>
-          <AppText variant="footnote" color={queuedItem?.state === "failed" ? "danger" : "muted"}>
+          <AppText
+            variant="footnote"
+            maxFontSizeMultiplier={1.3}
+            color={queuedItem?.state === "failed" ? "danger" : "muted"}
+          >
             {timeText}
           </AppText>
           <CountBadge count={unreadCount} />

@@ -29,7 +29,10 @@ export function ChipsField({ options, value, onChange, label, hint, error }) {
               }
               style={[
                 styles.chip,
-                { backgroundColor: isSelected ? palette.violet : palette.field },
+                {
+                  backgroundColor: isSelected ? palette.violet : palette.field,
+                  borderColor: isSelected ? palette.violet : palette.outline,
+                },
               ]}
             >
               {isSelected && <Icon name="checkmark" size={16} color="onViolet" />}
@@ -51,7 +54,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
+    borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
 });

@@ -38,7 +38,7 @@ function PickerField({
           onChange={onChange}
           style={[boxStyle, styles.fill]}
         >
-          <AppText color={value ? "ink" : "muted"} style={styles.fill}>
+          <AppText color={value ? "ink" : "muted"} style={styles.value}>
             {displayText}
           </AppText>
           {!hasClearButton && <Icon name={icon} size={20} color="muted" />}
@@ -88,4 +88,5 @@ export function TimeField(props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
+  value: { flex: 1, paddingVertical: 8 },
 });

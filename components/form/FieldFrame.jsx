@@ -9,10 +9,14 @@ import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 /** The style of the box that holds a field's value. */
 export function useFieldBoxStyle({ error, isFocused = false, background = "field" }) {
   const palette = usePalette();
-  const idleBorderColor = isFocused ? palette.link : palette[background];
+  const validBorderColor = isFocused ? palette.link : palette.outline;
   return [
     styles.box,
-    { backgroundColor: palette[background], borderColor: error ? palette.danger : idleBorderColor },
+    (isFocused || Boolean(error)) && styles.thickBorder,
+    {
+      backgroundColor: isFocused ? palette.card : palette[background],
+      borderColor: error ? palette.danger : validBorderColor,
+    },
   ];
 }
 
@@ -56,9 +60,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     minHeight: 48,
-    paddingHorizontal: 12,
-    borderWidth: 2,
+    paddingHorizontal: 13,
+    paddingVertical: 1,
+    borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
+  thickBorder: { paddingHorizontal: 12, paddingVertical: 0, borderWidth: 2 },
   error: { flexDirection: "row", gap: 4 },
 });

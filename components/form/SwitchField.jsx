@@ -28,7 +28,7 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }) {
         disabled={disabled}
         title={label}
         subtitle={hint}
-        trailing={track}
+        badge={track}
         onPress={() => onChange(!value)}
       />
       <Notice message={error} />

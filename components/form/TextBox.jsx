@@ -33,7 +33,12 @@ export function TextBox({
         onSubmitEditing={onSubmit && (() => onSubmit())}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: palette.ink }, inputStyle]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: palette.ink },
+          inputStyle,
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -52,4 +57,5 @@ const styles = StyleSheet.create({
     // A phone grows a multiline input with its text and draws no outline; a browser must be told.
     ...(Platform.OS === "web" && { fieldSizing: "content", outlineStyle: "none" }),
   },
+  multiline: { lineHeight: 22 },
 });

@@ -28,10 +28,10 @@ export function OfflineBanner({ message, updatedAt, style }) {
     >
       <View style={styles.content}>
         <Icon name="cloud-offline-outline" size={18} color="warning" />
-        <AppText variant="label" color="warning" style={styles.label}>
+        <AppText variant="label" color="warning" maxFontSizeMultiplier={1.3} style={styles.label}>
           Offline
         </AppText>
-        <AppText variant="caption" color="warning">
+        <AppText variant="caption" color="warning" maxFontSizeMultiplier={1.3}>
           {message ?? ageMessage}
         </AppText>
       </View>

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { CONTENT_COLUMN } from "@/constants/layout";
+import { CONTENT_COLUMN, HEADER_HEIGHT, LONG_NAME_LENGTH } from "@/constants/layout";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsWide } from "@/hooks/useIsWide";
 
@@ -28,12 +28,13 @@ export const ScreenHeader = memo(function Header({
   leading,
   actions,
 }) {
+  const nameVariant = title?.length > LONG_NAME_LENGTH ? "bold" : "headline";
   return (
     <View style={styles.header}>
       <LeadingButton type={leading} />
       <View style={styles.titles}>
         <AppText
-          variant={isTitleUserText ? "headline" : "title"}
+          variant={isTitleUserText ? nameVariant : "title"}
           role="heading"
           aria-level={1}
           maxFontSizeMultiplier={1.2}
@@ -41,7 +42,7 @@ export const ScreenHeader = memo(function Header({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         )}
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
-    minHeight: 72,
+    minHeight: HEADER_HEIGHT,
     paddingTop: 16,
     paddingBottom: 12,
   },

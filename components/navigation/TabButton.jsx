@@ -15,7 +15,10 @@ export function TabButton({ name, icon, unreadCount, isActive, onPress, style })
       onPress={onPress}
       style={[styles.tab, style]}
     >
-      <View style={[styles.icon, isActive && { backgroundColor: palette.violetHighlight }]}>
+      <View style={styles.icon}>
+        {isActive && (
+          <View style={[styles.highlight, { backgroundColor: palette.violetHighlight }]} />
+        )}
         <Icon name={isActive ? icon : `${icon}-outline`} color="onViolet" />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
@@ -28,7 +31,8 @@ export function TabButton({ name, icon, unreadCount, isActive, onPress, style })
 
 const styles = StyleSheet.create({
   tab: { alignItems: "center", gap: 2, paddingVertical: 8 },
-  icon: { width: 52, height: 30, borderRadius: 15, alignItems: "center", justifyContent: "center" },
-  badge: { position: "absolute", top: -4, left: 30 },
+  icon: { width: 44, height: 30, alignItems: "center", justifyContent: "center" },
+  highlight: { position: "absolute", top: 0, left: -4, width: 52, height: 30, borderRadius: 15 },
+  badge: { position: "absolute", top: -4, right: -3 },
   label: { fontSize: 12 },
 });

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
+import { TypedText } from "@/components/TypedText";
 
 /** The full text of an entry, activity or broadcast. */
 export function FullTextCard({ header, title, details, body, photoKeys = [], children }) {
@@ -16,7 +17,7 @@ export function FullTextCard({ header, title, details, body, photoKeys = [], chi
           {details}
         </AppText>
       </View>
-      {Boolean(body) && <AppText selectable>{body}</AppText>}
+      {Boolean(body) && <TypedText>{body}</TypedText>}
       <PhotoGrid photoKeys={photoKeys} />
       {children}
     </Card>

@@ -36,6 +36,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               variant="label"
               color={isSelected ? "ink" : "muted"}
               isCentered
+              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {option.label}

@@ -9,7 +9,6 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 const FIRST_LETTER = /[A-Za-z\u00C0-\u1FFF]/;
 const LEFT_TO_RIGHT_MARK = "\u200E";
-const NO_BREAK_SPACE = "\u00A0";
 
 export function isRightToLeft(text) {
   return RIGHT_TO_LEFT_LETTER.test(text.match(FIRST_LETTER)?.[0] ?? "");
@@ -20,13 +19,9 @@ function isolateDirection(text) {
   return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
 }
 
-/** One left-to-right line, in which a count never wraps away from its noun. */
+/** One line that reads left to right, whatever script it starts with. */
 export function joinDetails(...details) {
-  const line = details
-    .filter(Boolean)
-    .map(isolateDirection)
-    .join(" · ")
-    .replace(/(· \d+) (?=[a-z])/g, `$1${NO_BREAK_SPACE}`);
+  const line = details.filter(Boolean).map(isolateDirection).join(" · ");
   return isRightToLeft(line) ? LEFT_TO_RIGHT_MARK + line : line;
 }
 

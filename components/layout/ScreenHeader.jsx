@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     minHeight: HEADER_HEIGHT,
-    paddingTop: 16,
-    paddingBottom: 12,
+    paddingTop: 12,
+    paddingBottom: 8,
   },
   titles: { flex: 1, paddingLeft: 2 },
 });

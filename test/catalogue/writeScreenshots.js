@@ -3,7 +3,6 @@ import { mkdir } from "node:fs/promises";
 import { resolve } from "node:path";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
-import { PALETTES } from "../../constants/palette.js";
 import { getLaunchOptions } from "../acceptance/support/browser.js";
 import buildWebApp from "../acceptance/support/buildWebApp.js";
 import { CATALOGUE } from "./catalogue.js";
@@ -12,12 +11,13 @@ import { startSampleSchool } from "./startSampleSchool.js";
 
 const OUTPUT_DIRECTORY = resolve(import.meta.dirname, "../../docs/images");
 const OUTPUT_WIDTH = 2000;
-const GAP = 56;
-const CORNER_RADIUS = 48;
+const COMPOSITE_CSS = `
+  main { display: flex; width: max-content; gap: 56px; padding: 56px; background: #3A3347; }
+  img { border-radius: 48px; }`;
 
 const IMAGES = {
   "screens.png": {
-    viewport: { width: 390, height: 800 },
+    viewport: { width: 390, height: 812 },
     shots: [
       { group: CATALOGUE.classTeacher, viewName: "Home" },
       { group: CATALOGUE.classTeacher, viewName: "Attendance" },
@@ -27,7 +27,7 @@ const IMAGES = {
     ],
   },
   "office.png": {
-    viewport: { width: 1100, height: 720 },
+    viewport: { width: 1180, height: 820 },
     shots: [
       { group: CATALOGUE.admin, viewName: "Today" },
       { group: CATALOGUE.admin, viewName: "Reports" },
@@ -44,25 +44,14 @@ async function takeScreenshot(browser, school, { group, viewName, ...pageOptions
   return screenshot;
 }
 
-async function roundCorners(screenshot) {
-  const { width, height } = await sharp(screenshot).metadata();
-  const size = `width="${width}" height="${height}"`;
-  const mask = Buffer.from(`<svg ${size}><rect ${size} rx="${CORNER_RADIUS}"/></svg>`);
-  return sharp(screenshot)
-    .composite([{ input: mask, blend: "dest-in" }])
-    .toBuffer();
-}
-
-async function writeComposite(screenshots, outputPath) {
-  const background = PALETTES.dark.lilac;
-  const row = await sharp(await Promise.all(screenshots.map(roundCorners)), {
-    join: { across: screenshots.length, shim: GAP, background },
-  })
-    .flatten({ background })
-    .extend({ top: GAP, right: GAP, bottom: GAP, left: GAP, background })
-    .png()
-    .toBuffer();
-  await sharp(row).resize(OUTPUT_WIDTH).png({ palette: true, dither: 0 }).toFile(outputPath);
+async function writeComposite(browser, screenshots, outputPath) {
+  const images = screenshots.map(
+    (png) => `<img src="data:image/png;base64,${png.toString("base64")}">`,
+  );
+  const page = await browser.newPage();
+  await page.setContent(`<style>${COMPOSITE_CSS}</style><main>${images.join("")}</main>`);
+  const composite = await page.getByRole("main").screenshot();
+  await sharp(composite).resize(OUTPUT_WIDTH).png({ palette: true, dither: 0 }).toFile(outputPath);
 }
 
 async function writeImages(school) {
@@ -72,7 +61,7 @@ async function writeImages(school) {
       const screenshots = [];
       for (const shot of shots)
         screenshots.push(await takeScreenshot(browser, school, { ...shot, viewport }));
-      await writeComposite(screenshots, resolve(OUTPUT_DIRECTORY, fileName));
+      await writeComposite(browser, screenshots, resolve(OUTPUT_DIRECTORY, fileName));
       console.log(`Wrote docs/images/${fileName}`);
     }
   } finally {

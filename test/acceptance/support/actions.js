@@ -40,8 +40,10 @@ export async function signIn(page, server, user) {
 }
 
 export async function expectAccessible(page) {
+  // Injecting axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
   // Legacy mode saves opening a second page for each run. It skips cross-origin frames; the app has none.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })
     .analyze();

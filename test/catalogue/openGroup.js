@@ -8,12 +8,22 @@ import {
 } from "../acceptance/support/actions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
-const FORBIDDEN_BODY = {
-  error: { code: "forbidden", message: "You don't have access to this" },
+const SERVER_ERROR = {
+  code: "server_error",
+  message: "Something went wrong on our side. Please try again.",
 };
 
 const isDiaryRequest = (url) => url.pathname.startsWith("/diary");
 const findSpinner = (page) => page.getByRole("progressbar", { name: "Loading" });
+
+// Keeps the real response's headers, by which the app recognises its server.
+async function respondWithServerError(route) {
+  await route.fulfill({
+    response: await route.fetch(),
+    status: 500,
+    json: { error: SERVER_ERROR },
+  });
+}
 
 /** `apply` runs once, after signing in. `expectState` runs for each view. */
 const NETWORK_CONDITIONS = {
@@ -30,9 +40,8 @@ const NETWORK_CONDITIONS = {
     expectState: (page) => expect(findSpinner(page)).toBeVisible(),
   },
   failing: {
-    apply: (page) =>
-      page.route(isDiaryRequest, (route) => route.fulfill({ status: 403, json: FORBIDDEN_BODY })),
-    expectState: (page) => expect(findButton(page, "Retry")).toBeVisible(),
+    apply: (page) => page.route(isDiaryRequest, respondWithServerError),
+    expectState: (page) => expect(findText(page, SERVER_ERROR.message)).toBeVisible(),
   },
   offline: {
     apply: (page) => page.context().setOffline(true),

@@ -8,7 +8,7 @@ export const chatFrames = {
   "message.send": {
     schema: messageFrameSchema,
     async handle({ sendMessage }, connection, frame) {
-      const { client_id, id, status, thread_id, seq, created_at } = await sendMessage(
+      const { client_id, id, status, thread_id, seq, sender_id, created_at } = await sendMessage(
         connection.actor,
         frame,
       );
@@ -19,6 +19,7 @@ export const chatFrames = {
         status,
         thread_id,
         seq,
+        sender_id,
         created_at,
       });
     },

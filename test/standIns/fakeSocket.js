@@ -25,8 +25,9 @@ export function createSocketHub({ db, clock }) {
         id: frame.thread_id,
         body: frame,
       };
-      const { client_id, id, status, thread_id, seq, created_at } = storeMessage(request);
-      return { type: "message.ack", client_id, id, status, thread_id, seq, created_at };
+      const { client_id, id, status, thread_id, seq, sender_id, created_at } =
+        storeMessage(request);
+      return { type: "message.ack", client_id, id, status, thread_id, seq, sender_id, created_at };
     } catch (error) {
       if (!(error instanceof ResponseError)) throw error;
       return { type: "error", status: error.status, ...error.body, client_id: frame.client_id };

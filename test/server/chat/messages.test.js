@@ -35,7 +35,7 @@ describe("message.send", () => {
     teacherSocket.send(frame);
 
     const ack = await teacherSocket.waitForFrame("message.ack");
-    assertProperties(ack, { client_id: frame.client_id, status: "sent" });
+    assertProperties(ack, { client_id: frame.client_id, status: "sent", sender_id: teacher.id });
     const { message } = await parentSocket.waitForFrame("message.new");
     assert.deepEqual(message, {
       id: ack.id,

@@ -1,6 +1,8 @@
-// Writes that are meant to commit on their own: an import's progress, and the read mark of a shown chat.
+// Writes that are meant to commit on their own: an import's progress, and the end of a session
+// whose refresh is refused.
 const INDEPENDENT_WRITES = {
   "POST /admin/imports/:id/apply": "imports",
+  "POST /auth/refresh": "sessions",
 };
 
 export function omitIndependentWrites(label, changedTables) {

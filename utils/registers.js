@@ -33,11 +33,14 @@ export function buildBlankRegister(roster, date) {
   return { saved_at: null, marks };
 }
 
-/** The server's marks, under a queued save, under `edits` (`{ [studentId]: { status?, note? } }`). */
-export function overlayMarks(register, queuedItem, edits = {}) {
-  return applyMarks(register.marks, queuedItem?.payload.marks ?? []).map((mark) =>
-    edits[mark.student_id] ? { ...mark, ...edits[mark.student_id] } : mark,
-  );
+/** `marks` under `edits`, which is `{ [studentId]: { status?, note? } }`. */
+export function applyEdits(marks, edits = {}) {
+  return marks.map((mark) => ({ ...mark, ...edits[mark.student_id] }));
+}
+
+/** The server's marks, under those of a queued save. */
+export function getSavedMarks(register, queuedItem) {
+  return applyMarks(register.marks, queuedItem?.payload.marks ?? []);
 }
 
 export function hasChangedMarks(marks, edits) {

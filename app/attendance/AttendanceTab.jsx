@@ -4,6 +4,7 @@ import { RegisterFooter } from "@/components/attendance/RegisterFooter";
 import { RegisterNotices } from "@/components/attendance/RegisterNotices";
 import { RegisterSelector } from "@/components/attendance/RegisterSelector";
 import { StudentMarkRow } from "@/components/attendance/StudentMarkRow";
+import { UndoEditsButton } from "@/components/attendance/UndoEditsButton";
 import { Button } from "@/components/Button";
 import { ClassScope } from "@/components/layout/ClassScope";
 import { Screen } from "@/components/layout/Screen";
@@ -16,33 +17,30 @@ import { useRegisterSelection } from "@/hooks/attendance/useRegisterSelection";
 
 function RegisterScreen({ assignedClass, selection, screenProps }) {
   const register = useRegister(assignedClass, selection);
-  const { query, marks, readOnlyReason, hasEdits, editMarks, editNote } = register;
-  const isEditable = marks.length > 0 && !readOnlyReason;
+  const { id: registerId, query, savedMarks, readOnlyReason, editMarks, editNote } = register;
+  const isEditable = savedMarks.length > 0 && !readOnlyReason;
   const renderMark = useCallback(
     (mark) => (
       <StudentMarkRow
-        studentId={mark.student_id}
-        rollNo={mark.roll_no}
-        fullName={mark.full_name}
-        status={mark.status}
-        note={mark.note}
+        registerId={registerId}
+        savedMark={mark}
         isReadOnly={!isEditable}
         onEditMarks={editMarks}
         onEditNote={editNote}
       />
     ),
-    [isEditable, editMarks, editNote],
+    [registerId, isEditable, editMarks, editNote],
   );
 
   return (
     <Screen
       {...screenProps}
       offlineMessage="Registers will send when you reconnect"
-      footer={marks.length > 0 && <RegisterFooter register={register} />}
+      footer={savedMarks.length > 0 && <RegisterFooter register={register} />}
     >
       <QueryList
         query={query}
-        items={marks}
+        items={savedMarks}
         getKey={(mark) => mark.student_id}
         isGrouped
         bottomPadding={8}
@@ -62,14 +60,7 @@ function RegisterScreen({ assignedClass, selection, screenProps }) {
         }
         footer={
           <>
-            {isEditable && hasEdits && (
-              <Button
-                label="Undo unsaved changes"
-                variant="text"
-                isCompact
-                onPress={register.discardEdits}
-              />
-            )}
+            {isEditable && <UndoEditsButton register={register} />}
             <ClassReportLink assignedClass={assignedClass} />
           </>
         }

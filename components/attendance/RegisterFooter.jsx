@@ -2,6 +2,7 @@ import { RegisterStatusLine } from "@/components/attendance/RegisterStatusLine";
 import { TotalsRow } from "@/components/attendance/TotalsRow";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { useEditedRegister } from "@/hooks/attendance/useUnsavedMarks";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { countTotals } from "@/rules/attendance";
@@ -30,17 +31,18 @@ function getSaveButtonProps(
 export function RegisterFooter({ register }) {
   const isOffline = useIsOffline();
   const schoolTime = useSchoolTime();
-  const { marks, readOnlyReason, save } = register;
+  const editedRegister = useEditedRegister(register);
+  const { marks, readOnlyReason, save } = editedRegister;
   return (
     <>
-      {!readOnlyReason && <RegisterStatusLine register={register} />}
+      {!readOnlyReason && <RegisterStatusLine register={editedRegister} />}
       <TotalsRow totals={countTotals(marks)} />
       <Notice message={save.errorMessage} />
       {!readOnlyReason && (
         <Button
           isBusy={save.isPending}
           onPress={save.run}
-          {...getSaveButtonProps(register, isOffline, schoolTime)}
+          {...getSaveButtonProps(editedRegister, isOffline, schoolTime)}
         />
       )}
     </>

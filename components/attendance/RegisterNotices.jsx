@@ -1,12 +1,13 @@
 import { ConflictCard } from "@/components/attendance/ConflictCard";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { useEditedRegister } from "@/hooks/attendance/useUnsavedMarks";
 
 const CONFLICT_MESSAGE =
   "This register was changed while yours was waiting. Choose the right marks, then save.";
 
 export function RegisterNotices({ register }) {
-  const { queuedItem, readOnlyReason, hasEdits, openConflicts } = register;
+  const { queuedItem, readOnlyReason, hasEdits, openConflicts } = useEditedRegister(register);
   return (
     <>
       {queuedItem && queuedItem.state !== "waiting" && (

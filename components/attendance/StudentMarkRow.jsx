@@ -1,10 +1,10 @@
-import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { ATTENDANCE_TONES } from "@/constants/attendanceTones";
 import { CONTROL_RADIUS, LONG_NAME_LENGTH } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useEditedMark } from "@/hooks/attendance/useUnsavedMarks";
 import { ATTENDANCE_STATUSES } from "@/rules/attendance";
 import { capitalize } from "@/utils/formatText";
 
@@ -19,17 +19,14 @@ function getMinStudentWidth(fullName, isNarrow) {
   return isNarrow ? NARROW_MIN_STUDENT_WIDTH : MIN_STUDENT_WIDTH;
 }
 
-// Memoised on primitive props, so that a tap redraws one row.
-export const StudentMarkRow = memo(function MarkRow({
-  studentId,
-  rollNo,
-  fullName,
-  status,
-  note,
-  isReadOnly,
-  onEditMarks,
-  onEditNote,
-}) {
+export function StudentMarkRow({ registerId, savedMark, isReadOnly, onEditMarks, onEditNote }) {
+  const {
+    student_id: studentId,
+    roll_no: rollNo,
+    full_name: fullName,
+    status,
+    note,
+  } = useEditedMark(registerId, savedMark);
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < NARROW_WINDOW_WIDTH;
@@ -87,7 +84,7 @@ export const StudentMarkRow = memo(function MarkRow({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

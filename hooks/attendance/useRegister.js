@@ -12,11 +12,12 @@ import { formatDate } from "@/rules/schoolTime";
 import { getRegisterQuery, getRosterQuery } from "@/services/cache/queries";
 import { joinDetails } from "@/utils/formatText";
 import {
+  applyEdits,
   buildBlankRegister,
   createRegisterKey,
   DAY_MODE,
   getRegisterId,
-  overlayMarks,
+  getSavedMarks,
 } from "@/utils/registers";
 
 function getReadOnlyReason({ date, today, mode }) {
@@ -56,12 +57,14 @@ export function useRegister(assignedClass, selection) {
   );
 
   const query = useRegisterQuery(registerKey, today);
-  const { draft, editMarks, editNote } = useRegisterDraft(registerKey, title);
+  const { editMarks, editNote } = useRegisterDraft(registerKey, title);
   const [queuedItem] = useOutboxItems((item) => item.id === registerId);
-  const marks = query.data ? overlayMarks(query.data, queuedItem, draft?.edits) : [];
-
-  const { replacedMarks, markAllPresent, restoreReplacedMarks, clearReplacedMarks } =
-    useMarkAllPresent({ registerId, marks, editMarks });
+  const savedMarks = query.data ? getSavedMarks(query.data, queuedItem) : [];
+  const { clearReplacedMarks, ...markAllActions } = useMarkAllPresent({
+    registerId,
+    editMarks,
+    getMarks: () => applyEdits(savedMarks, drafts.get(registerId)?.edits),
+  });
 
   function discardEdits() {
     clearReplacedMarks();
@@ -75,21 +78,16 @@ export function useRegister(assignedClass, selection) {
   });
 
   return {
+    id: registerId,
     query,
-    marks,
+    savedMarks,
     queuedItem,
-    hasEdits: Boolean(draft),
     // Today's saved registers are fetched ahead, so only an earlier one can be missing from the cache.
-    mayBeTakenAlready: query.hasLoadFailed && date < today && marks.length > 0 && !queuedItem,
+    mayBeTakenAlready: query.hasLoadFailed && date < today && savedMarks.length > 0 && !queuedItem,
     readOnlyReason: getReadOnlyReason(selection),
-    openConflicts: (queuedItem?.payload.conflicts ?? []).filter(
-      ({ local }) => !draft?.edits[local.student_id]?.status,
-    ),
     editMarks,
     editNote,
-    replacedMarks,
-    markAllPresent,
-    restoreReplacedMarks,
+    ...markAllActions,
     discardEdits,
     discardQueuedItem: () => discardItem(queuedItem),
     save,

@@ -2,13 +2,13 @@ import { selectionAsync } from "expo-haptics";
 import { useCallback } from "react";
 import { useSession } from "@/contexts/SessionContext";
 import { useDialogs } from "@/hooks/useDialogs";
-import { autosaveDraft, useDraft } from "@/hooks/useStoredRecords";
+import { autosaveDraft } from "@/hooks/useStoredRecords";
 import { MAX_NOTE_LENGTH, noteSchema } from "@/rules/attendance";
 import { getRegisterQuery } from "@/services/cache/queries";
 import { ignoreError } from "@/services/errors";
 import { getRegisterId, hasChangedMarks } from "@/utils/registers";
 
-/** The unsaved edits to one register. `editMarks` and `editNote` keep their identity, so rows can be memoised. */
+/** Edits one register's draft. `editMarks` and `editNote` keep their identity, so rows can be memoised. */
 export function useRegisterDraft(registerKey, title) {
   const { cache, drafts, outbox } = useSession();
   const { promptText } = useDialogs();
@@ -49,5 +49,5 @@ export function useRegisterDraft(registerKey, title) {
     [promptText, editMarks],
   );
 
-  return { draft: useDraft(registerId), editMarks, editNote };
+  return { editMarks, editNote };
 }

@@ -2,7 +2,7 @@ import { ENDPOINTS } from "@/config/endpoints";
 import { mergeMarks } from "@/rules/attendanceMerge";
 import { getRegisterQuery, HOME_QUERY } from "@/services/cache/queries";
 import { isTransientError, NetworkError } from "@/services/errors";
-import { getRegisterId, overlayMarks } from "@/utils/registers";
+import { applyEdits, getRegisterId, getSavedMarks } from "@/utils/registers";
 
 const toWireMark = ({ student_id, status, note }) => ({ student_id, status, note });
 const toBase = (register) => ({
@@ -133,7 +133,7 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
         overwritingClientIds.add(clientId);
 
       const { base = toBase(latestRegister), attempt = null } = queuedItem?.payload ?? {};
-      const marks = overlayMarks(latestRegister, queuedItem, edits);
+      const marks = applyEdits(getSavedMarks(latestRegister, queuedItem), edits);
       return {
         kind: "register",
         queueKey: id,

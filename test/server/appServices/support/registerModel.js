@@ -48,7 +48,7 @@ export function createRegisterModel({ phone, teacher, registerKey }) {
     async saveOnPhone({ conflictChoice, ...edit }) {
       const register = await phone.loadRegister(registerKey);
       const queuedItem = findQueuedItem();
-      const shownMarks = registers.overlayMarks(register, queuedItem);
+      const shownMarks = registers.getSavedMarks(register, queuedItem);
       const conflicts = queuedItem?.payload.conflicts ?? [];
       assert.ok(mayConflict || conflicts.length === 0, "The phone conflicts with itself");
       // An expired sign-in clears the cache, so a saved register can open blank while offline.

@@ -82,4 +82,5 @@ CREATE TABLE audit_log (
   FOREIGN KEY (school_id, staff_id) REFERENCES staff_users (school_id, id)
 );
 CREATE INDEX ON audit_log (school_id, id);
+CREATE INDEX ON audit_log (target_id, id);
 CREATE INDEX ON audit_log (student_id) WHERE student_id IS NOT NULL;

@@ -1,6 +1,7 @@
 import { recordArchiveRead } from "../audit/recordArchiveRead.js";
 import { sql } from "../database/sql.js";
 import { ForbiddenError, NotFoundError } from "../http/errors.js";
+import { buildMessageVisibilitySql } from "./messagePolicy.js";
 import { getAssignedClassIds } from "./policy.js";
 
 function buildVisibilitySql({ role, userId, now, ...actor }) {
@@ -44,7 +45,8 @@ export async function requirePhotoAccess(db, actor, photoKey) {
     FROM activities item WHERE photo_keys @> ${[photoKey]} AND NOT deleted
     UNION ALL
     SELECT school_id, ${isVisible.thread}
-    FROM chat_threads item WHERE id IN (SELECT thread_id FROM chat_messages WHERE photo_key = ${photoKey})`);
+    FROM chat_threads item WHERE id IN (
+      SELECT thread_id FROM chat_messages m WHERE photo_key = ${photoKey} AND ${buildMessageVisibilitySql(actor)})`);
   if (items.some((item) => item.is_visible)) return;
 
   const archivedClass = actor.isAdmin && (await findArchivedClass(db, actor, photoKey));

@@ -1,4 +1,5 @@
 import { MESSAGE_PAGE_SIZE } from "@chalkpost/rules/chat.js";
+import { buildMessageVisibilitySql } from "../access/messagePolicy.js";
 import { getThreadReaderId } from "../access/policy.js";
 import { emptySql, joinSql, sql } from "../database/sql.js";
 import { toPage } from "../http/pagination.js";
@@ -22,7 +23,8 @@ export async function listMessages(db, actor, threadId, query) {
   const rows = await db.queryRows(sql`
     SELECT ${MESSAGE_COLUMNS}
     FROM chat_messages m JOIN chat_threads t ON t.id = m.thread_id
-    WHERE m.thread_id = ${threadId} ${beforeSeq === undefined ? emptySql : sql`AND m.seq < ${beforeSeq}`}
+    WHERE m.thread_id = ${threadId} AND ${buildMessageVisibilitySql(actor)}
+      ${beforeSeq === undefined ? emptySql : sql`AND m.seq < ${beforeSeq}`}
     ORDER BY m.seq DESC
     LIMIT ${MESSAGE_PAGE_SIZE + 1}`);
   return toPage(rows, (message) => [message.seq], MESSAGE_PAGE_SIZE);

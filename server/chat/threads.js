@@ -1,5 +1,6 @@
 import { CLOSED_THREAD_MESSAGE } from "@chalkpost/rules/chat.js";
 import { getQuietHoursEnd } from "@chalkpost/rules/notifications.js";
+import { buildMessageVisibilitySql } from "../access/messagePolicy.js";
 import { requireClassRow, requireSchoolRow, requireThreadReader } from "../access/policy.js";
 import { emptySql, sql } from "../database/sql.js";
 import { ForbiddenError, NotFoundError, ValidationError } from "../http/errors.js";
@@ -37,7 +38,8 @@ export async function listThreads(db, actor, threadId = null) {
            ) AS do_not_contact,
            staff.display_name AS staff_name, staff.quiet_starts, staff.quiet_ends, school.timezone,
            (SELECT json_build_object('sender_role', sender_role, 'text', left(text, 120), 'has_photo', photo_key IS NOT NULL)
-            FROM chat_messages WHERE thread_id = t.id AND seq = t.last_seq) AS last_message
+            FROM chat_messages m
+            WHERE thread_id = t.id AND seq = t.last_seq AND ${buildMessageVisibilitySql(actor)}) AS last_message
     FROM chat_threads t
     JOIN thread_access(${actor.now}) access ON access.thread_id = t.id
     JOIN guardians g ON g.id = t.guardian_id

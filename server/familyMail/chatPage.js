@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { buildMessageVisibilitySql } from "../access/messagePolicy.js";
 import { markMessages } from "../chat/messages.js";
 import { sql } from "../database/sql.js";
+import { NotFoundError } from "../http/errors.js";
 import { formatInstant } from "./formatTimes.js";
 import { renderTypedText } from "./typedText.js";
 
@@ -34,12 +36,14 @@ export function listLinkedMessages(db, mail) {
            m.sender_role = 'staff' AND m.seq > t.parent_read_seq AS is_unread
     FROM chat_messages m JOIN chat_threads t ON t.id = m.thread_id
     WHERE m.thread_id = ${mail.thread_id} AND m.seq >= ${mail.first_seq}
+      AND ${buildMessageVisibilitySql({ role: "parent", userId: mail.user_id })}
     ORDER BY m.seq`);
 }
 
 /** Marks read the first page with an unread message, or else the last. Returns that page's index. */
 export async function markChatPageRead(db, { mail, parent }) {
   const pages = splitIntoPages(await listLinkedMessages(db, mail));
+  if (pages.length === 0) throw new NotFoundError();
   const messages = pages.find((page) => page.some((message) => message.is_unread)) ?? pages.at(-1);
   await markMessages(db, parent, mail.thread_id, { seq: messages.at(-1).seq, status: "read" });
   return pages.indexOf(messages);

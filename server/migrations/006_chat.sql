@@ -34,8 +34,22 @@ CREATE TABLE chat_messages (
   photo_key text,
   client_id uuid NOT NULL,
   created_at timestamptz(3) NOT NULL,
+  -- The account that wrote or read this before the guardian's address changed. No other parent account sees it.
+  former_parent_user_id uuid,
   CHECK (num_nonnulls(text, photo_key) > 0),
   UNIQUE (thread_id, seq),
   CONSTRAINT chat_messages_client_id_key UNIQUE (sender_id, client_id)
 );
 CREATE INDEX ON chat_messages (photo_key) WHERE photo_key IS NOT NULL;
+
+-- Without this, an admin could read a guardian's chats by entering an address of their own.
+CREATE FUNCTION set_former_parent_user() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE chat_messages m SET former_parent_user_id = OLD.parent_user_id
+  FROM chat_threads t
+  WHERE t.guardian_id = OLD.id AND m.thread_id = t.id AND m.former_parent_user_id IS NULL
+    AND (m.sender_role = 'parent' OR m.seq <= t.parent_read_seq);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER set_former_parent_user AFTER UPDATE OF parent_user_id ON guardians FOR EACH ROW
+  WHEN (OLD.parent_user_id IS DISTINCT FROM NEW.parent_user_id) EXECUTE FUNCTION set_former_parent_user();

@@ -4,6 +4,7 @@ export const ENDPOINTS = {
   refresh: "/auth/refresh",
   logout: "/auth/logout",
   forgotPassword: "/auth/forgot",
+  checkPasswordCode: "/auth/reset/check",
   resetPassword: "/auth/reset",
   changePassword: "/auth/password",
   socketToken: "/auth/socket-token",

@@ -30,8 +30,12 @@ export const refreshSchema = v.object({
 
 export const forgotPasswordSchema = v.object({ email: emailSchema });
 
-export const resetPasswordSchema = v.object({
+export const passwordCodeSchema = v.object({
   code: createRequiredTextSchema(MAX_TOKEN_LENGTH, "Open the link in your e-mail again"),
+});
+
+export const resetPasswordSchema = v.object({
+  ...passwordCodeSchema.entries,
   password: newPasswordSchema,
 });
 

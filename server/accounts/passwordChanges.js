@@ -5,6 +5,7 @@ import { ValidationError } from "../http/errors.js";
 import { PASSWORD_ATTEMPT_LIMIT } from "./limits.js";
 import { hashNewPassword, verifyPassword } from "./passwords.js";
 import { endUserSessions } from "./sessions.js";
+import { findUserByEmail } from "./users.js";
 
 async function storePassword(tx, userId, password, exceptSessionId = null) {
   const user = await tx.queryRow(sql`
@@ -14,17 +15,27 @@ async function storePassword(tx, userId, password, exceptSessionId = null) {
   await endUserSessions(tx, userId, { exceptSessionId });
 }
 
+function createInvalidCodeError() {
+  return new ValidationError(
+    { code: "This link has expired or was already used. Ask for a new one." },
+    "invalid_code",
+  );
+}
+
+export async function getPasswordCodeUser({ db, clock }, code) {
+  const user = await db.queryRow(sql`
+    SELECT email FROM password_codes JOIN users ON users.id = user_id
+    WHERE code_hash = ${hashSecret(code)} AND expires_at > ${clock.now()}`);
+  if (!user) throw createInvalidCodeError();
+  return findUserByEmail(db, user.email);
+}
+
 export function redeemPasswordCode({ db, clock }, { code, password }) {
   return db.runTransaction(async (tx) => {
     const passwordCode = await tx.queryRow(sql`
       DELETE FROM password_codes WHERE code_hash = ${hashSecret(code)} AND expires_at > ${clock.now()}
       RETURNING user_id`);
-    if (!passwordCode) {
-      throw new ValidationError(
-        { code: "This link has expired or was already used. Ask for a new one." },
-        "invalid_code",
-      );
-    }
+    if (!passwordCode) throw createInvalidCodeError();
     await storePassword(tx, passwordCode.user_id, password);
   });
 }

@@ -42,7 +42,7 @@ export async function sendInvitationMail(context, { staffId }) {
     ...renderMail({
       heading: `Welcome, ${staff.display_name}`,
       paragraphs: [
-        `${staff.school_name} has set up a Chalkpost account for you. Choose a password, then sign in with this e-mail address.`,
+        `${staff.school_name} has set up a Chalkpost account for you. Choose a password to get started. You sign in with this e-mail address.`,
       ],
       action: {
         label: "Choose a password",

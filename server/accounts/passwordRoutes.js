@@ -1,12 +1,13 @@
 import {
   changePasswordSchema,
   forgotPasswordSchema,
+  passwordCodeSchema,
   resetPasswordSchema,
 } from "@chalkpost/rules/accounts.js";
 import { consumeRateLimit } from "../access/rateLimits.js";
-import { defineObject, NO_CONTENT } from "../http/responseSchemas.js";
+import { BOOLEAN, defineObject, NO_CONTENT, STRING } from "../http/responseSchemas.js";
 import { IP_ADDRESS_LIMIT } from "./limits.js";
-import { changePassword, redeemPasswordCode } from "./passwordChanges.js";
+import { changePassword, getPasswordCodeUser, redeemPasswordCode } from "./passwordChanges.js";
 import { enqueueResetMail } from "./passwordMail.js";
 
 export function registerPasswordRoutes(app, context) {
@@ -23,6 +24,19 @@ export function registerPasswordRoutes(app, context) {
       await consumeRateLimit(db, IP_ADDRESS_LIMIT, ip, clock.now());
       await enqueueResetMail(context, body.email);
       return reply.code(202).send({});
+    },
+  });
+
+  app.post("/auth/reset/check", {
+    access: "public",
+    schema: {
+      summary: "Get the account of a mailed code, without using the code",
+      body: passwordCodeSchema,
+      response: { 200: defineObject({ email: STRING, is_staff: BOOLEAN }) },
+    },
+    async handler({ body, ip }) {
+      await consumeRateLimit(db, IP_ADDRESS_LIMIT, ip, clock.now());
+      return getPasswordCodeUser(context, body.code);
     },
   });
 

@@ -11,7 +11,6 @@ import {
   openTab,
   pressButton,
   signIn,
-  submitSignIn,
 } from "./support/actions.js";
 import { expect, test } from "./support/test.js";
 
@@ -66,8 +65,6 @@ test("an empty school imports 900 students, staff and a timetable, and an invite
   await page.goto(server.getMailsTo(email)[0].text.match(/http\S+#code=[\w-]+/)[0]);
   await fillField(page, "New password", TEST_PASSWORD);
   await pressButton(page, "Save password");
-  await pressButton(page, "Go to sign in");
-  await submitSignIn(page, { email });
   await openTab(page, "Attendance");
   await page.getByRole("radio", { name: "P1 Maths" }).click();
   await pressButton(page, "Mark all present");

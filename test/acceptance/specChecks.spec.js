@@ -17,7 +17,6 @@ import {
   openTab,
   pressButton,
   signIn,
-  submitSignIn,
 } from "./support/actions.js";
 import { addPhotos, createPhotoFile } from "./support/photos.js";
 import { expect, test } from "./support/test.js";
@@ -34,8 +33,6 @@ async function acceptInvitation(page, server, email) {
   );
   await fillField(page, "New password", TEST_PASSWORD);
   await pressButton(page, "Save password");
-  await pressButton(page, "Go to sign in");
-  await submitSignIn(page, { email });
 }
 
 test("1. an admin sets up 5B from an empty school, and its teacher sees it on Home", async ({

@@ -93,6 +93,21 @@ describe("a reset code", () => {
     assert.match(user.password_hash, /^\$argon2id\$/);
   });
 
+  test("names its account when checked, and stays usable", async () => {
+    const { admin, code } = await createResetCode();
+    const account = await server.anonymous.create("/auth/reset/check", { code });
+
+    assert.deepEqual(account, { email: admin.email, is_staff: true });
+    assertStatus(await requestReset(code), 204);
+  });
+
+  test("names no account once it has expired", async () => {
+    const { code } = await createResetCode();
+    await server.advanceTime(30 * MINUTE_MS);
+    const response = await server.anonymous.post("/auth/reset/check", { code });
+    assertErrorCode(response, 422, "invalid_code");
+  });
+
   test("ends the user's sessions and sockets", async () => {
     const { admin, code } = await createResetCode();
     const socket = await admin.client.openSocket();

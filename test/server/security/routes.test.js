@@ -39,6 +39,8 @@ async function tryRequest(person, request) {
 
 function isVisible(item, label, personName) {
   if (label === CONVERSATION_EXPORT && item.startsWith("Chat")) return !item.includes("classmate");
+  // The mailed code is that teacher's own.
+  if (label === "POST /auth/reset/check") return item === "The e-mail address of 6A's teacher";
   // Whoever opens the parent's link acts as the parent.
   const viewerName = OPENED_LINK.test(label) ? "parent" : personName;
   return DATA_TABLE[item][viewerName] === "yes";

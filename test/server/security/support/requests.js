@@ -32,6 +32,8 @@ function buildAccountRequests({ server, resetCode }, person) {
     "POST /parent/auth/login": credentials,
     "POST /auth/refresh": { body: { refresh_token: getRefreshToken(server, person) } },
     "POST /auth/forgot": { body: { email: person.email } },
+    "POST /auth/reset/check": { body: { code: resetCode } },
+    "POST /auth/reset/check with a made-up code": { body: { code: generateSecret() } },
     "POST /auth/reset": { body: { code: resetCode, password: NEW_PASSWORD } },
     "POST /auth/reset with a made-up code": {
       body: { code: generateSecret(), password: NEW_PASSWORD },

@@ -4,6 +4,13 @@ import globals from "globals";
 
 const NODE_FILES = ["server/**", "dev/**", "test/**", "scripts/**", "bench/**", "*.config.js"];
 
+const REACT_FILES = ["index.js", "{app,components,hooks,contexts,test/app}/**"];
+
+// React's rules are the slowest, even in files that do not use React.
+const scopedExpoConfig = expoConfig.map((config) =>
+  config.plugins?.react ? { ...config, files: REACT_FILES } : config,
+);
+
 const PHONE_IMPORT_RESTRICTIONS = [
   ...["dayjs/plugin/timezone", "dayjs/plugin/timezone.js"].map((name) => ({
     name,
@@ -83,18 +90,19 @@ const UI_DIRECTORIES = ["app", "components", "hooks", "contexts"];
 
 export default defineConfig([
   globalIgnores(["dist", "**/.expo", "**/.cache", "test-results", "android", "ios"]),
-  expoConfig,
+  scopedExpoConfig,
   {
     rules: {
       eqeqeq: "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "no-duplicate-imports": "error",
       "no-shadow": "error",
       "prefer-const": "error",
-      // Metro and Node report unresolved imports; these rules would parse node_modules to repeat that.
+      // These resolve every import, only to repeat what Metro, Node or a rule above reports.
+      "import/no-duplicates": "off",
       "import/no-unresolved": "off",
       "import/namespace": "off",
       "import/named": "off",
-      "import/default": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
     },

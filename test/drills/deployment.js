@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { rename, rm, symlink } from "node:fs/promises";
 import { devNull } from "node:os";
-import getPort from "get-port";
+import { findFreePort } from "../support/findFreePort.js";
 import { createHttpClient } from "../support/httpClient.js";
 import { startServerProcess } from "../support/serverProcess.js";
 import { createEmptyDatabase } from "../support/testDatabase.js";
@@ -15,7 +15,7 @@ async function startInstance(sharedEnvironment) {
   const databaseProxy = await startDatabaseProxy(sharedEnvironment.DATABASE_URL);
   const databaseUrl = new URL(databaseProxy.url);
   databaseUrl.searchParams.set("application_name", APPLICATION_NAME);
-  const port = await getPort({ host: "127.0.0.1" });
+  const port = await findFreePort();
   const environment = { ...sharedEnvironment, DATABASE_URL: databaseUrl.href, PORT: String(port) };
   let serverProcess = await startServerProcess(environment);
   const { url } = serverProcess;

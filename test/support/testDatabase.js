@@ -11,6 +11,7 @@ import {
 import { MIGRATIONS_DIRECTORY } from "../../server/database/migrateDatabase.js";
 import { openDatabase } from "../../server/database/openDatabase.js";
 import { createLogger } from "../../server/logger.js";
+import { waitUntil } from "./waitUntil.js";
 
 // Kept between runs. Its comment is the hash of the migrations that it was built from.
 const TEMPLATE_NAME = "chalkpost_template";
@@ -61,4 +62,8 @@ export async function createMigratedDatabase() {
     await client.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
   });
   return { url, drop: () => dropDatabase(url) };
+}
+
+export function waitForIdlePool({ pool }) {
+  return waitUntil(() => pool.idleCount === pool.totalCount);
 }

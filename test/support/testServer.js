@@ -2,15 +2,15 @@ import { randomBytes } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import getPort from "get-port";
 import pino from "pino";
 import { startSmtpListener } from "../../dev/server/smtpListener.js";
 import { createServer } from "../../server/createServer.js";
 import { sql } from "../../server/database/sql.js";
 import { createSmtpMailer } from "../../server/mail/smtpMailer.js";
 import { readSettings } from "../../server/settings.js";
+import { findFreePort } from "./findFreePort.js";
 import { createHttpClient } from "./httpClient.js";
-import { createEmptyDatabase, createMigratedDatabase } from "./testDatabase.js";
+import { createEmptyDatabase, createMigratedDatabase, waitForIdlePool } from "./testDatabase.js";
 
 /** A Monday morning in London. */
 export const TEST_START_TIME = "2027-01-11T09:00:00.000Z";
@@ -18,11 +18,12 @@ export const TEST_TODAY = "2027-01-11";
 
 /** A throwaway database, photo directory and SMTP listener, with the environment that names them. */
 export async function createTestResources(createDatabase = createEmptyDatabase) {
-  const [database, smtp, photoDirectory, port] = await Promise.all([
+  const port = await findFreePort();
+  const smtpPort = await findFreePort();
+  const [database, smtp, photoDirectory] = await Promise.all([
     createDatabase(),
-    startSmtpListener(),
+    startSmtpListener({ port: smtpPort }),
     mkdtemp(join(tmpdir(), "chalkpost-photos-")),
-    getPort({ host: "127.0.0.1" }),
   ]);
   return {
     smtp,
@@ -42,7 +43,7 @@ export async function createTestResources(createDatabase = createEmptyDatabase) 
 }
 
 /**
- * Starts the real server in this process. Its clock stands still and its jobs run only in
+ * Starts the real server in this process. Its clock is frozen and its jobs run only in
  * `runDueJobs()`. `parts` override those passed to createServer.
  */
 export async function startTestServer({
@@ -103,7 +104,13 @@ export async function startTestServer({
     },
 
     advanceTime: (milliseconds) => testServer.setTime(currentTime.getTime() + milliseconds),
-    runDueJobs: () => testServer.instance.runDueJobs(),
+
+    async runDueJobs() {
+      await testServer.instance.runDueJobs();
+      // graphile-worker's runOnce does not await the query that completes or reschedules a job.
+      await waitForIdlePool(testServer.db);
+    },
+
     getMailsTo: (address) => smtp.mails.filter((mail) => mail.recipients.includes(address)),
   };
   await testServer.start();

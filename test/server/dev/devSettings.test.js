@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import getPort from "get-port";
 import { readDevSettings } from "../../../dev/server/devSettings.js";
 import { startSmtpListener } from "../../../dev/server/smtpListener.js";
+import { findFreePort } from "../../support/findFreePort.js";
 
 async function createEnvironment(overrides) {
   const environment = {};
   for (const name of ["PORT", "APP_PORT", "MAIL_PORT", "SMTP_PORT"])
-    environment[name] = await getPort();
+    environment[name] = await findFreePort();
   return { ...environment, ...overrides };
 }
 

@@ -116,7 +116,8 @@ test("an abandoned job that was replaced under its key is deleted", async () => 
   await createLockedJob("replaced-runner", "1 minute");
   await enqueueJob(server.db, "long_job", {}, { key: "replaced-runner" });
   const countExhaustedJobs = () =>
-    server.db.execute(sql`SELECT FROM graphile_worker.jobs WHERE attempts = max_attempts`);
+    server.db.execute(sql`
+      SELECT FROM graphile_worker.jobs WHERE task_identifier = 'long_job' AND attempts = max_attempts`);
   assert.equal(await countExhaustedJobs(), 1);
 
   await recordHeartbeat(server.db, "other-runner");

@@ -58,6 +58,8 @@ describe("pushes to parents", () => {
   test("a failed push is retried without blocking or repeating the others", async (context) => {
     const { teacher, schoolClass, guardians } = await createTestClassroom(server);
     for (const guardian of guardians) await registerPushDevice(server, guardian);
+    // With other jobs pending, the retry could become due while they run.
+    await server.runDueJobs();
     const sendMock = context.mock.method(server.parts.pushChannel, "send").mock;
     const secondCallIndex = 1;
     sendMock.mockImplementationOnce(

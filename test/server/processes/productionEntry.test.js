@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { after, describe, test } from "node:test";
-import getPort from "get-port";
 import { createSmtpMailer } from "../../../server/mail/smtpMailer.js";
 import { readSettings } from "../../../server/settings.js";
 import { extractPasswordCode, logIn } from "../../support/accountRequests.js";
+import { findFreePort } from "../../support/findFreePort.js";
 import { generateEmail, TEST_PASSWORD } from "../../support/fixtures.js";
 import { createHttpClient } from "../../support/httpClient.js";
 import { assertProperties, assertStatus } from "../../support/responseAssertions.js";
@@ -61,7 +61,7 @@ describe("the production entry", () => {
   });
 
   test("names the database address that it cannot reach, without the password", async () => {
-    const port = await getPort({ host: "127.0.0.1" });
+    const port = await findFreePort();
     const output = await assertStartFails(
       { DATABASE_URL: `postgres://school:hidden-password@127.0.0.1:${port}/chalkpost` },
       /set DATABASE_URL/,

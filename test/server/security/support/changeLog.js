@@ -1,5 +1,5 @@
 import { sql } from "../../../../server/database/sql.js";
-import { waitUntil } from "../../../support/waitUntil.js";
+import { waitForIdlePool } from "../../../support/testDatabase.js";
 
 const SCHEMA_SQL = `
   CREATE SCHEMA test;
@@ -58,7 +58,7 @@ export async function startChangeLog(db) {
     /** The tables written since the last call, except rate_limits, which counts refused requests too. */
     async takeChangedTables() {
       // A handler can answer before its last statement ends.
-      await waitUntil(() => db.pool.idleCount === db.pool.totalCount);
+      await waitForIdlePool(db);
       const rows = await db.queryRows(sql`DELETE FROM test.changes RETURNING table_name`);
       const names = new Set(rows.map((row) => row.table_name));
       return [...names].filter((name) => name !== "rate_limits");

@@ -1,6 +1,8 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File, Paths } from "expo-file-system";
 import * as indexedDb from "idb-keyval";
 import { Platform } from "react-native";
+import { removeByPrefix } from "@/services/storage/keys";
 
 // The documents directory, because the system empties the cache that picked photos arrive in.
 function openDocumentDirectory(name) {
@@ -14,6 +16,38 @@ function openDocumentDirectory(name) {
     getUri: async (localId) => (getFile(localId).exists ? getFile(localId).uri : null),
     remove: async (localId) => getFile(localId).delete(),
     async clear() {
+      if (directory.exists) directory.delete();
+    },
+  };
+}
+
+// iOS backs the documents directory up to iCloud, and expo-file-system cannot exclude a file.
+// AsyncStorage is excluded and has no size limit there, so it holds the photo and the cache a copy.
+function openAsyncStorage(name) {
+  const directory = new Directory(Paths.cache, name);
+  const getFile = (localId) => new File(directory, `${localId}.jpg`);
+  const keyPrefix = `${name}/`;
+  return {
+    async save(localId, uri) {
+      await AsyncStorage.setItem(keyPrefix + localId, await new File(uri).base64());
+      new File(uri).delete();
+    },
+    async getUri(localId) {
+      const base64 = await AsyncStorage.getItem(keyPrefix + localId);
+      if (base64 === null) return null;
+      const file = getFile(localId);
+      if (!file.exists) {
+        directory.create({ idempotent: true });
+        file.write(base64, { encoding: "base64" });
+      }
+      return file.uri;
+    },
+    async remove(localId) {
+      await AsyncStorage.removeItem(keyPrefix + localId);
+      if (getFile(localId).exists) getFile(localId).delete();
+    },
+    async clear() {
+      await removeByPrefix(AsyncStorage, keyPrefix);
       if (directory.exists) directory.delete();
     },
   };
@@ -57,7 +91,7 @@ export const { openPhotoFiles, getFileSize, deleteTemporaryFile } =
         deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
       }
     : {
-        openPhotoFiles: openDocumentDirectory,
+        openPhotoFiles: Platform.OS === "ios" ? openAsyncStorage : openDocumentDirectory,
         getFileSize: async (uri) => new File(uri).size,
         async deleteTemporaryFile(uri) {
           if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();

@@ -2,6 +2,7 @@ import { join, resolve } from "node:path";
 import { createLocalPushParts } from "../../dev/push/createLocalPushParts.js";
 import { PUSH_FRAME_TYPE } from "../../dev/push/protocol.js";
 import { exportBundle } from "../../scripts/exportBundle.js";
+import { createBroadcast } from "../support/apiRequests.js";
 import { createTestClassroom } from "../support/fixtures.js";
 import { startTestServer } from "../support/testServer.js";
 import { findButton, findText, submitSignIn } from "./support/actions.js";
@@ -54,14 +55,12 @@ test("11. a school broadcast reaches a teacher as a push and carries the School 
   await Promise.all([page.waitForResponse("**/me/push-token"), submitSignIn(page, teacher)]);
   await expect.poll(() => frameTypes).toContain("ready");
 
-  await admin.client.create("/broadcasts", {
-    class_id: null,
-    title: "Early closing",
-    body: "We close at noon.",
-  });
+  await Promise.all([
+    findText(page.getByRole("alert"), "Early closing").waitFor(),
+    createBroadcast(admin, null, { title: "Early closing" }),
+  ]);
   await server.runDueJobs();
 
   await expect.poll(() => frameTypes).toContain(PUSH_FRAME_TYPE);
-  await expect(findText(page.getByRole("alert"), "Early closing")).toHaveCount(1);
   await expect(findButton(page, /Early closing Unread .* School/)).toBeVisible();
 });

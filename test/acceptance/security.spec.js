@@ -50,8 +50,8 @@ test("the app and the family pages contact no host but their own", async ({ page
   await signIn(page, server, admin);
   for (const tabName of ["Attendance", "Activities", "Chat", "Broadcasts"])
     await openTab(page, tabName);
-  await page.goto(`${server.url}/app/diary`);
-  await Promise.all([page.waitForResponse(/\/photos\//), pressButton(page, /Fractions/)]);
+  await Promise.all([page.waitForResponse(/\/photos\//), page.goto(`${server.url}/app/diary`)]);
+  await pressButton(page, /Fractions/);
   await page.goto(`${server.url}/app/admin/unreachable`);
   await expect(findText(page, "Cannot be reached").first()).toBeVisible();
   await page.goto(await collectLatestUrl());

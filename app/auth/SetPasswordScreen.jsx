@@ -10,51 +10,60 @@ import { useSetPasswordForm } from "@/hooks/auth/useSetPasswordForm";
 import { useGoBack } from "@/hooks/useGoBack";
 
 export function SetPasswordScreen({ navigation }) {
-  const { form, account, linkErrorMessage, isSaved } = useSetPasswordForm();
+  const { form, account, signedInEmail, linkErrorMessage, isSaved } = useSetPasswordForm();
   const goBack = useGoBack();
+  const openForgotPassword = () => navigation.replace("ForgotPassword");
+  const backLabel = signedInEmail ? "Go to Home" : "Go to sign in";
 
-  if (isSaved) {
-    const isParent = account?.is_staff === false;
+  if (isSaved && account?.is_staff === false) {
     return (
       <BrandedPage title="Password saved">
         <Notice
           tone="success"
-          message={
-            isParent
-              ? "Use it in your school's parent app. The links in your school's e-mails need no password."
-              : "From now on, sign in with your e-mail address and this password."
-          }
+          message="Use it in your school's parent app. The links in your school's e-mails need no password."
         />
-        {!isParent && <Button label="Continue" onPress={goBack} />}
+      </BrandedPage>
+    );
+  }
+  if (isSaved) {
+    return (
+      <BrandedPage title="Password saved">
+        <Notice
+          tone="success"
+          message="From now on, sign in with your e-mail address and this password."
+        />
+        <Notice
+          tone="info"
+          message={signedInEmail && `This device is still signed in as ${signedInEmail}.`}
+        />
+        <Button label={backLabel} onPress={goBack} />
+      </BrandedPage>
+    );
+  }
+  if (linkErrorMessage) {
+    return (
+      <BrandedPage title="Choose a password">
+        <Notice tone="warning" message={linkErrorMessage} />
+        <Button label="Get a new link" onPress={openForgotPassword} />
+        <Button label={backLabel} variant="text" isCompact onPress={goBack} />
       </BrandedPage>
     );
   }
   return (
     <BrandedPage title="Choose a password">
-      {linkErrorMessage ? (
-        <Notice tone="warning" message={linkErrorMessage} />
-      ) : (
-        <>
-          <AppText color="muted">{account ? `For ${account.email}` : "For your account"}</AppText>
-          <HiddenUsername value={account?.email} />
-          <FormField
-            form={form}
-            name="password"
-            label="New password"
-            component={PasswordField}
-            isNew
-            hasUsernameField
-            onSubmit={form.submit}
-          />
-          <SubmitButton form={form} label="Save password" />
-        </>
-      )}
-      <Button
-        label="Get a new link"
-        variant={linkErrorMessage ? "primary" : "text"}
-        isCompact={!linkErrorMessage}
-        onPress={() => navigation.replace("ForgotPassword")}
+      <AppText color="muted">For {account?.email ?? "your account"}</AppText>
+      <HiddenUsername value={account?.email} />
+      <FormField
+        form={form}
+        name="password"
+        label="New password"
+        component={PasswordField}
+        isNew
+        hasUsernameField
+        onSubmit={form.submit}
       />
+      <SubmitButton form={form} label="Save password" />
+      <Button label="Get a new link" variant="text" isCompact onPress={openForgotPassword} />
     </BrandedPage>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import * as v from "valibot";
+import { useStore } from "zustand";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useServices } from "@/contexts/ServicesContext";
 import { useApiForm } from "@/hooks/useApiForm";
@@ -12,6 +13,7 @@ async function postMailedCode(sendRequest, path, fields) {
 
 export function useSetPasswordForm() {
   const { sendRequest, sessionManager } = useServices();
+  const { session } = useStore(sessionManager.store);
   const [account, setAccount] = useState(null);
   const [linkErrorMessage, setLinkErrorMessage] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -29,15 +31,15 @@ export function useSetPasswordForm() {
     async onSubmit({ password }) {
       const { email, is_staff: isStaff } =
         account ?? (await postMailedCode(sendRequest, ENDPOINTS.checkPasswordCode));
-      const shouldSignIn = isStaff && !sessionManager.store.getState().session;
       await postMailedCode(sendRequest, ENDPOINTS.resetPassword, { password });
       clearMailedLink();
       try {
-        if (shouldSignIn) await sessionManager.signIn({ email, password });
+        if (isStaff && !session) await sessionManager.signIn({ email, password });
       } finally {
         setIsSaved(true);
       }
     },
   });
-  return { form, account, linkErrorMessage, isSaved };
+  const signedInEmail = session?.initialProfile.user.email;
+  return { form, account, signedInEmail, linkErrorMessage, isSaved };
 }

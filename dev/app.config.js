@@ -6,6 +6,6 @@ const rebaseAssetPath = (key, value) =>
 
 const config = JSON.parse(JSON.stringify(rootConfig), rebaseAssetPath);
 // Metro serves the app at "/"; only the production server mounts it under a base URL.
-delete (config.expo ?? config).experiments.baseUrl;
+delete config.experiments.baseUrl;
 
 export default config;

@@ -20,7 +20,7 @@ function printSummary(settings, mailCatcher) {
     formatRow("Parent simulator", settings.publicUrl + PARENT_SIMULATOR_PATH),
     formatRow("Mail catcher", `${mailCatcher.url} (${settings.smtpUrl})`),
     formatRow("API", settings.publicUrl),
-    `\nSample school logins, all with the password "${SAMPLE_PASSWORD}":\n`,
+    `\nSample logins, all with the password "${SAMPLE_PASSWORD}":\n`,
     ...Object.values(SAMPLE_LOGINS).map(({ email, description }) => formatRow(email, description)),
   ];
   console.log(`${lines.join("\n")}\n`);
@@ -43,7 +43,7 @@ await runCommand(async () => {
     extraFeatures: [...extraFeatures, parentSimulatorFeature],
   });
   await server.listen();
-  await server.startWorker();
+  server.startWorker();
 
   // In a terminal Expo reads Ctrl-C itself, so Metro's exit is what stops the rest.
   const metro = startMetro({ settings, isLan });

@@ -11,5 +11,9 @@ export const SAMPLE_LOGINS = {
   },
   admin: { email: "a.lindqvist@school.example", description: "school admin" },
   unassignedTeacher: { email: "n.brooks@school.example", description: "teacher with no class yet" },
+  emptySchoolAdmin: {
+    email: "j.moreau@school.example",
+    description: "admin of a second, empty school",
+  },
   parent: { email: "luis.ortega@family.example", description: "parent, for the parent simulator" },
 };

@@ -1,6 +1,7 @@
 import { SAMPLE_LOGINS } from "./logins.js";
 
 export const SCHOOL_NAME = "Oakfield Primary School";
+export const EMPTY_SCHOOL_NAME = "Hillside Primary School";
 export const ADMIN_NAME = "Ada Lindqvist";
 export const MATHS_TEACHER_NAME = "Maya Okafor";
 export const MUSIC_TEACHER_NAME = "Tomáš Dvořák";

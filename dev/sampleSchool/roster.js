@@ -3,6 +3,7 @@ import { SAMPLE_LOGINS } from "./logins.js";
 import {
   ADMIN_NAME,
   CLASSES,
+  EMPTY_SCHOOL_NAME,
   MUSIC_TEACHER_NAME,
   SCHOOL_NAME,
   STUDENTS,
@@ -83,6 +84,15 @@ export async function createRoster(server, calendar, timezone) {
     .get(MUSIC_TEACHER_NAME)
     .client.patch("/me/notifications", { quiet_starts: "16:00", quiet_ends: "08:00" });
   return { staff, classes, students, guardians };
+}
+
+export function createEmptySchool(server, timezone) {
+  return createSchool(server.context, {
+    name: EMPTY_SCHOOL_NAME,
+    timezone,
+    admin_name: "Jules Moreau",
+    admin_email: SAMPLE_LOGINS.emptySchoolAdmin.email,
+  });
 }
 
 export function scheduleRosterChanges({ timeline, calendar, staff, classes, students }) {

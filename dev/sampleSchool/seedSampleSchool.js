@@ -12,9 +12,9 @@ import { createCalendar } from "./calendar.js";
 import { scheduleChats } from "./chats.js";
 import { scheduleDiary } from "./diary.js";
 import { SAMPLE_PASSWORD } from "./logins.js";
-import { ADMIN_NAME, SCHOOL_NAME } from "./people.js";
+import { ADMIN_NAME, EMPTY_SCHOOL_NAME, SCHOOL_NAME } from "./people.js";
 import { renderPictures } from "./pictures/renderPictures.js";
-import { createRoster, scheduleRosterChanges } from "./roster.js";
+import { createEmptySchool, createRoster, scheduleRosterChanges } from "./roster.js";
 import { createTimeline } from "./timeline.js";
 
 const DEFAULT_TIMEZONE = "Europe/London";
@@ -46,7 +46,11 @@ async function beginSeed(tx) {
     await tx.execute(sql`CREATE TABLE seed_in_progress ()`);
     return true;
   }
-  if (await tx.queryRow(sql`SELECT true FROM schools WHERE name <> ${SCHOOL_NAME}`)) {
+  if (
+    await tx.queryRow(
+      sql`SELECT true FROM schools WHERE name <> ALL (${[SCHOOL_NAME, EMPTY_SCHOOL_NAME]})`,
+    )
+  ) {
     throw new ConfigurationError(
       "The database holds an interrupted seed and another school. Drop it, or set DATABASE_URL to a new database.",
     );
@@ -77,6 +81,7 @@ async function populateSchool({ server, timeline, timezone, now }) {
     scheduleActions({ ...roster, calendar, timeline, uploadPictures });
   await timeline.runUntil(now);
   await roster.staff.get(ADMIN_NAME).client.patch("/admin/school", { family_mail: true });
+  await createEmptySchool(server, timezone);
 }
 
 /**

@@ -1,58 +1,13 @@
-import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
-import { createServer } from "node:net";
-import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { generateSecret } from "../../server/access/secrets.js";
 import { ConfigurationError } from "../../server/runCommand.js";
 import { readSettings } from "../../server/settings.js";
 import { LOCAL_DATABASE_URL } from "./localDatabase.js";
-
-export const LOOPBACK_ADDRESS = "127.0.0.1";
+import { findLanAddress, LOOPBACK_ADDRESS, readPorts } from "./network.js";
 
 const CACHE_DIRECTORY = join(import.meta.dirname, "../.cache");
-const DEFAULT_PORTS = { PORT: 4000, APP_PORT: 8081, MAIL_PORT: 4001, SMTP_PORT: 2525 };
-const MAX_PORT = 65535;
-
-async function requireFreePort(variableName, port, host) {
-  const probe = createServer().listen(port, host);
-  try {
-    await once(probe, "listening");
-  } catch (error) {
-    const reason =
-      error.code === "EADDRINUSE" ? "is already in use" : `cannot be opened (${error.code})`;
-    throw new ConfigurationError(
-      `Port ${port} ${reason}. Stop the program that holds it, or set ${variableName} to another port.`,
-    );
-  }
-  await once(probe.close(), "close");
-}
-
-async function readPorts(environment, host) {
-  const ports = {};
-  for (const [variableName, defaultPort] of Object.entries(DEFAULT_PORTS)) {
-    const port = Number(environment[variableName] ?? defaultPort);
-    if (!Number.isInteger(port) || port < 1 || port > MAX_PORT)
-      throw new ConfigurationError(`${variableName} must be an integer from 1 to ${MAX_PORT}.`);
-    if (Object.values(ports).includes(port))
-      throw new ConfigurationError(`${variableName}=${port} must differ from the other ports.`);
-    await requireFreePort(variableName, port, host);
-    ports[variableName] = port;
-  }
-  return ports;
-}
-
-function findLanAddress() {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === "IPv4" && !internal);
-  if (!lanInterface)
-    throw new ConfigurationError(
-      "--lan found no network address. Join a network, or set LAN_HOST.",
-    );
-  return lanInterface.address;
-}
 
 // A stored secret keeps sessions valid across restarts.
 async function loadTokenSecret() {

@@ -1,5 +1,5 @@
 import Fastify from "fastify";
-import { LOOPBACK_ADDRESS } from "./devSettings.js";
+import { LOOPBACK_ADDRESS } from "./network.js";
 import { registerPageRoutes } from "./pageRoutes.js";
 import { startSmtpListener } from "./smtpListener.js";
 

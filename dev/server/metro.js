@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { LOOPBACK_ADDRESS } from "./devSettings.js";
+import { LOOPBACK_ADDRESS } from "./network.js";
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 const POLL_INTERVAL_MS = 250;

@@ -1,5 +1,6 @@
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
+import { LOOPBACK_ADDRESS } from "./network.js";
 
 /**
  * Starts an SMTP server on loopback that parses each mail into `mails` and relays none.
@@ -28,13 +29,13 @@ export async function startSmtpListener({ port = 0 } = {}) {
   });
   await new Promise((resolve, reject) => {
     server.on("error", reject);
-    server.listen(port, "127.0.0.1", resolve);
+    server.listen(port, LOOPBACK_ADDRESS, resolve);
   });
 
   const boundPort = server.server.address().port;
   return {
     port: boundPort,
-    url: `smtp://127.0.0.1:${boundPort}`,
+    url: `smtp://${LOOPBACK_ADDRESS}:${boundPort}`,
     mails,
     refusedAddresses,
     close: () => new Promise((resolve) => server.close(resolve)),

@@ -13,13 +13,13 @@ const server = await startTestServer({ now: SUNDAY_MORNING });
 test.after(() => server.close());
 const seedOptions = { settings: server.parts.settings, now: SUNDAY_MORNING };
 
-// Every test runs on a database whose first seed failed at its first chat message.
-await server.db.execute(sql`ALTER TABLE chat_messages ADD CONSTRAINT reject_all CHECK (false)`);
+// Every test runs on a database whose first seed failed at its first guardian.
+await server.db.execute(sql`ALTER TABLE guardians ADD CONSTRAINT reject_all CHECK (false)`);
 await assert.rejects(
   seedSampleSchool({ ...seedOptions, logger: pino({ level: "silent" }) }),
-  /Seeding failed: POST .*\/messages/,
+  /Seeding failed: POST \/admin\/guardians/,
 );
-await server.db.execute(sql`ALTER TABLE chat_messages DROP CONSTRAINT reject_all`);
+await server.db.execute(sql`ALTER TABLE guardians DROP CONSTRAINT reject_all`);
 await seedSampleSchool(seedOptions);
 
 async function signIn({ email }, path = "/auth/login") {
@@ -27,17 +27,20 @@ async function signIn({ email }, path = "/auth/login") {
   return createHttpClient(server.url, () => session.access_token);
 }
 
-const listSchoolIds = () => server.db.queryRows(sql`SELECT id FROM schools`);
+const listSchools = () => server.db.queryRows(sql`SELECT id, name FROM schools ORDER BY name`);
 const listClasses = async (login) => (await (await signIn(login)).read("/me/classes")).items;
 
 test("a seed replaces the school of an interrupted seed", async () => {
-  assert.equal((await listSchoolIds()).length, 1);
+  assert.deepEqual(
+    (await listSchools()).map(({ name }) => name),
+    ["Hillside Primary School", "Oakfield Primary School"],
+  );
 });
 
 test("a completed seed does not run again", async () => {
-  const expectedIds = await listSchoolIds();
+  const expectedSchools = await listSchools();
   assert.equal(await seedSampleSchool(seedOptions), false);
-  assert.deepEqual(await listSchoolIds(), expectedIds);
+  assert.deepEqual(await listSchools(), expectedSchools);
 });
 
 test("seeding leaves no mail and no queued job", async () => {
@@ -61,6 +64,11 @@ test("each teacher's login has the classes that its description names", async ()
 test("the admin's login opens the admin routes", async () => {
   const admin = await signIn(SAMPLE_LOGINS.admin);
   assert.equal((await admin.read("/admin/classes")).items.length, 9);
+});
+
+test("the empty school has no class", async () => {
+  const admin = await signIn(SAMPLE_LOGINS.emptySchoolAdmin);
+  assert.deepEqual((await admin.read("/admin/classes")).items, []);
 });
 
 test("the parent's login lists both siblings", async () => {

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { it } from "node:test";
+import { test } from "node:test";
 import { createClassroom, START_DATE } from "../standIns/classroom.js";
 import { UUID_PATTERN } from "../standIns/fakeNetwork.js";
 import { createImage } from "../support/apiRequests.js";
@@ -66,13 +66,13 @@ const inMemoryResponses = await collectResponses(createInMemoryBackend());
 const realResponses = await collectResponses(await createRealBackend());
 
 for (const [name, response] of Object.entries(inMemoryResponses)) {
-  it(`gives each field of the in-memory ${name} response the real server's value`, () => {
+  test(`gives each field of the in-memory ${name} response the real server's value`, () => {
     assert.deepEqual(projectOnto(response, response), projectOnto(response, realResponses[name]));
   });
 }
 
 for (const timezone of ["Europe/London", "Pacific/Auckland"]) {
-  it(`uses the real server's offset changes for ${timezone}`, async () => {
+  test(`uses the real server's offset changes for ${timezone}`, async () => {
     const { utcOffsets } = createInMemoryBackend({ timezone }).db;
     const { admin } = await createRealBackend({ timezone });
     const { school } = await admin.client.read("/me");

@@ -88,8 +88,8 @@ async function checkPhotos(classroom) {
   return violations;
 }
 
-/** Each mail that the classroom's writes owe, with the `copyCount` that the mail server received. */
-export function listOwedMails({ guardians, writes }, { getMailsTo }) {
+/** Each mail that the classroom's writes should send, with the `copyCount` that the mail server received. */
+export function listExpectedMails({ guardians, writes }, { getMailsTo }) {
   const titles = [...writes.entryTitles, ...writes.broadcastTitles];
   return [
     ...writes.invitedEmails.map((email) => ({ email, subjectSuffix: "on Chalkpost" })),
@@ -102,7 +102,7 @@ export function listOwedMails({ guardians, writes }, { getMailsTo }) {
 }
 
 function checkMails(classroom, referenceServer) {
-  return listOwedMails(classroom, referenceServer)
+  return listExpectedMails(classroom, referenceServer)
     .filter(({ copyCount }) => copyCount === 0)
     .map(({ email, subjectSuffix }) => `no mail "… ${subjectSuffix}" reached ${email}`);
 }

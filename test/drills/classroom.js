@@ -1,16 +1,8 @@
 import { observeQuery, queries, registers } from "../server/appServices/support/appModules.js";
-import { mockTime } from "../server/appServices/support/mockTime.js";
 import { createPhone } from "../server/appServices/support/phone.js";
 import { createThread } from "../support/apiRequests.js";
+import { setFamilyMail } from "../support/familyMailFixtures.js";
 import { createTestClassroom } from "../support/fixtures.js";
-
-const CLOCK_TICK_MS = 20;
-
-/** Makes the mocked clock and timers of the app's services follow real time. */
-export function startAppClock() {
-  mockTime.reset(Date.now());
-  setInterval(() => mockTime.advance(Date.now() - mockTime.now(), () => {}), CLOCK_TICK_MS).unref();
-}
 
 /** The app's real services, signed in through `instance`, with a query mounted for each view. */
 async function launchPhone(instance, { teacher, schoolClass, threads, registerKey, writes }) {
@@ -43,7 +35,7 @@ async function launchPhone(instance, { teacher, schoolClass, threads, registerKe
 export async function createDrillClassroom({ referenceServer, instances }) {
   const fixture = await createTestClassroom(referenceServer);
   const { admin, teacher, schoolClass, guardians } = fixture;
-  await admin.client.requestBody("PATCH", "/admin/school", { family_mail: true });
+  await setFamilyMail(admin, true);
   const { today } = await teacher.client.read("/me/home");
   const classroom = {
     ...fixture,

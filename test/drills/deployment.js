@@ -6,7 +6,7 @@ import { createHttpClient } from "../support/httpClient.js";
 import { startServerProcess } from "../support/serverProcess.js";
 import { createEmptyDatabase } from "../support/testDatabase.js";
 import { startTestServer } from "../support/testServer.js";
-import { startDatabaseProxy, startTcpProxy } from "./tcpProxy.js";
+import { startDatabaseProxy, startTcpProxy } from "../support/tcpProxy.js";
 
 export const APPLICATION_NAME = "chalkpost-drill";
 

@@ -24,9 +24,9 @@ async function findBlockedInstance({ db }, instances, blockingPid) {
   );
 }
 
-/** Cuts a process off while it waits for a thread's row lock, so its session is left holding it. */
-function cutOffLockHolder(referenceServer, instances) {
-  async function holdLockUntilCut(tx) {
+/** Drops a process's database traffic while it waits for a thread's row lock, so its session keeps that lock. */
+function partitionLockHolder(referenceServer, instances) {
+  async function holdLockUntilPartition(tx) {
     const { pid } = await tx.queryRow(
       sql`SELECT pg_backend_pid() AS pid FROM chat_threads LIMIT 1 FOR NO KEY UPDATE`,
     );
@@ -38,7 +38,7 @@ function cutOffLockHolder(referenceServer, instances) {
     instance.databaseProxy.dropTraffic();
     return { instance, droppedPorts };
   }
-  return referenceServer.db.runTransaction(holdLockUntilCut, {
+  return referenceServer.db.runTransaction(holdLockUntilPartition, {
     idleTimeoutMs: RECOVERY_TIMEOUT_MS,
   });
 }
@@ -79,7 +79,7 @@ const FAULTS = {
   },
 
   async "database traffic dropped"({ referenceServer, instances }) {
-    const { instance, droppedPorts } = await cutOffLockHolder(referenceServer, instances);
+    const { instance, droppedPorts } = await partitionLockHolder(referenceServer, instances);
     assert.equal(await instance.getHealthStatus(), 503);
     instance.databaseProxy.forwardTraffic();
     // The proxy answers TCP keepalives, so idle sessions would pile up to max_connections.

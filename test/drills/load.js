@@ -24,11 +24,10 @@ function createRetryingPost(instances) {
         .catch(() => null);
       if (response?.status < 300) return response.body;
       if (response && response.status !== 503) {
-        const {
-          status,
-          body: { error },
-        } = response;
-        throw new Error(`POST ${path} answered ${status}: ${error.message}`, { cause: error });
+        const { error } = response.body;
+        throw new Error(`POST ${path} answered ${response.status}: ${error.message}`, {
+          cause: error,
+        });
       }
       await sleep(RETRY_DELAY_MS);
     }

@@ -2,8 +2,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import * as v from "valibot";
-import { listOwedMails, listViolations } from "./checks.js";
-import { createDrillClassroom, startAppClock } from "./classroom.js";
+import { mockTime } from "../server/appServices/support/mockTime.js";
+import { listExpectedMails, listViolations } from "./checks.js";
+import { createDrillClassroom } from "./classroom.js";
 import { startDeployment } from "./deployment.js";
 import { injectFault, planFaults } from "./faults.js";
 import { startLoad } from "./load.js";
@@ -11,6 +12,7 @@ import { startLoad } from "./load.js";
 const CLASSROOM_COUNT = 3;
 const MAX_PRINTED_VIOLATIONS = 20;
 const CHECK_INTERVAL_MS = 3000;
+const CLOCK_TICK_MS = 20;
 
 // Covers the app's longest backoff, and a job that is unlocked and then retried with backoff.
 const CONVERGENCE_TIMEOUT_MS = 150000;
@@ -27,6 +29,12 @@ function readOptions() {
   return { seed: parseInteger("seed"), faultCount: parseInteger("faults") };
 }
 
+/** Makes the mocked clock and timers of the app's services follow real time. */
+function startAppClock() {
+  mockTime.reset(Date.now());
+  setInterval(() => mockTime.advance(Date.now() - mockTime.now(), () => {}), CLOCK_TICK_MS).unref();
+}
+
 /** Nothing prompts the phones or the job queue, so they must recover by themselves. */
 async function waitForConvergence(referenceServer, classrooms) {
   const deadline = Date.now() + CONVERGENCE_TIMEOUT_MS;
@@ -39,14 +47,14 @@ async function waitForConvergence(referenceServer, classrooms) {
 
 function printTotals(referenceServer, classrooms) {
   const listWrites = (name) => classrooms.flatMap(({ writes }) => [...writes[name]]);
-  const mails = classrooms.flatMap((classroom) => listOwedMails(classroom, referenceServer));
+  const mails = classrooms.flatMap((classroom) => listExpectedMails(classroom, referenceServer));
   console.table({
     messages: listWrites("messages").length,
     "messages with a photo": listWrites("messages").filter(({ hasPhoto }) => hasPhoto).length,
     "acknowledged register saves": listWrites("acknowledgedRegisterNotes").length,
     "diary entries with a photo": listWrites("entryTitles").length,
     broadcasts: listWrites("broadcastTitles").length,
-    "mails owed": mails.length,
+    "mails expected": mails.length,
     "mails received more than once": mails.filter(({ copyCount }) => copyCount > 1).length,
   });
 }

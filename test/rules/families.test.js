@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isFamilyUnreached, listChartWeeks, toPhoneUrl } from "../../rules/families.js";
+import { isFamilyUnreached, listChartWeeks, toPhoneUrl } from "@chalkpost/rules/families.js";
 
 test("on a Sunday, the chart ends with the week that began six days earlier", () => {
   const weeks = listChartWeeks("2027-01-10");

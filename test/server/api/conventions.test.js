@@ -54,8 +54,11 @@ describe("request bodies", () => {
     assertInvalidFields(await server.anonymous.post("/auth/login"), "email", "password");
   });
 
-  test("malformed JSON and a __proto__ key answer 422", async () => {
+  test("malformed JSON answers 422", async () => {
     assertInvalidFields(await postText("{", "application/json"), "request");
+  });
+
+  test("a __proto__ key answers 422", async () => {
     assertInvalidFields(await postText('{"__proto__":{}}', "application/json"), "request");
   });
 

@@ -5,9 +5,9 @@ import { DatabaseUnavailableError } from "../../../server/database/errors.js";
 import { sql } from "../../../server/database/sql.js";
 import { enqueueJob } from "../../../server/jobs/enqueueJob.js";
 import { recordHeartbeat } from "../../../server/jobs/heartbeat.js";
-import { startDatabaseProxy } from "../../drills/tcpProxy.js";
 import { assertErrorCode } from "../../support/responseAssertions.js";
 import { setUpServerSuite } from "../../support/serverSuite.js";
+import { startDatabaseProxy } from "../../support/tcpProxy.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { pauseAtWrite } from "./support/locks.js";
 import { startChatProcess } from "./support/processes.js";
@@ -35,7 +35,7 @@ async function createLockedJob(runnerId, heartbeatAge) {
       .locked_by;
 }
 
-test("/health, reads and writes answer 503 while the database is away", async (context) => {
+test("/health, reads and writes answer 503 while the database is unreachable", async (context) => {
   const proxy = await startProxy(context);
   const { client, messagesPath } = await startChatProcess(server, context, {
     DATABASE_URL: proxy.url,

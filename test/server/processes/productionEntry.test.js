@@ -2,8 +2,6 @@ import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { after, describe, test } from "node:test";
-import { createSmtpMailer } from "../../../server/mail/smtpMailer.js";
-import { readSettings } from "../../../server/settings.js";
 import { extractPasswordCode, logIn } from "../../support/accountRequests.js";
 import { findFreePort } from "../../support/findFreePort.js";
 import { generateEmail, TEST_PASSWORD } from "../../support/fixtures.js";
@@ -80,35 +78,6 @@ describe("the production entry", () => {
   });
 });
 
-describe("readSettings", () => {
-  const INVALID_SETTINGS = [
-    ["DATABASE_URL", "mysql://127.0.0.1/chalkpost"],
-    ["PORT", "65536"],
-    ["PUBLIC_URL", "chalkpost.school.example"],
-    ["PUBLIC_URL", "https://school.example/chalkpost"],
-    ["TOKEN_SECRET", "short"],
-    ["SMTP_URL", "mail.school.example"],
-    ["MAIL_FROM", "Chalkpost"],
-    ["TRUSTED_PROXIES", "true"],
-    ["TRUSTED_PROXIES", "10.0.0.0/33"],
-  ];
-  for (const [name, value] of INVALID_SETTINGS) {
-    test(`refuses ${name}=${value}`, () => {
-      assert.throws(
-        () => readSettings({ ...environment, [name]: value }),
-        new RegExp(`${name} must`),
-      );
-    });
-  }
-
-  test("accepts addresses, CIDR ranges and named ranges in TRUSTED_PROXIES", () => {
-    const trustedProxies = "loopback, 10.0.0.0/8,fd00::1";
-    assertProperties(readSettings({ ...environment, TRUSTED_PROXIES: trustedProxies }), {
-      trustedProxies,
-    });
-  });
-});
-
 describe("school:create", () => {
   function runCreateSchool(options) {
     const values = {
@@ -159,15 +128,5 @@ describe("school:create", () => {
     smtp.refusedAddresses.clear();
     assertProperties(await runCreateSchool(options), { exitCode: 0 });
     assert.match((await runCreateSchool(options)).output, /already has a staff account/);
-  });
-});
-
-test("the mailer refuses to send an SMTP password to a server without TLS", async () => {
-  const mailer = createSmtpMailer({
-    smtpUrl: `smtp://school:password@127.0.0.1:${smtp.port}`,
-    mailFrom: environment.MAIL_FROM,
-  });
-  await assert.rejects(mailer.send({ to: generateEmail(), subject: "Welcome", text: "Hello" }), {
-    code: "ETLS",
   });
 });

@@ -18,7 +18,7 @@ import { setUpSecuritySuite } from "./support/suite.js";
 
 const FRAME_COUNT = Math.round(INPUT_COUNT / 20);
 const MAX_FRAME_BYTES = 32 * 1024;
-// Accepted writes pile up for this many inputs, so that later requests and jobs meet odd data.
+// Accepted writes accumulate for this many inputs, so that later requests and jobs read mutated data.
 const INPUTS_PER_SNAPSHOT = 50;
 
 const warnings = [];
@@ -95,7 +95,7 @@ async function sendMutations(table, inputCount, tryInput) {
         log: warnings.splice(0),
       });
     countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;
-    // The clock stands still otherwise, and a long run would exhaust the per-minute limits.
+    // The clock is frozen otherwise, and a long run would exhaust the per-minute limits.
     if (index % 10000 === 0) await server.advanceTime(MINUTE_MS);
   }
   return { countsByStatus, failures };

@@ -12,7 +12,7 @@ import { assertErrorCode, assertStatus } from "../../support/responseAssertions.
 import { waitUntil } from "../../support/waitUntil.js";
 import { getUpgradeStatus } from "./support/frames.js";
 import { assertPeakMemory, startObservedProcess } from "./support/observedProcess.js";
-import { countStatuses, repeatConcurrently } from "./support/repeat.js";
+import { countStatuses, repeatConcurrently } from "./support/concurrency.js";
 import { buildRequest } from "./support/requests.js";
 import { addPreviews, createFullSchool } from "./support/school.js";
 import { sendEncodedRequest, sendRequest } from "./support/sendRequest.js";
@@ -22,9 +22,9 @@ const FRAMES_PER_BURST = 400;
 
 const server = await setUpSecuritySuite();
 const school = await addPreviews(await createFullSchool(server, "Oakfield"));
-const staffroom = await createTestSchool(server);
+const largeSchool = await createTestSchool(server);
 const staffMembers = [];
-while (staffMembers.length < 100) staffMembers.push(await staffroom.addStaff("Maya Okafor"));
+while (staffMembers.length < 100) staffMembers.push(await largeSchool.addStaff("Maya Okafor"));
 await server.runDueJobs();
 const processes = await repeatConcurrently(2, () => startObservedProcess(server));
 const [{ url, createClient }] = processes;
@@ -46,7 +46,7 @@ describe("two processes with capped heaps", () => {
       processes[index % 2].createClient().post("/auth/login", { email, password });
 
     const [guessStatuses, staffStatuses] = await Promise.all([
-      countStatuses(60, (index) => logIn(index, staffroom.admin.email, `guess ${index}`)),
+      countStatuses(60, (index) => logIn(index, largeSchool.admin.email, `guess ${index}`)),
       countStatuses(100, (index) => logIn(index, staffMembers[index].email, TEST_PASSWORD)),
     ]);
 
@@ -74,13 +74,13 @@ describe("two processes with capped heaps", () => {
       202,
       createRowSender("POST /auth/forgot", { email: generateEmail() }),
     ],
-    ["tries at signing in or resetting from one IP address", 1000, 422, guessResetCode],
+    ["sign-in or reset attempts from one IP address", 1000, 422, guessResetCode],
     ["uploads by one account", 600, 422, createEmptySender("/uploads", school.parent)],
     [
       "import previews by one admin",
       600,
       422,
-      createEmptySender("/admin/imports", staffroom.admin),
+      createEmptySender("/admin/imports", largeSchool.admin),
     ],
     ["replies through family links", 60, 303, createRowSender("POST /family/:secret with a reply")],
     [

@@ -21,7 +21,7 @@ import { waitUntil } from "../../support/waitUntil.js";
 import { toZip } from "../imports/files.js";
 import { buildUpload } from "../imports/requests.js";
 import { assertPeakMemory, startObservedProcess } from "./support/observedProcess.js";
-import { countStatuses } from "./support/repeat.js";
+import { countStatuses } from "./support/concurrency.js";
 import { openRequest, readResponse } from "./support/sendRequest.js";
 import { setUpSecuritySuite } from "./support/suite.js";
 
@@ -92,7 +92,7 @@ describe("a process with a capped heap", () => {
   });
 
   for (const path of ["/uploads", "/admin/imports"]) {
-    test(`refuses a stranger's file at ${path} before it is sent`, async () => {
+    test(`refuses an unauthenticated upload at ${path} before it is sent`, async () => {
       const request = startPost({}, path, MULTIPART_TYPE, MEGABYTE);
       const { status } = await readResponse(request);
       request.destroy();
@@ -166,7 +166,7 @@ describe("a process with a capped heap", () => {
     ["/uploads", 20],
     ["/admin/imports", 8],
   ]) {
-    test(`reads files at ${path} again once ${heldCount} stalled ones are cut off`, async () => {
+    test(`reads files at ${path} again once ${heldCount} stalled uploads are aborted`, async () => {
       const { heldRequests } = await holdUploads(admin, path, { count: heldCount + 1, heldCount });
       for (const request of heldRequests) request.write(UNFINISHED_BODY, () => request.destroy());
 

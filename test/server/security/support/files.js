@@ -31,7 +31,7 @@ export function corruptBytes(random, bytes) {
   );
 }
 
-export function generateBrokenImage(random) {
+export function generateMalformedImage(random) {
   return corruptBytes(random, random.pickItem(IMAGES));
 }
 
@@ -41,8 +41,8 @@ function corruptArchiveEntry(random, archive) {
   return toZip({ ...entries, [path]: corruptBytes(random, entries[path]) });
 }
 
-/** A CSV file, workbook or OneRoster zip with awkward text in one cell, or with corrupt bytes. */
-export function generateBrokenRoster(random) {
+/** A CSV file, workbook or OneRoster zip with edge-case text in one cell, or with corrupt bytes. */
+export function generateMalformedRoster(random) {
   const cellText = random.pickItem(ALL_TEXTS);
   const rows = structuredClone(random.pickItem(SHEETS));
   const row = random.pickItem(rows);

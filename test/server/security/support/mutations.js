@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { corruptBytes, generateBrokenImage, generateBrokenRoster } from "./files.js";
+import { corruptBytes, generateMalformedImage, generateMalformedRoster } from "./files.js";
 import { getAtPath, listPaths, replaceAtPath } from "./objectPaths.js";
 import { encodeRequest } from "./sendRequest.js";
 import { buildValueGroups, groupIdsByKind } from "./values.js";
@@ -48,7 +48,7 @@ function listFields(schema) {
   return schema?.options?.flatMap(listFields) ?? Object.entries(schema?.entries ?? {});
 }
 
-/** Mutates valid inputs with awkward values and the ids of `records`. Most mutations keep the input valid. */
+/** Mutates valid inputs with edge-case values and the ids of `records`. Most mutations keep the input valid. */
 export function createMutator(random, records) {
   const valueGroups = buildValueGroups(records);
   const idGroups = groupIdsByKind(records);
@@ -122,7 +122,9 @@ export function createMutator(random, records) {
     const parts = Object.keys(partSchemas).filter((part) => request[part] ?? partSchemas[part]);
     const mutated = { ...request };
     if (request.file && (!request.body || pickInteger(4) > 0)) {
-      mutated.file = request.body ? generateBrokenRoster(random) : generateBrokenImage(random);
+      mutated.file = request.body
+        ? generateMalformedRoster(random)
+        : generateMalformedImage(random);
     } else if (parts.length > 0) {
       // A changed path usually ends in 404, so the last part is changed more often.
       const part = pickItem([...parts, parts.at(-1), parts.at(-1)]);

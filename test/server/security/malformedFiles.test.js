@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { FileError } from "../../../server/imports/read/FileError.js";
 import { normalizePhoto } from "../../../server/photos/normalizePhoto.js";
 import { planFile } from "../imports/planning.js";
-import { generateBrokenImage, generateBrokenRoster } from "./support/files.js";
+import { generateMalformedImage, generateMalformedRoster } from "./support/files.js";
 import { INPUT_COUNT, SEED } from "./support/fuzzSettings.js";
 import { createRandom } from "./support/random.js";
 
@@ -13,20 +13,20 @@ const FILE_COUNT = INPUT_COUNT / 10;
 // JSON.stringify escapes NUL and unpaired surrogates, both of which jsonb rejects.
 const UNSTORABLE_ESCAPE = /(?<!\\)\\u(0000|d[89a-f])/;
 
-test("a broken image is refused or becomes a JPEG", async () => {
+test("a malformed image is refused or becomes a JPEG", async () => {
   const random = createRandom(SEED);
   for (let index = 0; index < FILE_COUNT; index += 1) {
-    await normalizePhoto(generateBrokenImage(random)).then(
+    await normalizePhoto(generateMalformedImage(random)).then(
       async ({ full }) => assert.equal((await sharp(full).metadata()).format, "jpeg"),
       (error) => assert.equal(error.code, "invalid_photo"),
     );
   }
 });
 
-test("a broken roster is refused with a reason or gives a plan that can be stored", async () => {
+test("a malformed roster is refused with a reason or gives a plan that can be stored", async () => {
   const random = createRandom(SEED);
   for (let index = 0; index < FILE_COUNT; index += 1) {
-    await planFile(generateBrokenRoster(random)).then(
+    await planFile(generateMalformedRoster(random)).then(
       ({ plan }) => assert.doesNotMatch(JSON.stringify({ plan }), UNSTORABLE_ESCAPE),
       (error) => assert.ok(error instanceof FileError, `index=${index} ${error.stack}`),
     );

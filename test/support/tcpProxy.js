@@ -55,7 +55,7 @@ export async function startTcpProxy(targetUrl, defaultPort) {
     },
 
     /**
-     * Discards all traffic. The open connections stay half-open for good: neither end learns that
+     * Discards all traffic. The open connections stay half-open permanently: neither end learns that
      * the other has closed.
      */
     dropTraffic() {

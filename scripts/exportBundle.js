@@ -15,12 +15,16 @@ async function writeCompressedCopies(path) {
     await writeFile(`${path}.${extension}`, await compress(bytes));
 }
 
-/** Runs `expo export` and returns the bundled `sources`. Web files get the compressed copies that the server sends. */
+/**
+ * Runs `expo export` and returns the bundled `sources`. With `isOptimized`, the code is minified and
+ * web files get the compressed copies that the server sends.
+ */
 export async function exportBundle({
   platform,
   outputDirectory,
   projectDirectory = ROOT_DIRECTORY,
   environment = {},
+  isOptimized = true,
 }) {
   const args = [
     EXPO_CLI,
@@ -31,6 +35,7 @@ export async function exportBundle({
     outputDirectory,
     "--source-maps",
     "external",
+    ...(isOptimized ? [] : ["--no-minify"]),
     projectDirectory,
   ];
   await promisify(execFile)(process.execPath, args, {
@@ -45,7 +50,7 @@ export async function exportBundle({
     sources.push(...JSON.parse(await readFile(path, "utf8")).sources);
     await rm(path);
   }
-  if (platform === "web")
+  if (platform === "web" && isOptimized)
     await Promise.all(
       paths.filter((path) => /\.(js|html|ttf)$/.test(path)).map(writeCompressedCopies),
     );

@@ -33,6 +33,11 @@ export function buildBlankRegister(roster, date) {
   return { saved_at: null, marks };
 }
 
+/** Whether a register's query shows it as not taken without a current answer from the server. */
+export function isUnconfirmedBlank({ data, status, fetchStatus }, isOffline) {
+  return !data?.saved_at && (isOffline || status !== "success" || fetchStatus !== "idle");
+}
+
 /** `marks` under `edits`, which is `{ [studentId]: { status?, note? } }`. */
 export function applyEdits(marks, edits = {}) {
   return marks.map((mark) => ({ ...mark, ...edits[mark.student_id] }));

@@ -28,16 +28,14 @@ export function ConflictCard({ conflicts, remoteSave, onEditMarks }) {
   return (
     <Card title="Which is right?">
       <AppText variant="caption" color="muted">
-        {isOwnSave
-          ? `You saved different marks on another device ${savedTime}.`
-          : `${remoteSave.authorName} saved different marks ${savedTime}.`}
+        {`${isOwnSave ? "You" : remoteSave.authorName} saved different marks ${savedTime}.`}
       </AppText>
       {conflicts.map(({ local, remote }) => (
         <Fragment key={local.student_id}>
           <AppText variant="strong">{local.full_name}</AppText>
           <Row>
             {renderChoice("Mine", local)}
-            {renderChoice(isOwnSave ? "Other device" : "Theirs", remote)}
+            {renderChoice(isOwnSave ? "Already saved" : "Theirs", remote)}
           </Row>
         </Fragment>
       ))}

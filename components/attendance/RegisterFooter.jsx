@@ -32,11 +32,11 @@ export function RegisterFooter({ register }) {
   const isOffline = useIsOffline();
   const schoolTime = useSchoolTime();
   const editedRegister = useEditedRegister(register);
-  const { marks, readOnlyReason, save } = editedRegister;
+  const { marks, hasEdits, mayBeTakenAlready, readOnlyReason, save } = editedRegister;
   return (
     <>
       {!readOnlyReason && <RegisterStatusLine register={editedRegister} />}
-      <TotalsRow totals={countTotals(marks)} />
+      {(hasEdits || !mayBeTakenAlready) && <TotalsRow totals={countTotals(marks)} />}
       <Notice message={save.errorMessage} />
       {!readOnlyReason && (
         <Button

@@ -4,7 +4,7 @@ import { Notice } from "@/components/Notice";
 import { useEditedRegister } from "@/hooks/attendance/useUnsavedMarks";
 
 const CONFLICT_MESSAGE =
-  "This register was changed while yours was waiting. Choose the right marks, then save.";
+  "This register already has different marks. Choose the right ones, then save.";
 
 export function RegisterNotices({ register }) {
   const { queuedItem, readOnlyReason, hasEdits, openConflicts } = useEditedRegister(register);

@@ -17,7 +17,7 @@ function describeState({ kind, state, reason, queuedAt }, schoolTime) {
     label: kind === "register" ? "Not saved" : "Failed",
     explanation:
       state === "conflict"
-        ? "This register was changed while yours was waiting. Open it to choose."
+        ? "This register already has different marks. Open it to choose."
         : reason,
   };
 }

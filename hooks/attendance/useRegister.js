@@ -27,17 +27,27 @@ function getReadOnlyReason({ date, today, mode }) {
     : "This register is no longer on your timetable, so it is read-only";
 }
 
-/** The server's register, or until it answers a blank one from the stored roster, so marking never waits. */
+/**
+ * The server's register, or else a blank one from the stored roster. Today's saved registers are
+ * fetched ahead, so today's blank shows at once. An earlier one shows only if loading fails.
+ */
 function useRegisterQuery(registerKey, today) {
-  const { data, error, refetch, dataUpdatedAt } = useQuery(getRegisterQuery(registerKey));
+  const { data, error, isFetched, refetch, dataUpdatedAt } = useQuery(
+    getRegisterQuery(registerKey),
+  );
   const { data: roster } = useQuery(getRosterQuery(registerKey.class_id));
-  const isOffline = useIsOffline();
-  const blankRegister =
-    roster && isDateEditable(registerKey.date, today)
-      ? buildBlankRegister(roster, registerKey.date)
-      : undefined;
-  const hasLoadFailed = !data && (isOffline || Boolean(error));
-  return { data: data ?? blankRegister, hasLoadFailed, error, refetch, dataUpdatedAt };
+  // A retry clears `error` while there is no data.
+  const hasLoadFailed = useIsOffline() || Boolean(error) || (isFetched && !data);
+  const { date } = registerKey;
+  const canStartBlank =
+    roster && (date === today || (hasLoadFailed && isDateEditable(date, today)));
+  return {
+    data: data ?? (canStartBlank ? buildBlankRegister(roster, date) : undefined),
+    mayBeTakenAlready: hasLoadFailed && date < today && !data?.saved_at,
+    error,
+    refetch,
+    dataUpdatedAt,
+  };
 }
 
 export function useRegister(assignedClass, selection) {
@@ -73,7 +83,8 @@ export function useRegister(assignedClass, selection) {
 
   const save = useAction(async () => {
     const savedDraft = drafts.get(registerId);
-    await saveRegister({ registerKey, title, register: query.data, edits: savedDraft?.edits });
+    const { edits, isBaseUnknown } = savedDraft ?? {};
+    await saveRegister({ registerKey, title, register: query.data, edits, isBaseUnknown });
     if (drafts.get(registerId) === savedDraft) await discardEdits();
   });
 
@@ -82,8 +93,7 @@ export function useRegister(assignedClass, selection) {
     query,
     savedMarks,
     queuedItem,
-    // Today's saved registers are fetched ahead, so only an earlier one can be missing from the cache.
-    mayBeTakenAlready: query.hasLoadFailed && date < today && savedMarks.length > 0 && !queuedItem,
+    mayBeTakenAlready: query.mayBeTakenAlready && savedMarks.length > 0 && !queuedItem,
     readOnlyReason: getReadOnlyReason(selection),
     editMarks,
     editNote,

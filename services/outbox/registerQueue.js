@@ -4,6 +4,8 @@ import { getRegisterQuery, HOME_QUERY } from "@/services/cache/queries";
 import { isTransientError, NetworkError } from "@/services/errors";
 import { applyEdits, getRegisterId, getSavedMarks } from "@/utils/registers";
 
+const BLANK_BASE = { savedAt: null, marks: [] };
+
 const toWireMark = ({ student_id, status, note }) => ({ student_id, status, note });
 const toBase = (register) => ({
   savedAt: register.saved_at,
@@ -121,18 +123,22 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
 
   outbox.registerSender("register", { send: sendItem });
 
-  /** `register` is the one on screen, `edits` the taps made on it, and `title` its name for the user. */
-  function saveRegister({ registerKey, register, edits, title }) {
+  /**
+   * `register` is the one on screen, `edits` the taps made on it, and `title` its name for the user.
+   * With `isBaseUnknown`, the edits began before the saved marks loaded, so they overwrite none.
+   */
+  function saveRegister({ registerKey, register, edits, title, isBaseUnknown = false }) {
     const id = getRegisterId(registerKey);
     return outbox.enqueue(id, (queuedItem) => {
       // Read here, because an earlier save may have been answered since the screen was drawn.
       const cachedRegister = cache.queryClient.getQueryData(getRegisterQuery(registerKey).queryKey);
       const latestRegister = cachedRegister ?? register;
       const clientId = createId();
-      if (cachedRegister && !queuedItem && !connectivity.isOffline())
+      if (cachedRegister && !isBaseUnknown && !queuedItem && !connectivity.isOffline())
         overwritingClientIds.add(clientId);
 
-      const { base = toBase(latestRegister), attempt = null } = queuedItem?.payload ?? {};
+      const { base = isBaseUnknown ? BLANK_BASE : toBase(latestRegister), attempt = null } =
+        queuedItem?.payload ?? {};
       const marks = applyEdits(getSavedMarks(latestRegister, queuedItem), edits);
       return {
         kind: "register",

@@ -92,7 +92,7 @@ test("a conflict asks about the one student whom both devices changed", async ({
   await expect(findButton(page, /^Mine: /)).toHaveAccessibleName(/present.*Bea Ortega/);
   await expect(findButton(page, "Save")).toBeDisabled();
   await expectAccessible(page);
-  await pressButton(page, /^Other device: /);
+  await pressButton(page, /^Already saved: /);
   await pressButton(page, "Save");
 
   await expect(findButton(page, /^Saved /)).toBeVisible();

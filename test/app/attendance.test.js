@@ -1,5 +1,6 @@
 import { createForbiddenError } from "../standIns/errors.js";
 import {
+  advanceTime,
   expectNoText,
   expectTexts,
   fillFields,
@@ -268,7 +269,7 @@ describe("offline", () => {
     await takeRegister();
     await app.teacher.send("PUT", "/attendance", app.buildRegister(["present", "late"]));
     await app.setOnline(true);
-    await press("Other device: late, Bea Ortega", "Save");
+    await press("Already saved: late, Bea Ortega", "Save");
     expectTexts("1 late", /^Saved today/);
   });
 
@@ -278,7 +279,7 @@ describe("offline", () => {
     await app.teacher.send("PUT", "/attendance", app.buildRegister(["absent", "absent"]));
     await app.setOnline(true);
     await press("Mark all present");
-    expect(getControl("Other device: absent, Amir Haddad")).toBeOnTheScreen();
+    expect(getControl("Already saved: absent, Amir Haddad")).toBeOnTheScreen();
   });
 
   it("keeps a register waiting when a mark is pressed that it already has", async () => {
@@ -320,5 +321,58 @@ describe("offline", () => {
     await takeRegister();
     expectTexts(DISK_FULL_MESSAGE);
     expectNoText("Waiting to send");
+  });
+});
+
+describe("a saved register that has not loaded", () => {
+  const YESTERDAY = "2027-01-10";
+  let app;
+
+  const saveAbsenceElsewhere = () =>
+    app.teacher.send(
+      "PUT",
+      "/attendance",
+      app.buildRegister(["present", "absent"], { date: YESTERDAY }),
+    );
+
+  async function expectAbsenceToSurviveReconnect() {
+    await press("Mark all present");
+    await app.setOnline(true);
+    await press("Save");
+    expect(getControl("Already saved: absent, Bea Ortega")).toBeOnTheScreen();
+    expect(listSavedStatuses(app, YESTERDAY)).toEqual(["present", "absent"]);
+  }
+
+  beforeEach(async () => {
+    app = await startTeacherApp("Attendance");
+  });
+
+  it("is not shown blank until its request has failed", async () => {
+    app.network.setFault("GET /attendance", "timeout");
+    await press("Previous day");
+    expectNoText("Bea Ortega");
+    await advanceTime(10000);
+    expectTexts(UNCHECKED_MESSAGE, "Bea Ortega");
+  });
+
+  it("shows no totals", async () => {
+    await app.setOnline(false);
+    await press("Previous day");
+    expectNoText("0 absent");
+  });
+
+  it("is not overwritten by marks begun offline and saved online", async () => {
+    await saveAbsenceElsewhere();
+    await app.setOnline(false);
+    await press("Previous day");
+    await expectAbsenceToSurviveReconnect();
+  });
+
+  it("is not overwritten from a blank copy that was stored before it was taken", async () => {
+    await press("Previous day");
+    await app.setOnline(false);
+    await saveAbsenceElsewhere();
+    expectTexts(UNCHECKED_MESSAGE);
+    await expectAbsenceToSurviveReconnect();
   });
 });

@@ -9,11 +9,14 @@ import { useApiQuery } from "@/hooks/useApiQuery";
  */
 export function EditorLoader({ title, params, getItemPath, topics, children }) {
   const { drafts } = useSession();
-  const [draft] = useState(() => drafts.get(params.draftId));
-  const isItemNeeded = !draft && !params.classId;
-  const itemQuery = useApiQuery(getItemPath(params.draftId), { topics, enabled: isItemNeeded });
+  const [item, setItem] = useState(() => {
+    const draft = drafts.get(params.draftId);
+    return draft || params.classId ? (draft?.item ?? null) : undefined;
+  });
+  const isLoading = item === undefined;
+  const itemQuery = useApiQuery(getItemPath(params.draftId), { topics, enabled: isLoading });
+  // The item is read once, so that no later response changes or closes the editor while it is in use.
+  if (isLoading && itemQuery.data) setItem(itemQuery.data);
 
-  if (!isItemNeeded) return children(draft?.item ?? null);
-  if (itemQuery.data) return children(itemQuery.data);
-  return <PendingFormScreen title={title} query={itemQuery} />;
+  return isLoading ? <PendingFormScreen title={title} query={itemQuery} /> : children(item);
 }

@@ -52,9 +52,10 @@ export function startOfflineDataSync({ cache, preferences, clearCachedFiles }) {
   const { queryClient } = cache;
   const rosterSubscriptions = new Map();
 
-  async function purgeIfAccessLost(preferenceKey, grants) {
+  async function handleGrants(preferenceKey, grants) {
     const previousGrants = preferences.get(preferenceKey) ?? [];
     if (previousGrants.join() === grants.join()) return;
+    if (grants.some((grant) => !previousGrants.includes(grant))) cache.retryRefused();
     const isAccessLost = previousGrants.some((grant) => !grants.includes(grant));
     // The grants are recorded last, so a purge that is interrupted runs again at the next launch.
     if (isAccessLost) await Promise.allSettled([purgeCache(cache), clearCachedFiles()]);
@@ -73,7 +74,7 @@ export function startOfflineDataSync({ cache, preferences, clearCachedFiles }) {
       if (!rosterSubscriptions.has(classId))
         rosterSubscriptions.set(classId, observeQuery(queryClient, getRosterQuery(classId)));
     }
-    purgeIfAccessLost("knownClassIds", classIds);
+    handleGrants("knownClassIds", classIds);
   }
 
   const subscriptions = [
@@ -82,7 +83,7 @@ export function startOfflineDataSync({ cache, preferences, clearCachedFiles }) {
     ),
     observeQuery(queryClient, CLASSES_QUERY, handleClasses),
     observeQuery(queryClient, PROFILE_QUERY, ({ user }) =>
-      purgeIfAccessLost("knownRoles", user.is_admin ? ["admin"] : []),
+      handleGrants("knownRoles", user.is_admin ? ["admin"] : []),
     ),
   ];
   return () =>

@@ -13,6 +13,8 @@ const PINNED_KEY = /"(\/me\/\w+|\/threads|\/classes\/[\w-]+\/roster)"/;
 
 const getStorageKey = ({ queryKey }) => `query-${hashKey(queryKey)}`;
 
+const isRefused = (query) => isAccessError(query.state.error);
+
 function trimForStorage(data) {
   if (data.pages)
     return {
@@ -97,7 +99,7 @@ export function createQueryCache({ api, storage, prefix }) {
       .findAll({ ...filters, fetchStatus: "fetching" });
     await queryClient.invalidateQueries(filters, { cancelRefetch: false });
     await queryClient.invalidateQueries(
-      { predicate: (query) => fetchingQueries.includes(query) },
+      { predicate: (query) => fetchingQueries.includes(query) && !isRefused(query) },
       { cancelRefetch: false },
     );
   }
@@ -114,9 +116,13 @@ export function createQueryCache({ api, storage, prefix }) {
     read,
     freeSpace: cacheStorage.freeSpace,
     deleteItem,
-    invalidateAll: () => invalidateMatching(() => true),
+    // A query that was answered 403 or 404 waits for `retryRefused`, a Retry button or a new screen.
+    invalidateAll: () => invalidateMatching((query) => !isRefused(query)),
     invalidateTopics: (topics) =>
-      invalidateMatching((query) => topics.some((topic) => query.meta.topics.includes(topic))),
+      invalidateMatching(
+        (query) => !isRefused(query) && topics.some((topic) => query.meta.topics.includes(topic)),
+      ),
+    retryRefused: () => invalidateMatching(isRefused),
 
     /** Replaces the query's data in memory and on disk, unless `getNextData(current)` is undefined. */
     async write(queryOptions, getNextData) {

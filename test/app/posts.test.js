@@ -18,6 +18,11 @@ async function startEditor(...controlNames) {
   return app;
 }
 
+function unassignTeacher(app) {
+  const assignment = app.db.assignments.find({ staff_id: app.teacher.id });
+  return runAndFlush(() => app.admin.send("DELETE", `/admin/assignments/${assignment.id}`));
+}
+
 describe("Entry editor", () => {
   it("publishes homework with a due date to the list", async () => {
     await startEditor("Diary", "New entry");
@@ -80,6 +85,9 @@ describe("Entry detail", () => {
   const openEntry = (person) => app.launchAndSignIn(person).then(() => press("Diary", "Fractions"));
   const acknowledgeEntry = () => app.guardians[0].send("POST", `/parent/diary/${entry.id}/ack`);
 
+  const countRequests = () =>
+    ["GET /diary/:id", "GET /diary/:id/receipts"].flatMap(app.network.listRequests).length;
+
   function expectReminderBlocked() {
     expect(getControl("Remind unseen")).toBeDisabled();
     expectTexts("You can remind again today at 21:00");
@@ -138,11 +146,37 @@ describe("Entry detail", () => {
 
   it("does not request an entry again once it is deleted", async () => {
     await openEntry();
-    const countRequests = () =>
-      ["GET /diary/:id", "GET /diary/:id/receipts"].flatMap(app.network.listRequests).length;
     const initialCount = countRequests();
     await press("Delete", "Delete");
     expect(countRequests()).toBe(initialCount);
+  });
+
+  describe("when the class is taken away during an edit", () => {
+    beforeEach(async () => {
+      await openEntry();
+      await press("Edit");
+      await fillFields({ Title: "Decimals" });
+      await unassignTeacher(app);
+    });
+
+    it("keeps the editor open with its text", () => {
+      expect(getControl("Title")).toHaveDisplayValue("Decimals");
+      expectTexts(/^You are no longer assigned to this class/);
+    });
+
+    it("does not repeat the refused requests", async () => {
+      const initialCount = countRequests();
+      await runAndFlush(() => app.addRecord("classes", { name: "6A" }));
+      await app.setOnline(false);
+      await app.setOnline(true);
+      expect(countRequests()).toBe(initialCount);
+    });
+
+    it("loads the entry again once the class is given back", async () => {
+      await press("Close");
+      await runAndFlush(() => app.addPeriod(app.teacher));
+      expectTexts("Fractions", "seen by 0 of 2 parents");
+    });
   });
 
   it("offers another teacher neither Edit nor Delete", async () => {
@@ -241,8 +275,7 @@ describe.each([
   );
 
   it("cannot be submitted once the class is taken away, and says why", async () => {
-    const assignment = app.db.assignments.find({ staff_id: app.teacher.id });
-    await runAndFlush(() => app.admin.send("DELETE", `/admin/assignments/${assignment.id}`));
+    await unassignTeacher(app);
     expect(getControl(submitLabel)).toBeDisabled();
     expectTexts(/^You are no longer assigned to this class/);
   });

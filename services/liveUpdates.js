@@ -1,6 +1,6 @@
 import { toSchoolDate } from "@/rules/schoolTime";
 import { observeQuery } from "@/services/cache/observeQuery";
-import { PROFILE_QUERY, THREADS_QUERY } from "@/services/cache/queries";
+import { HOME_QUERY, PROFILE_QUERY, THREADS_QUERY } from "@/services/cache/queries";
 import { ignoreError } from "@/services/errors";
 
 const POLL_INTERVAL_MS = 10000;
@@ -19,15 +19,15 @@ export function startLiveUpdates({
   clock,
   appState,
 }) {
-  const getToday = () =>
-    toSchoolDate(
-      cache.queryClient.getQueryData(PROFILE_QUERY.queryKey).school.utc_offsets,
-      clock.now(),
-    );
-  let lastCatchUpDate = getToday();
+  let lastCatchUpAt = clock.now();
+
+  function hasDateChanged() {
+    const utcOffsets = cache.queryClient.getQueryData(PROFILE_QUERY.queryKey).school.utc_offsets;
+    return toSchoolDate(utcOffsets, clock.now()) !== toSchoolDate(utcOffsets, lastCatchUpAt);
+  }
 
   function catchUp() {
-    lastCatchUpDate = getToday();
+    lastCatchUpAt = clock.now();
     outbox.flush();
     cache.invalidateAll();
   }
@@ -39,7 +39,7 @@ export function startLiveUpdates({
 
   function pollIfNeeded() {
     if (connectivity.isOffline() || !appState.getState().isActive) return;
-    if (getToday() !== lastCatchUpDate) catchUp();
+    if (hasDateChanged()) catchUp();
     else if (!socket.isReady()) cache.invalidateTopics(POLLED_TOPICS);
   }
 
@@ -48,6 +48,23 @@ export function startLiveUpdates({
       (thread) => thread.unread_count > 0 && thread.delivered_seq < thread.last_seq,
     );
     for (const thread of undeliveredThreads) chatCache.markDelivered(thread).catch(ignoreError);
+  }
+
+  /** Whether an item arrived while the app was in use, with no socket to announce it. */
+  const isUnannounced = (sentAt) => !socket.isReady() && new Date(sentAt) > lastCatchUpAt;
+
+  function alertPolledMessages(messages) {
+    messages
+      .filter((message) => message.status !== "read" && isUnannounced(message.created_at))
+      .reverse()
+      .forEach(alerts.handleMessage);
+  }
+
+  function alertPolledBroadcasts({ broadcasts }) {
+    broadcasts
+      .filter((broadcast) => !broadcast.read_at && isUnannounced(broadcast.sent_at))
+      .reverse()
+      .forEach(alerts.handleBroadcast);
   }
 
   const pollTimer = setInterval(pollIfNeeded, POLL_INTERVAL_MS);
@@ -67,6 +84,8 @@ export function startLiveUpdates({
     connectivity.onReconnect(reconnect),
     appState.subscribe(({ isActive }) => isActive && reconnect()),
     observeQuery(cache.queryClient, THREADS_QUERY, acknowledgeDelivery),
+    chatCache.onMessagesFetched(alertPolledMessages),
+    observeQuery(cache.queryClient, HOME_QUERY, alertPolledBroadcasts),
   ];
   socket.ensureConnected();
   outbox.flush();

@@ -122,6 +122,46 @@ test("chat runs in both directions over HTTP when sockets are blocked", async ()
   assert.equal(phone.isOffline(), false);
 });
 
+/** A teacher without a socket. `alertTexts` collects the body of each banner. */
+async function createPollingTeacher() {
+  const fixture = await createSignedInTeacher();
+  const alertTexts = [];
+  fixture.phone.session.alerts.onAlert(({ body }) => alertTexts.push(body));
+  fixture.phone.network.blockSockets();
+  await fixture.phone.advanceTime(SECOND_MS);
+  return { ...fixture, alertTexts };
+}
+
+test("a message raises one banner when sockets are blocked", async () => {
+  const { phone, guardian, thread, alertTexts } = await createPollingTeacher();
+
+  await sendParentMessage(guardian, thread);
+  await phone.advanceTime(20 * SECOND_MS);
+
+  assert.deepEqual(alertTexts, ["Thank you"]);
+});
+
+test("a broadcast raises one banner when sockets are blocked", async () => {
+  const { phone, admin, alertTexts } = await createPollingTeacher();
+
+  await admin.client.create("/broadcasts", { class_id: null, title: "Snow", body: "Stay inside" });
+  await phone.advanceTime(20 * SECOND_MS);
+
+  assert.deepEqual(alertTexts, ["Stay inside"]);
+});
+
+test("a message that arrived in the background raises no banner when sockets are blocked", async () => {
+  const { phone, guardian, thread, alertTexts } = await createPollingTeacher();
+  await phone.setActive(false);
+  await sendParentMessage(guardian, thread);
+  await phone.advanceTime(SECOND_MS);
+
+  await phone.setActive(true);
+
+  assert.equal(phone.getQueryData(queries.HOME_QUERY).unread_chat_count, 1);
+  assert.deepEqual(alertTexts, []);
+});
+
 test("the outbox retries after 2, 4, 8 and up to 60 seconds", async () => {
   const { phone, guardian } = await createSignedInTeacher();
   await phone.goOffline();

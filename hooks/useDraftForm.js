@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { useSession } from "@/contexts/SessionContext";
 import { useApiForm } from "@/hooks/useApiForm";
-import { autosaveDraft } from "@/hooks/useStoredRecords";
+import { autosaveDraft, deleteDraft } from "@/hooks/useStoredRecords";
 
 const TEXT_FIELDS = ["title", "body", "description", "text"];
 
@@ -9,12 +9,18 @@ function isBlank(values) {
   return !values.photos?.length && TEXT_FIELDS.every((field) => !values[field]?.trim());
 }
 
+// A draft's `clientIds` record an attempt that may have reached the server.
+function isUnchanged(draft, initialValues) {
+  return !draft.clientIds && JSON.stringify(draft.values) === JSON.stringify(initialValues);
+}
+
 /**
  * A useApiForm that resumes the stored draft `draftId` and saves to it on every change.
  * `draftFields` (`kind`, and what the editor needs to reopen) are stored beside `values`.
  */
 export function useDraftForm({ draftId, draftFields, initialValues, ...formOptions }) {
-  const { drafts, photos } = useSession();
+  const session = useSession();
+  const { drafts } = session;
   const form = useApiForm({
     ...formOptions,
     defaultValues: drafts.get(draftId)?.values ?? initialValues,
@@ -27,6 +33,11 @@ export function useDraftForm({ draftId, draftFields, initialValues, ...formOptio
     isBlank(getValues()) ? autosaveDraft(drafts, draftId, null) : saveDraft(),
   );
 
+  const deleteDraftIfUnused = useEffectEvent(() => {
+    const draft = drafts.get(draftId);
+    if (draft && (isBlank(draft.values) || isUnchanged(draft, initialValues)))
+      deleteDraft(session, draftId);
+  });
   useEffect(() => {
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -34,15 +45,9 @@ export function useDraftForm({ draftId, draftFields, initialValues, ...formOptio
     });
     return () => {
       unsubscribe();
-      const draft = drafts.get(draftId);
-      if (draft && isBlank(draft.values)) autosaveDraft(drafts, draftId, null);
+      deleteDraftIfUnused();
     };
-  }, [subscribe, drafts, draftId]);
+  }, [subscribe]);
 
-  async function deleteDraft() {
-    await autosaveDraft(drafts, draftId, null);
-    await photos.removePhotos(getValues("photos") ?? []);
-  }
-
-  return { ...form, draftId, saveDraft, deleteDraft };
+  return { ...form, draftId, saveDraft, deleteDraft: () => deleteDraft(session, draftId) };
 }

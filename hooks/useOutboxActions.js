@@ -1,10 +1,8 @@
-import { showToast } from "@/components/ToastHost";
+import { showErrorToast } from "@/components/showErrorToast";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSession } from "@/contexts/SessionContext";
 import { useDialogs } from "@/hooks/useDialogs";
-import { getErrorMessage, NetworkError } from "@/services/errors";
-
-const reportError = (error) => showToast(getErrorMessage(error), { tone: "danger" });
+import { NetworkError } from "@/services/errors";
 
 export function useOutboxActions() {
   const { connectivity } = useServices();
@@ -18,14 +16,14 @@ export function useOutboxActions() {
       confirmLabel: "Discard",
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.remove(item.id).catch(reportError);
+    if (isConfirmed) await outbox.remove(item.id).catch(showErrorToast);
   }
 
   async function retryItem(item) {
-    await outbox.retry(item.id).catch(reportError);
+    await outbox.retry(item.id).catch(showErrorToast);
     if (!connectivity.isOffline()) return;
     await connectivity.probe();
-    if (connectivity.isOffline()) reportError(new NetworkError());
+    if (connectivity.isOffline()) showErrorToast(new NetworkError());
   }
 
   return { discardItem, retryItem };

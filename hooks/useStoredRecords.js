@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { showToast } from "@/components/ToastHost";
+import { showErrorToast } from "@/components/showErrorToast";
 import { useSession } from "@/contexts/SessionContext";
-import { getErrorMessage } from "@/services/errors";
 import { sortByQueueOrder } from "@/services/outbox/outbox";
 
 /** As useStore, except that a screen in the background skips changes and catches up when it is focused. */
@@ -52,7 +51,12 @@ export function useDraft(draftId) {
 
 /** Stores `draft` while the user carries on, and tells them if the device cannot. */
 export function autosaveDraft(drafts, draftId, draft) {
-  return drafts
-    .set(draftId, draft && { ...draft, id: draftId })
-    .catch((error) => showToast(getErrorMessage(error), { tone: "danger" }));
+  return drafts.set(draftId, draft && { ...draft, id: draftId }).catch(showErrorToast);
+}
+
+/** Deletes the draft and the photo files that only it holds. */
+export async function deleteDraft({ drafts, photos }, draftId) {
+  const draftPhotos = drafts.get(draftId)?.values?.photos ?? [];
+  await autosaveDraft(drafts, draftId, null);
+  await photos.removePhotos(draftPhotos);
 }

@@ -8,6 +8,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { Row } from "@/components/layout/Row";
 import { Notice } from "@/components/Notice";
 import { PhotosField } from "@/components/photos/PhotosField";
+import { AuthorActions } from "@/components/posts/AuthorActions";
 import { EditorLoader } from "@/components/posts/EditorLoader";
 import { EditorScreen } from "@/components/posts/EditorScreen";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -21,12 +22,12 @@ const TYPE_OPTIONS = [
 ];
 
 function EntryEditor({ draftId, classId, entry }) {
-  const { form, classes, picker, isPublished, canSaveDraft, canPublish, pendingStatus } =
+  const { form, classes, picker, deletion, isPublished, canSaveDraft, canPublish, pendingStatus } =
     useEntryEditor({ draftId, classId, entry });
 
   const footer = (
     <>
-      <Notice message={form.errorMessage} />
+      <Notice message={form.errorMessage ?? deletion.errorMessage} />
       <Row>
         {!isPublished && (
           <Button
@@ -53,7 +54,9 @@ function EntryEditor({ draftId, classId, entry }) {
       form={form}
       title={entry ? "Edit entry" : "New entry"}
       actions={
-        !entry && (
+        entry ? (
+          !isPublished && <AuthorActions deletion={deletion} />
+        ) : (
           <FormField form={form} name="class_id" component={ClassPicker} classes={classes} />
         )
       }

@@ -4,7 +4,7 @@ import { IconButton } from "@/components/IconButton";
 export function AuthorActions({ deletion, onEdit }) {
   return (
     <>
-      <IconButton icon="create-outline" label="Edit" onPress={onEdit} />
+      {onEdit && <IconButton icon="create-outline" label="Edit" onPress={onEdit} />}
       <IconButton
         icon="trash-outline"
         label="Delete"

@@ -2,10 +2,10 @@ import { ENDPOINTS } from "@/config/endpoints";
 import { useProfile, useSession } from "@/contexts/SessionContext";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { useDeleteAction } from "@/hooks/useDeleteAction";
-import { autosaveDraft } from "@/hooks/useStoredRecords";
+import { deleteDraft } from "@/hooks/useStoredRecords";
 
 export function useActivityDetail(activityId) {
-  const { drafts } = useSession();
+  const session = useSession();
   const { user } = useProfile();
   const path = ENDPOINTS.activity(activityId);
   const query = useApiQuery(path, { topics: ["activities"] });
@@ -19,7 +19,7 @@ export function useActivityDetail(activityId) {
       message: "Parents will no longer see it or its photos.",
     },
     successMessage: "Deleted",
-    onDeleted: () => autosaveDraft(drafts, activityId, null),
+    onDeleted: () => deleteDraft(session, activityId),
   });
 
   return { query, kind, deletion, isAuthor: query.data?.author_id === user.id };

@@ -2,10 +2,9 @@ import { useState } from "react";
 import { showToast } from "@/components/ToastHost";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useProfile, useSession } from "@/contexts/SessionContext";
+import { useEntryDeletion } from "@/hooks/diary/useEntryDeletion";
 import { useAction } from "@/hooks/useAction";
 import { useApiQuery } from "@/hooks/useApiQuery";
-import { useDeleteAction } from "@/hooks/useDeleteAction";
-import { autosaveDraft } from "@/hooks/useStoredRecords";
 import { formatCount } from "@/utils/formatText";
 
 const TOPICS = ["diary"];
@@ -18,7 +17,7 @@ const RECEIPT_FILTERS = [
 ];
 
 export function useEntryDetail(entryId) {
-  const { api, cache, drafts } = useSession();
+  const { api, cache } = useSession();
   const { user } = useProfile();
   const [filter, setFilter] = useState("all");
   const entryQuery = useApiQuery(ENDPOINTS.entry(entryId), { topics: TOPICS });
@@ -35,13 +34,7 @@ export function useEntryDetail(entryId) {
     else showToast("The reminder couldn't reach any parent", { tone: "warning" });
   });
 
-  const deletion = useDeleteAction({
-    path: ENDPOINTS.entry(entryId),
-    topics: TOPICS,
-    confirmation: { title: "Delete this entry?", message: "Parents will no longer see it." },
-    successMessage: "Entry deleted",
-    onDeleted: () => autosaveDraft(drafts, entryId, null),
-  });
+  const deletion = useEntryDeletion(entryId);
 
   return {
     entry,

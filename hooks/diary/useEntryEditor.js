@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { showToast } from "@/components/ToastHost";
-import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
+import { useEntryDeletion } from "@/hooks/diary/useEntryDeletion";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -12,10 +12,10 @@ import { useOpenClassTab } from "@/hooks/useOpenClassTab";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
 import { entrySchema, MAX_ENTRY_PHOTO_COUNT } from "@/rules/diary";
-import { createFromDraft } from "@/services/createFromDraft";
 import { NetworkError } from "@/services/errors";
+import { getOtherClassIds, listLabels, publishEntry, saveEntry } from "@/services/saveEntry";
 
-function getInitialValues(entry, classId) {
+function getInitialValues(entry, classId, otherClassIds) {
   const {
     class_id = classId,
     type = "homework",
@@ -27,7 +27,7 @@ function getInitialValues(entry, classId) {
   } = entry ?? {};
   return {
     class_id,
-    other_class_ids: [],
+    other_class_ids: otherClassIds,
     type,
     title,
     body,
@@ -48,47 +48,40 @@ export function useEntryEditor({ draftId, classId, entry }) {
   const { classes } = useSelectedClass();
   const [submittedStatus, setSubmittedStatus] = useState(null);
   const isPublished = entry?.status === "published";
-  const labelsByClassId = new Map(classes.map(({ id, label }) => [id, label]));
 
-  async function saveOnServer(input, values) {
-    const otherClassIds = input.status === "published" ? values.other_class_ids : [];
-    const classIds = new Set([
-      values.class_id,
-      ...otherClassIds.filter((id) => labelsByClassId.has(id)),
-    ]);
-    for (const targetClassId of classIds) {
-      await session.photos.submitWithPhotos(values.photos, (photoKeys) => {
-        const body = { ...input, class_id: targetClassId, photo_keys: photoKeys };
-        if (targetClassId === entry?.class_id)
-          return session.api.patch(ENDPOINTS.entry(entry.id), body);
-        return createFromDraft(session, { draftId, path: ENDPOINTS.diary, input: body });
-      });
-    }
+  async function finishSubmission(message) {
     await form.deleteDraft();
     session.cache.invalidateTopics(["diary"]);
-    if (input.status === "draft") return "Draft saved";
-    if (isPublished) return "Entry updated";
-    return `Published to ${[...classIds].map((id) => labelsByClassId.get(id)).join(", ")}`;
+    return message;
   }
 
-  async function saveOnDevice() {
-    await session.drafts.commit(draftId, (draft) => draft);
-    return "Draft saved on this device";
+  async function submitPublished(submission) {
+    if (isPublished) {
+      await saveEntry(session, submission);
+      return finishSubmission("Entry updated");
+    }
+    const classIds = [submission.values.class_id, ...submission.values.other_class_ids];
+    const targetClasses = classes.filter(({ id }) => classIds.includes(id));
+    await publishEntry(session, submission, targetClasses);
+    return finishSubmission(`Published to ${listLabels(targetClasses)}`);
   }
 
-  function saveEntry(input, values) {
-    if (input.status === "published") return saveOnServer(input, values);
-    if (isOffline) return saveOnDevice();
-    return saveOnServer(input, values).catch((error) => {
-      if (error instanceof NetworkError) return saveOnDevice();
-      throw error;
-    });
+  async function submitDraft(submission) {
+    try {
+      if (isOffline) throw new NetworkError();
+      await saveEntry(session, submission);
+      return await finishSubmission("Draft saved");
+    } catch (error) {
+      if (!(error instanceof NetworkError)) throw error;
+      await session.drafts.commit(draftId, (draft) => draft);
+      return "Draft saved on this device";
+    }
   }
 
   const form = useDraftForm({
     draftId,
     draftFields: { kind: "entry", item: entry },
-    initialValues: getInitialValues(entry, classId),
+    initialValues: getInitialValues(entry, classId, getOtherClassIds(session, draftId)),
     schema: entrySchema,
     fieldAliases: { photo_keys: "photos" },
     toInput: (values, status) => ({
@@ -98,19 +91,24 @@ export function useEntryEditor({ draftId, classId, entry }) {
     }),
     async onSubmit(input, values) {
       setSubmittedStatus(input.status);
-      showToast(await saveEntry(input, values));
+      // The draft holds the client_ids that make a repeated attempt safe.
+      await form.saveDraft();
+      const submit = input.status === "draft" ? submitDraft : submitPublished;
+      showToast(await submit({ draftId, entry, input, values }));
       if (isPublished) goBack();
       else if (navigation.isFocused()) openClassTab("Diary", values.class_id);
     },
   });
 
   const picker = usePhotoPicker(form, MAX_ENTRY_PHOTO_COUNT);
-  const canSaveDraft = !useIsClassUnassigned(form) && !picker.isPending;
+  const deletion = useEntryDeletion(draftId, { isDraft: true });
+  const canSaveDraft = !useIsClassUnassigned(form) && classes.length > 0 && !picker.isPending;
 
   return {
     form,
     classes,
     picker,
+    deletion,
     isPublished,
     canSaveDraft,
     canPublish: canSaveDraft && !isOffline,

@@ -1,10 +1,8 @@
 import { useEffect } from "react";
+import { showErrorToast } from "@/components/showErrorToast";
 import { showToast } from "@/components/ToastHost";
 import { useSession } from "@/contexts/SessionContext";
 import { getInterruptedPick, preparePhoto } from "@/services/device/photoPicker";
-import { getErrorMessage } from "@/services/errors";
-
-const showError = (error) => showToast(getErrorMessage(error), { tone: "danger" });
 
 async function addPhotoToDraft({ drafts, photos }, draftCopy, uri) {
   const photo = await photos.addPhoto(await preparePhoto(uri));
@@ -19,7 +17,7 @@ async function recoverInterruptedPick(session) {
   const openPick = session.preferences.get("openPick");
   if (!openPick) return;
   for (const uri of (await getInterruptedPick()).slice(0, openPick.freeCount))
-    await addPhotoToDraft(session, openPick.draft, uri).catch(showError);
+    await addPhotoToDraft(session, openPick.draft, uri).catch(showErrorToast);
   await session.preferences.set("openPick", null);
 }
 
@@ -27,6 +25,6 @@ async function recoverInterruptedPick(session) {
 export function useInterruptedPick() {
   const session = useSession();
   useEffect(() => {
-    recoverInterruptedPick(session).catch(showError);
+    recoverInterruptedPick(session).catch(showErrorToast);
   }, [session]);
 }

@@ -5,7 +5,7 @@ import { useOpenRegister } from "@/hooks/attendance/useOpenRegister";
 import { useDialogs } from "@/hooks/useDialogs";
 import { useOutboxActions } from "@/hooks/useOutboxActions";
 import { useSelectedClass } from "@/hooks/useSelectedClass";
-import { autosaveDraft, useDrafts, useOutboxItems } from "@/hooks/useStoredRecords";
+import { deleteDraft, useDrafts, useOutboxItems } from "@/hooks/useStoredRecords";
 import { THREADS_QUERY } from "@/services/cache/queries";
 
 const EDITOR_SCREENS = { entry: "EntryEditor", activity: "ActivityEditor" };
@@ -13,7 +13,7 @@ const EDITOR_SCREENS = { entry: "EntryEditor", activity: "ActivityEditor" };
 /** Everything that exists only on this device. A handler is null when its action cannot work. */
 export function useUnsentWork() {
   const navigation = useNavigation();
-  const { drafts, photos } = useSession();
+  const session = useSession();
   const { classes } = useSelectedClass();
   const { data: threads } = useQuery(THREADS_QUERY);
   const { confirmAction } = useDialogs();
@@ -42,9 +42,7 @@ export function useUnsentWork() {
       confirmLabel: "Discard",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await autosaveDraft(drafts, draft.id, null);
-    await photos.removePhotos(draft.values?.photos ?? []);
+    if (isConfirmed) await deleteDraft(session, draft.id);
   }
 
   return {

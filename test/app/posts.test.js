@@ -9,6 +9,7 @@ import {
   press,
   runAndFlush,
 } from "./support/actions.js";
+import { setAppState } from "./support/device.js";
 import { pickDateTime, pickFromLibrary } from "./support/pickers.js";
 import { createTestApp, startTeacherApp } from "./support/testApp.js";
 
@@ -16,6 +17,12 @@ async function startEditor(...controlNames) {
   const app = await startTeacherApp(...controlNames);
   await fillFields({ Title: "Volcanoes" });
   return app;
+}
+
+function addSecondClass(app) {
+  return runAndFlush(() =>
+    app.addRecord("classes", { name: "6A", class_teacher_id: app.teacher.id }),
+  );
 }
 
 function unassignTeacher(app) {
@@ -41,9 +48,7 @@ describe("Entry editor", () => {
 
   it("opens the diary of the class that was chosen in the editor", async () => {
     const app = await startEditor("Diary", "New entry");
-    await runAndFlush(() =>
-      app.addRecord("classes", { name: "6A", class_teacher_id: app.teacher.id }),
-    );
+    await addSecondClass(app);
     await press("Class 5B, change class", "Class teacher · 0 students", "Publish");
     expectTexts("Published to 6A", "Volcanoes");
     expect(getControl("Class 6A, change class")).toBeOnTheScreen();
@@ -70,6 +75,47 @@ describe("Entry editor", () => {
     await press("Save draft");
     expectTexts("Draft · only you can see it");
     expect(app.db.entries.list()).toMatchObject([{ title: "Volcanoes", status: "draft" }]);
+  });
+
+  it("deletes a draft that was saved on the server", async () => {
+    await startEditor("Diary", "New entry");
+    await press("Save draft", "Volcanoes", "Delete", "Delete");
+    expectTexts("Draft deleted", "No homework or notes for 5B yet.");
+  });
+});
+
+describe("an entry for two classes", () => {
+  let app;
+  const listStatuses = () => app.db.entries.list().map(({ status }) => status);
+
+  beforeEach(async () => {
+    app = await startEditor("Diary", "New entry");
+    await addSecondClass(app);
+    await press("6A", "Save draft", "Volcanoes");
+  });
+
+  it("keeps both classes through Save draft", async () => {
+    await press("Publish");
+    expectTexts("Published to 5B, 6A");
+    expect(listStatuses()).toEqual(["published", "published"]);
+  });
+
+  describe("when the second class's response is lost", () => {
+    beforeEach(async () => {
+      app.network.setFault("POST /diary", "lostResponse");
+      await press("Publish");
+      app.network.clearFaults();
+      await app.setOnline(true);
+    });
+
+    it("says which class has the entry", () => {
+      expectTexts(/^Published to 5B, but not yet to 6A\. Can't reach/);
+    });
+
+    it("publishes once in each class after the editor is reopened", async () => {
+      await press("Close", "Unsaved changes on this device", "Publish");
+      expect(listStatuses()).toEqual(["published", "published"]);
+    });
   });
 });
 
@@ -113,6 +159,15 @@ describe("Entry detail", () => {
     expectReminderBlocked();
   });
 
+  it("enables Remind unseen at the minute that it names", async () => {
+    await openEntry();
+    await press("Remind unseen");
+    await setAppState("background");
+    jest.setSystemTime(new Date("2027-01-11T21:01Z"));
+    await setAppState("active");
+    expect(getControl("Remind unseen")).toBeEnabled();
+  });
+
   it("says so when a reminder reaches nobody", async () => {
     await openEntry();
     app.network.setResponse("POST /diary/:id/remind", { reminded_count: 0 });
@@ -134,6 +189,15 @@ describe("Entry detail", () => {
     await fillFields({ Title: "Decimals" });
     await press("Save changes");
     expectTexts("Decimals", /edited$/);
+  });
+
+  it("keeps no draft of an edit that was reversed", async () => {
+    await openEntry();
+    await press("Edit");
+    await fillFields({ Title: "Decimals" });
+    await fillFields({ Title: "Fractions" });
+    await press("Close", "Back");
+    expectNoText("Unsaved changes on this device");
   });
 
   it("lets the author delete after confirming", async () => {

@@ -34,8 +34,23 @@ const MessageRow = memo(function DatedMessage({
   );
 });
 
+function OlderPageButton({ olderPage }) {
+  return (
+    <View>
+      <Notice message={olderPage.errorMessage} />
+      <Button
+        label="Earlier messages"
+        variant="text"
+        isCompact
+        isBusy={olderPage.isPending}
+        onPress={olderPage.run}
+      />
+    </View>
+  );
+}
+
 /** `messages` run newest first. `olderPage` is the action that loads more, or null at the start of the thread. */
-export function MessageList({ messages, olderPage, isClosed }) {
+export function MessageList({ messages, olderPage, isHistoryMissing, isClosed }) {
   const { today, utcOffsets } = useSchoolTime();
   const listRef = useRef(null);
   const newestQueuedId = messages[0].queuedItem?.id;
@@ -67,17 +82,10 @@ export function MessageList({ messages, olderPage, isClosed }) {
       contentContainerStyle={styles.content}
       onEndReached={() => olderPage && !olderPage.errorMessage && olderPage.run()}
       ListFooterComponent={
-        olderPage && (
-          <View>
-            <Notice message={olderPage.errorMessage} />
-            <Button
-              label="Earlier messages"
-              variant="text"
-              isCompact
-              isBusy={olderPage.isPending}
-              onPress={olderPage.run}
-            />
-          </View>
+        isHistoryMissing ? (
+          <Notice tone="info" message="Earlier messages will load when you reconnect." />
+        ) : (
+          olderPage && <OlderPageButton olderPage={olderPage} />
         )
       }
     />

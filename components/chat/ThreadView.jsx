@@ -21,7 +21,7 @@ function ClosedNotice({ contact }) {
 }
 
 export function ThreadView({ guardianId, leading }) {
-  const { contact, query, messages, olderPage } = useThread(guardianId);
+  const { contact, query, messages, olderPage, isHistoryMissing } = useThread(guardianId);
   const closedNotice = query.data && <ClosedNotice contact={contact} />;
 
   return (
@@ -39,6 +39,7 @@ export function ThreadView({ guardianId, leading }) {
         <MessageList
           messages={messages}
           olderPage={olderPage}
+          isHistoryMissing={isHistoryMissing}
           isClosed={contact?.is_open === false}
         />
       ) : (

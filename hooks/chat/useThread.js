@@ -69,5 +69,6 @@ export function useThread(guardianId) {
     query: thread ? messagesQuery : threadsQuery,
     messages,
     olderPage: oldestSeq > 1 ? olderPage : null,
+    isHistoryMissing: thread?.last_seq > 0 && !messagesQuery.data && messagesQuery.isFetched,
   };
 }

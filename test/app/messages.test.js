@@ -65,6 +65,16 @@ describe("Chat", () => {
     expect(app.db.messages.list()).toEqual([]);
   });
 
+  it("says that earlier messages are missing above one queued offline", async () => {
+    const thread = await app.addThread();
+    await app.terminate();
+    await app.teacher.send("POST", `/threads/${thread.id}/messages`, { text: "From my laptop" });
+    await app.launch();
+    await app.setOnline(false);
+    await sendFirstMessage("See you at 3");
+    expectTexts("waiting", "Earlier messages will load when you reconnect.");
+  });
+
   describe("offline", () => {
     beforeEach(() => app.setOnline(false));
 

@@ -29,9 +29,11 @@ test("at 320 px a student's name and toggles share one line", async ({ page }) =
   await page.setViewportSize({ width: 320, height: 568 });
   await page.reload();
 
-  const toggleBox = await findToggle(page, "Excused, Amir Haddad").boundingBox();
-  expect(await findButton(page, "Note for Amir Haddad").boundingBox()).toMatchObject({
-    y: toggleBox.y,
-    height: toggleBox.height,
-  });
+  await expect(async () => {
+    const toggleBox = await findToggle(page, "Excused, Amir Haddad").boundingBox();
+    expect(await findButton(page, "Note for Amir Haddad").boundingBox()).toMatchObject({
+      y: toggleBox.y,
+      height: toggleBox.height,
+    });
+  }).toPass();
 });

@@ -20,6 +20,7 @@ import {
 import {
   expectText,
   goOffline,
+  goOnline,
   queueFirstMessage,
   queueRegister,
   sendMessage,
@@ -29,22 +30,92 @@ import {
 import { addPhotos, createPhotoFile } from "./support/photos.js";
 import { expect } from "./support/test.js";
 
-test("a register taken offline shows as waiting on Home, then as done", async ({
-  page,
-  context,
-  classroom,
-}) => {
-  await goOffline(page);
-  await queueRegister(page);
-  await pressButton(page, "Home");
-  await expectText(page, "Waiting");
-  await expectText(page, /^Last updated .*09:0/);
-  await expectAccessible(page);
+test.describe("with a register queued offline", () => {
+  test.beforeEach(async ({ page }) => {
+    await goOffline(page);
+    await queueRegister(page);
+  });
 
-  await context.setOffline(false);
+  test("Home shows it as waiting, then as done", async ({ page, classroom }) => {
+    await pressButton(page, "Home");
+    await expectText(page, "Waiting");
+    await expectText(page, /^Last updated .*09:0/);
+    await expectAccessible(page);
 
-  await expectText(page, "Done");
-  expect(await classroom.readStatuses()).toEqual(["present", "present"]);
+    await goOnline(page);
+
+    await expectText(page, "Done");
+    expect(await classroom.readStatuses()).toEqual(["present", "present"]);
+  });
+
+  test("a conflict asks about the one student whom both devices changed", async ({
+    page,
+    classroom,
+  }) => {
+    const { teacher, students, registerKey } = classroom;
+    await saveRegister(teacher, registerKey, buildMarks(students, ["present", "absent"]));
+
+    await goOnline(page);
+    await expect(findButton(page, /^Mine: /)).toHaveAccessibleName(/present.*Bea Ortega/);
+    await expect(findButton(page, "Save")).toBeDisabled();
+    await expectAccessible(page);
+    await pressButton(page, /^Already saved: /);
+    await pressButton(page, "Save");
+
+    await expect(findButton(page, /^Saved /)).toBeVisible();
+    expect(await classroom.readStatuses()).toEqual(["present", "absent"]);
+  });
+
+  test("a register refused for a changed class list can be corrected", async ({
+    page,
+    classroom,
+  }) => {
+    await pressButton(page, "Home");
+    await classroom.school.addStudent(classroom.schoolClass, "Noor Aziz");
+
+    await goOnline(page);
+    await expectText(page, "1 item couldn't be sent");
+    await findText(page, "Not saved").click();
+    await expectText(page, /^The class list has changed/);
+    await page.getByRole("radio", { name: "Late, Noor Aziz" }).click();
+    await pressButton(page, "Save");
+
+    await expect(findButton(page, /^Saved /)).toBeVisible();
+    expect(await classroom.readStatuses()).toEqual(["present", "present", "late"]);
+  });
+
+  test("a register refused as too old gives the reason and can be discarded", async ({
+    page,
+    server,
+    classroom,
+  }) => {
+    await pressButton(page, "Home");
+    await pressButton(page, "See what hasn't been sent");
+    await server.advanceTime(8 * DAY_MS);
+
+    await goOnline(page);
+    await expectText(page, "Attendance more than 7 days old is read-only");
+    await pressButton(page, "Discard");
+    await confirmDialog(page, "Discard");
+
+    await expectText(page, "All your registers and messages have been sent.");
+    expect(await classroom.readStatuses()).toEqual([null, null]);
+  });
+
+  test("signing out warns of unsent work and then deletes it", async ({ page, classroom }) => {
+    await pressButton(page, "Home");
+    await pressButton(page, "Profile");
+    await pressButton(page, "Sign out");
+    await expectText(page, "Signing out deletes 1 unsent item from this device.");
+    await confirmDialog(page, "Delete and sign out");
+    await expect(findButton(page, "Sign in")).toBeVisible();
+
+    await goOnline(page);
+    await submitSignIn(page, classroom.teacher);
+
+    await expectText(page, "Not taken");
+    expect(await classroom.readStatuses()).toEqual([null, null]);
+  });
 });
 
 test("taps and queued work survive a reload with the server down", async ({
@@ -75,84 +146,20 @@ test("taps and queued work survive a reload with the server down", async ({
 
   await expectText(page, "All your registers and messages have been sent.");
   expect(await classroom.readStatuses()).toEqual(["late", "absent"]);
-  expect(await listFieldValues(classroom.guardians[1], "/parent/threads", "last_seq")).toEqual([1]);
-});
-
-test("a conflict asks about the one student whom both devices changed", async ({
-  page,
-  context,
-  classroom,
-}) => {
-  const { teacher, students, registerKey } = classroom;
-  await goOffline(page);
-  await queueRegister(page);
-  await saveRegister(teacher, registerKey, buildMarks(students, ["present", "absent"]));
-
-  await context.setOffline(false);
-  await expect(findButton(page, /^Mine: /)).toHaveAccessibleName(/present.*Bea Ortega/);
-  await expect(findButton(page, "Save")).toBeDisabled();
-  await expectAccessible(page);
-  await pressButton(page, /^Already saved: /);
-  await pressButton(page, "Save");
-
-  await expect(findButton(page, /^Saved /)).toBeVisible();
-  expect(await classroom.readStatuses()).toEqual(["present", "absent"]);
-});
-
-test("a register refused for a changed class list can be corrected", async ({
-  page,
-  context,
-  classroom,
-}) => {
-  await goOffline(page);
-  await queueRegister(page);
-  await pressButton(page, "Home");
-  await classroom.school.addStudent(classroom.schoolClass, "Noor Aziz");
-
-  await context.setOffline(false);
-  await expectText(page, "1 item couldn't be sent");
-  await findText(page, "Not saved").click();
-  await expectText(page, /^The class list has changed/);
-  await page.getByRole("radio", { name: "Late, Noor Aziz" }).click();
-  await pressButton(page, "Save");
-
-  await expect(findButton(page, /^Saved /)).toBeVisible();
-  expect(await classroom.readStatuses()).toEqual(["present", "present", "late"]);
-});
-
-test("a register refused as too old gives the reason and can be discarded", async ({
-  page,
-  context,
-  server,
-  classroom,
-}) => {
-  await goOffline(page);
-  await queueRegister(page);
-  await pressButton(page, "Home");
-  await pressButton(page, "See what hasn't been sent");
-  await server.advanceTime(8 * DAY_MS);
-
-  await context.setOffline(false);
-  await expectText(page, "Attendance more than 7 days old is read-only");
-  await pressButton(page, "Discard");
-  await confirmDialog(page, "Discard");
-
-  await expectText(page, "All your registers and messages have been sent.");
-  expect(await classroom.readStatuses()).toEqual([null, null]);
+  expect(await classroom.listNewChatLengths()).toEqual([1]);
 });
 
 test("a first message to a guardian waits offline and is then sent once", async ({
   page,
-  context,
   classroom,
 }) => {
   await goOffline(page);
   await queueFirstMessage(page);
 
-  await context.setOffline(false);
+  await goOnline(page);
 
   await expectText(page, "sent");
-  expect(await listFieldValues(classroom.guardians[1], "/parent/threads", "last_seq")).toEqual([1]);
+  expect(await classroom.listNewChatLengths()).toEqual([1]);
 });
 
 test("publishing is disabled offline and says why", async ({ page, classroom }) => {
@@ -192,7 +199,7 @@ test("a draft with a photo survives a reload and an expired sign-in", async ({
   await findText(page, "Fractions").click();
   await pressButton(page, "Publish");
 
-  await expectText(page, "Published to 5B");
+  await expect(findButton(page, /Fractions .*seen by/)).toBeVisible();
   const [photoKeys] = await listFieldValues(classroom.guardian, "/parent/diary", "photo_keys");
   expect(photoKeys).toHaveLength(1);
 });
@@ -223,31 +230,8 @@ test("a second tab sends what a closed tab queued", async ({
   await queueFirstMessage(page);
   await page.close();
 
-  await context.setOffline(false);
+  await goOnline(page);
 
   await expectText(secondPage, "You: Is Bea unwell?");
-  await expect
-    .poll(() => listFieldValues(classroom.guardians[1], "/parent/threads", "last_seq"))
-    .toEqual([1]);
-});
-
-test("signing out warns of unsent work and then deletes it", async ({
-  page,
-  context,
-  classroom,
-}) => {
-  await goOffline(page);
-  await queueRegister(page);
-  await pressButton(page, "Home");
-  await pressButton(page, "Profile");
-  await pressButton(page, "Sign out");
-  await expectText(page, "Signing out deletes 1 unsent item from this device.");
-  await confirmDialog(page, "Delete and sign out");
-  await expect(findButton(page, "Sign in")).toBeVisible();
-
-  await context.setOffline(false);
-  await submitSignIn(page, classroom.teacher);
-
-  await expectText(page, "Not taken");
-  expect(await classroom.readStatuses()).toEqual([null, null]);
+  await expect.poll(classroom.listNewChatLengths).toEqual([1]);
 });

@@ -147,6 +147,7 @@ test("opening a broadcast marks it read", async ({ page }) => {
   await expect(page.getByRole("tab", { name: "Broadcasts, 1 unread" })).toBeVisible();
 
   await pressButton(page, /Fire drill Unread/);
+  await expect(page.getByRole("heading", { name: "Fire drill" })).toBeVisible();
   await page.goBack();
 
   await expect(page.getByRole("tab", { name: "Broadcasts", exact: true })).toBeVisible();

@@ -1,25 +1,30 @@
 import { extname, join } from "node:path";
-import { buildRegisterKey } from "../../support/apiRequests.js";
+import { buildRegisterKey, listFieldValues } from "../../support/apiRequests.js";
 import { createTestChat } from "../../support/chatFixtures.js";
 import { fillField, findButton, findText, openTab, pressButton, signIn } from "./actions.js";
 import { test as baseTest, expect } from "./test.js";
 
-/** `classroom` is createTestChat with the teacher signed in and the roster stored on the device. */
-export const test = baseTest.extend({
-  async classroom({ page, server }, provide) {
-    const chat = await createTestChat(server);
-    const registerKey = buildRegisterKey(chat.schoolClass);
-    const readStatuses = async () =>
+async function provideClassroom({ page, server }, provide) {
+  const chat = await createTestChat(server);
+  const registerKey = buildRegisterKey(chat.schoolClass);
+  await signIn(page, server, chat.teacher);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain("/roster");
+  await provide({
+    ...chat,
+    registerKey,
+    readStatuses: async () =>
       (await chat.teacher.client.read("/attendance", registerKey)).marks.map(
         ({ status }) => status,
-      );
-    await signIn(page, server, chat.teacher);
-    await expect
-      .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
-      .toContain("/roster");
-    await provide({ ...chat, registerKey, readStatuses });
-  },
-});
+      ),
+    /** The message count of each chat of the guardian whom queueFirstMessage writes to. */
+    listNewChatLengths: () => listFieldValues(chat.guardians[1], "/parent/threads", "last_seq"),
+  });
+}
+
+/** Each test starts with the teacher of createTestChat signed in and the roster stored on the device. */
+export const test = baseTest.extend({ classroom: [provideClassroom, { auto: true }] });
 
 export const expectText = (page, text) =>
   expect(findText(page, text, { exact: true })).toBeVisible();
@@ -28,6 +33,8 @@ export async function goOffline(page) {
   await page.context().setOffline(true);
   await expectText(page, "Offline");
 }
+
+export const goOnline = (page) => page.context().setOffline(false);
 
 export async function queueRegister(page) {
   await openTab(page, "Attendance");

@@ -31,7 +31,7 @@ export function ChipsField({ options, value, onChange, label, hint, error }) {
                 styles.chip,
                 {
                   backgroundColor: isSelected ? palette.violet : palette.field,
-                  borderColor: isSelected ? palette.violet : palette.outline,
+                  borderColor: isSelected ? palette.violet : palette.fieldBorder,
                 },
               ]}
             >

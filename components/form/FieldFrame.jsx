@@ -9,7 +9,7 @@ import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 /** The style of the box that holds a field's value. */
 export function useFieldBoxStyle({ error, isFocused = false, background = "field" }) {
   const palette = usePalette();
-  const validBorderColor = isFocused ? palette.link : palette.outline;
+  const validBorderColor = isFocused ? palette.link : palette.fieldBorder;
   return [
     styles.box,
     (isFocused || Boolean(error)) && styles.thickBorder,

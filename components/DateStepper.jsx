@@ -46,5 +46,5 @@ export function DateStepper({ date, today, onChange }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", flexGrow: 1, flexShrink: 1, borderRadius: 24 },
-  date: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  date: { flexGrow: 1, flexShrink: 1, justifyContent: "center", borderRadius: 24 },
 });

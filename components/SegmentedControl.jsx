@@ -8,6 +8,7 @@ import { usePalette } from "@/contexts/PaletteContext";
 /** `options` are `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const palette = usePalette();
+  const tabStop = options.find((option) => option.value === value) ?? options[0];
   return (
     <PairedRow
       role="radiogroup"
@@ -25,6 +26,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
+            isTabStop={option === tabStop}
+            selectsOnArrow
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
@@ -36,7 +39,6 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               variant="label"
               color={isSelected ? "ink" : "muted"}
               isCentered
-              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {option.label}

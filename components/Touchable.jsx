@@ -1,12 +1,27 @@
 import { Platform, Pressable, StyleSheet } from "react-native";
 import { MIN_TARGET_SIZE } from "@/constants/layout";
+import { focusAdjacentOption } from "@/services/device/keyboardFocus";
 
-/** The base of every control: at least 44 points, dimmed while pressed. `onPress` gets no arguments. */
-export function Touchable({ role = "button", style, onPress, ...pressableProps }) {
-  // A browser presses only buttons on Space, not radios, checkboxes, switches or tabs.
-  const needsSpaceHandler = Platform.OS === "web" && role !== "button" && !pressableProps.disabled;
+/**
+ * The base of every control: at least 44 points, dimmed while pressed. `onPress` gets no arguments.
+ *
+ * In a browser, the arrow keys move between the radios or tabs of a group, so only one of them needs
+ * `isTabStop`. With `selectsOnArrow` they also press the one that they reach.
+ */
+export function Touchable({
+  role = "button",
+  isTabStop = true,
+  selectsOnArrow = false,
+  style,
+  onPress,
+  ...pressableProps
+}) {
+  // A browser handles the keys of buttons, but not of radios, checkboxes, switches or tabs.
+  const needsKeyHandler = Platform.OS === "web" && role !== "button" && !pressableProps.disabled;
 
   function handleKeyDown(event) {
+    const adjacentOption = focusAdjacentOption(event);
+    if (selectsOnArrow) adjacentOption?.click();
     if (event.key !== " ") return;
     event.preventDefault();
     if (!event.repeat) onPress();
@@ -16,7 +31,7 @@ export function Touchable({ role = "button", style, onPress, ...pressableProps }
     <Pressable
       role={role}
       onPress={() => onPress()}
-      onKeyDown={needsSpaceHandler ? handleKeyDown : undefined}
+      {...(needsKeyHandler && { tabIndex: isTabStop ? 0 : -1, onKeyDown: handleKeyDown })}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -69,6 +69,8 @@ export function StudentMarkRow({ registerId, savedMark, isReadOnly, onEditMarks,
             aria-label={`${capitalize(option)}, ${fullName}`}
             aria-checked={option === status}
             disabled={isReadOnly}
+            isTabStop={option === (status ?? ATTENDANCE_STATUSES[0])}
+            selectsOnArrow
             onPress={() => onEditMarks([studentId], { status: option })}
             style={[
               styles.toggle,
@@ -92,7 +94,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-    columnGap: 4,
+    gap: 4,
     paddingVertical: 6,
   },
   narrowRow: { marginLeft: -4, marginRight: -8 },

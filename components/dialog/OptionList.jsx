@@ -7,16 +7,19 @@ import { Divider } from "@/components/RowGroup";
 import { matchesSearch } from "@/utils/formatText";
 
 const MIN_SEARCHABLE_COUNT = 12;
+const RADIO_GROUP_PROPS = { role: "radiogroup", "aria-orientation": "vertical" };
 
 /** Closes with the chosen option's value. `options` are `{ value, label, description?, icon?, disabled? }`. */
 export function OptionList({ options, value, onClose }) {
   const [search, setSearch] = useState("");
+  const areActions = options.some((option) => option.icon);
   return (
     <>
       {options.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField value={search} onChange={setSearch} background="field" />
       )}
       <FlatList
+        {...(!areActions && RADIO_GROUP_PROPS)}
         data={options.filter((option) => matchesSearch(option.label, search))}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
@@ -30,7 +33,7 @@ export function OptionList({ options, value, onClose }) {
         renderItem={({ item }) => (
           <OptionRow
             option={item}
-            role={item.icon ? "button" : "radio"}
+            role={areActions ? "button" : "radio"}
             isSelected={item.value === value}
             onPress={() => onClose(item.value)}
           />

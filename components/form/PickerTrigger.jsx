@@ -83,17 +83,15 @@ const BROWSER_INPUT_STYLE = {
   cursor: "pointer",
 };
 
+// Inset, because a scroll view would clip it.
+const BROWSER_FOCUS_STYLE = { outlineStyle: "solid", outlineWidth: 2, outlineOffset: -2 };
+
 // The browser's own input lies invisibly over `children`.
 function BrowserPickerTrigger({ mode, label, value, max, onChange, style, children }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View
-      style={[
-        style,
-        isFocused && { outlineStyle: "solid", outlineWidth: 2, outlineColor: palette.link },
-      ]}
-    >
+    <View style={[style, isFocused && { ...BROWSER_FOCUS_STYLE, outlineColor: palette.link }]}>
       {children}
       <input
         type={mode}

@@ -28,12 +28,13 @@ export function SideRail({ navigationRef }) {
       role="navigation"
       style={[styles.rail, { backgroundColor: palette.violet, paddingTop: insets.top + 16 }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
         {items.map((item) => (
           <TabButton
             key={item.name}
             {...item}
             isActive={item.name === activeName}
+            isTabStop={item.name === activeName}
             onPress={() => navigationRef.navigate("Tabs", { screen: item.name }, { pop: true })}
           />
         ))}

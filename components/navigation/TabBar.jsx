@@ -10,6 +10,8 @@ export function TabBar({ activeName, onSelect }) {
   const insets = useSafeAreaInsets();
   const items = useTabItems();
   if (useIsWide()) return null;
+  // Home has no tab here.
+  const tabStop = items.find(({ name }) => name === activeName) ?? items[0];
   return (
     <View
       role="tablist"
@@ -23,6 +25,7 @@ export function TabBar({ activeName, onSelect }) {
           key={item.name}
           {...item}
           isActive={item.name === activeName}
+          isTabStop={item === tabStop}
           onPress={() => onSelect(item.name)}
           style={styles.tab}
         />

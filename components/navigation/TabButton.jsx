@@ -5,15 +5,15 @@ import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { usePalette } from "@/contexts/PaletteContext";
 
-export function TabButton({ name, icon, unreadCount, isActive, onPress, style }) {
+export function TabButton({ name, icon, unreadCount, isActive, style, ...touchableProps }) {
   const palette = usePalette();
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       aria-label={unreadCount ? `${name}, ${unreadCount} unread` : name}
-      onPress={onPress}
       style={[styles.tab, style]}
+      {...touchableProps}
     >
       <View style={styles.icon}>
         {isActive && (

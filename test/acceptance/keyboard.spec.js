@@ -3,7 +3,7 @@ import { createTestClassroom, TEST_PASSWORD } from "../support/fixtures.js";
 import { findButton, findField, findText } from "./support/actions.js";
 import { test as baseTest, expect } from "./support/test.js";
 
-const MAX_TAB_PRESSES = 60;
+const MAX_KEY_PRESSES = 60;
 
 const hasFocus = (locator) => locator.evaluate((element) => element.matches(":focus-within"));
 
@@ -13,20 +13,39 @@ function readFocusStyle(element) {
   return [getComputedStyle(element).outlineStyle, outlineStyle, borderColor];
 }
 
+async function pressUntilFocused(locator, key) {
+  for (let count = 0; count < MAX_KEY_PRESSES && !(await hasFocus(locator)); count += 1)
+    await locator.page().keyboard.press(key);
+  await expect(locator).toBeFocused();
+}
+
 /** Presses Tab until `locator` has focus, and expects that to change its look. */
 async function moveFocusTo(locator) {
   await expect(locator).toBeEnabled();
   if (await hasFocus(locator)) return;
   const unfocusedStyle = await locator.evaluate(readFocusStyle);
-  for (let count = 0; count < MAX_TAB_PRESSES && !(await hasFocus(locator)); count += 1)
-    await locator.page().keyboard.press("Tab");
-  await expect(locator).toBeFocused();
+  await pressUntilFocused(locator, "Tab");
   await expect.poll(() => locator.evaluate(readFocusStyle)).not.toEqual(unfocusedStyle);
 }
 
 async function pressKeyOn(locator, key) {
   await moveFocusTo(locator);
   await locator.page().keyboard.press(key);
+}
+
+/** Tabs to the group of the radio or tab `locator`, then presses ArrowRight until that has focus. */
+async function moveFocusToOption(locator) {
+  const group = locator
+    .page()
+    .locator("[role=radiogroup], [role=tablist]")
+    .filter({ has: locator });
+  await moveFocusTo(group.locator("[tabindex='0']"));
+  await pressUntilFocused(locator, "ArrowRight");
+}
+
+async function openTabByKey(page, name, key) {
+  await moveFocusToOption(page.getByRole("tab", { name }));
+  await page.keyboard.press(key);
 }
 
 async function typeInto(locator, text) {
@@ -54,7 +73,7 @@ const test = baseTest.extend({
 test("a register is taken by keyboard", async ({ page, classroom }) => {
   await pressKeyOn(findButton(page, "Take attendance for 5B"), "Enter");
   await pressKeyOn(findButton(page, "Mark all present"), "Space");
-  await pressKeyOn(page.getByRole("radio", { name: "Absent, Bea Ortega" }), "Space");
+  await moveFocusToOption(page.getByRole("radio", { name: "Absent, Bea Ortega" }));
   await pressKeyOn(findButton(page, "Save"), "Enter");
   await expect(findButton(page, /^Saved today/)).toBeVisible();
 
@@ -64,14 +83,14 @@ test("a register is taken by keyboard", async ({ page, classroom }) => {
 });
 
 test("an entry is published by keyboard", async ({ page, classroom }) => {
-  await pressKeyOn(page.getByRole("tab", { name: "Diary" }), "Space");
+  await openTabByKey(page, "Diary", "Space");
   await pressKeyOn(findButton(page, "New entry"), "Enter");
   await typeInto(findField(page, "Title"), "Bring a coat");
   await pressKeyOn(page.getByRole("switch", { name: "Require acknowledgement" }), "Space");
   await pressKeyOn(page.getByRole("checkbox", { name: "6A" }), "Space");
-  await pressKeyOn(page.getByRole("radio", { name: "Note" }), "Space");
+  await moveFocusToOption(page.getByRole("radio", { name: "Note" }));
   await pressKeyOn(findButton(page, "Publish"), "Enter");
-  await expect(findText(page, /^Published to /)).toBeVisible();
+  await expect(findButton(page, /Bring a coat .*seen by/)).toBeVisible();
 
   const { teacher, schoolClass } = classroom;
   const { items } = await teacher.client.read("/diary", { class_id: schoolClass.id });
@@ -79,7 +98,7 @@ test("an entry is published by keyboard", async ({ page, classroom }) => {
 });
 
 test("a message is sent by keyboard", async ({ page }) => {
-  await pressKeyOn(page.getByRole("tab", { name: "Chat" }), "Enter");
+  await openTabByKey(page, "Chat", "Enter");
   await pressKeyOn(findButton(page, "New chat"), "Enter");
   await pressKeyOn(findButton(page, /Bea Ortega/), "Enter");
   await pressKeyOn(findButton(page.getByRole("dialog"), /Lucia Ortega/), "Space");
@@ -94,7 +113,7 @@ for (const [dialogName, openerName] of [
 ]) {
   test(`${dialogName} traps focus and restores it on Escape`, async ({ page }) => {
     const dialog = page.getByRole("dialog");
-    await pressKeyOn(page.getByRole("tab", { name: "Attendance" }), "Enter");
+    await openTabByKey(page, "Attendance", "Enter");
     await pressKeyOn(findButton(page, openerName), "Enter");
     await expect.poll(() => hasFocus(dialog)).toBe(true);
 

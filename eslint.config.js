@@ -29,6 +29,7 @@ const PHONE_IMPORT_RESTRICTIONS = [
 const FILES_WITH_BROWSER_CODE = [
   "config/apiUrl.js",
   "services/device/**",
+  "components/addEmailBreaks.jsx",
   "components/form/{CredentialsForm,PickerTrigger,TextBox}.jsx",
   "hooks/auth/useSetPasswordForm.js",
 ];

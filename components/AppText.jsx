@@ -1,5 +1,8 @@
+import { useContext } from "react";
 import { StyleSheet, Text } from "react-native";
+import { addEmailBreaks } from "@/components/addEmailBreaks";
 import { TEXT_VARIANTS } from "@/constants/typography";
+import { MaxFontScaleContext } from "@/contexts/MaxFontScaleContext";
 import { usePalette } from "@/contexts/PaletteContext";
 
 /** `variant` is a key of TEXT_VARIANTS and `color` a key of the palette. */
@@ -8,11 +11,15 @@ export function AppText({
   color = "ink",
   isCentered = false,
   style,
+  children,
   ...textProps
 }) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const canWrap = typeof children === "string" && textProps.numberOfLines !== 1;
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         TEXT_VARIANTS[variant],
@@ -21,11 +28,14 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {canWrap ? addEmailBreaks(children, { isSelectable: textProps.selectable }) : children}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, textAlign: "left" },
+  // minWidth lets a browser shrink text below its longest word, as a phone does.
+  text: { flexShrink: 1, minWidth: 0, textAlign: "left" },
   centered: { textAlign: "center" },
 });

@@ -9,7 +9,7 @@ export function Badge({ label, icon, tone = "muted", style }) {
   return (
     <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }, style]}>
       {Boolean(icon) && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.5}>
+      <AppText variant="badge" color={tone}>
         {label}
       </AppText>
     </View>

@@ -1,8 +1,10 @@
+import { useContext } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { CONTROL_RADIUS } from "@/constants/layout";
+import { ButtonWidthContext } from "@/contexts/ButtonWidthContext";
 import { usePalette } from "@/contexts/PaletteContext";
 
 const VARIANTS = {
@@ -24,6 +26,7 @@ export function Button({
   ...touchableProps
 }) {
   const palette = usePalette();
+  const maxWidth = useContext(ButtonWidthContext);
   const { background, border, content } = VARIANTS[disabled ? "disabled" : variant];
   return (
     <Touchable
@@ -32,7 +35,7 @@ export function Button({
       disabled={disabled || isBusy}
       style={[
         styles.button,
-        !isCompact && styles.regular,
+        !isCompact && [styles.regular, maxWidth && { maxWidth }],
         background && [
           styles.filled,
           { backgroundColor: palette[background], borderColor: palette[border] },
@@ -46,15 +49,21 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <AppText
-        variant={isCompact ? "label" : "button"}
-        color={content}
-        isCentered
-        maxFontSizeMultiplier={1.5}
-      >
+      <AppText variant={isCompact ? "label" : "button"} color={content} isCentered>
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** The sentence under a button that says why it is disabled. Renders nothing without `text`. */
+export function ButtonHint({ text }) {
+  const isButtonFullWidth = !useContext(ButtonWidthContext);
+  if (!text) return null;
+  return (
+    <AppText variant="caption" color="muted" isCentered={isButtonFullWidth}>
+      {text}
+    </AppText>
   );
 }
 

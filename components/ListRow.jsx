@@ -2,34 +2,58 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { usePalette } from "@/contexts/PaletteContext";
 
 const MIN_TEXT_WIDTH = 130;
+// With less window width than this for each unit of fontScale, `leading` moves above the text.
+const STACKED_WINDOW_WIDTH = 200;
 
 /**
  * `badge` sits beside the text and drops below it when space is short. `trailing` always ends the row;
- * a pressable row with neither shows a chevron.
+ * a pressable row with neither shows a chevron. `titleNote` ends the title's line. `isCurrent` marks the
+ * row whose detail is open beside the list.
  */
 export function ListRow({
   leading,
   title,
   titleVariant = "strong",
+  titleNote,
   subtitle,
   numberOfLines,
   badge,
   trailing,
+  isCurrent,
   onPress,
   children,
   ...touchableProps
 }) {
-  const { fontScale } = useWindowDimensions();
+  const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < STACKED_WINDOW_WIDTH;
+  const titleText = (
+    <AppText
+      variant={titleVariant}
+      color={touchableProps.disabled ? "muted" : "ink"}
+      numberOfLines={numberOfLines}
+    >
+      {title}
+    </AppText>
+  );
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.main}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant={titleVariant} numberOfLines={numberOfLines}>
-            {title}
-          </AppText>
+          {isStacked && Boolean(leading) && <View style={styles.stackedLeading}>{leading}</View>}
+          {titleNote ? (
+            <View style={styles.titleLine}>
+              {titleText}
+              {titleNote}
+            </View>
+          ) : (
+            titleText
+          )}
           {Boolean(subtitle) && (
             <AppText variant="caption" color="muted" numberOfLines={numberOfLines}>
               {subtitle}
@@ -46,7 +70,8 @@ export function ListRow({
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.row, touchableProps.disabled && styles.disabled]}
+      aria-current={isCurrent}
+      style={[styles.row, isCurrent && [styles.current, { backgroundColor: palette.paper }]]}
       {...touchableProps}
     >
       {content}
@@ -65,5 +90,12 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  disabled: { opacity: 0.5 },
+  stackedLeading: { alignSelf: "flex-start", marginBottom: 4 },
+  titleLine: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+  current: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: CONTROL_RADIUS },
 });

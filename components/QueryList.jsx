@@ -93,6 +93,8 @@ export function QueryList({
           <View style={styles.header}>
             {header}
             {isSearchShown && <SearchField value={search.text} onChange={search.setText} />}
+            {/* Adds a last gap, unlike a margin, only if something above it rendered. */}
+            <View />
           </View>
         ) : null
       }
@@ -105,7 +107,7 @@ export function QueryList({
 
 const styles = StyleSheet.create({
   content: CONTENT_COLUMN,
-  header: { gap: 12, marginBottom: 12 },
+  header: { gap: 12 },
   footer: { gap: 12, marginTop: 12 },
   cardItem: { marginBottom: 12 },
   groupedItem: { paddingHorizontal: 14 },

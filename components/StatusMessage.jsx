@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
@@ -9,7 +9,14 @@ export function StatusMessage({ icon, message, actionLabel, isBusy, onAction }) 
   return (
     <Card style={styles.card}>
       <Avatar icon={icon} />
-      <AppText isCentered>{message}</AppText>
+      <AppText
+        isCentered
+        textBreakStrategy="balanced"
+        lineBreakStrategyIOS="push-out"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
       {Boolean(actionLabel) && (
         <Button label={actionLabel} variant="secondary" isBusy={isBusy} onPress={onAction} />
       )}
@@ -19,4 +26,5 @@ export function StatusMessage({ icon, message, actionLabel, isBusy, onAction }) 
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", paddingVertical: 28 },
+  message: Platform.select({ web: { textWrap: "balance" }, default: {} }),
 });

@@ -7,6 +7,7 @@
     <style>
       /* The paper, muted and link colours of constants/palette.js. */
       :root {
+        color-scheme: light dark;
         --paper: #efebdd;
         --muted: #574f64;
         --link: #6c47c2;

@@ -1,11 +1,13 @@
 import { AdminMenuScreen } from "@/app/admin/AdminMenuScreen";
 import { ADMIN_SCREENS } from "@/app/admin/adminScreens";
 import { ScreenStack } from "@/app/navigation/StackContainer";
-import { AdminMenu } from "@/components/admin/AdminMenu";
+import { AdminSidebar } from "@/components/admin/AdminSidebar";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SplitView } from "@/components/layout/SplitView";
 import { useIsWide } from "@/hooks/useIsWide";
+
+const SIDEBAR_WIDTH = 248;
 
 const SCREENS = [
   { name: "AdminMenu", title: "Admin setup", component: AdminMenuScreen },
@@ -19,7 +21,7 @@ export function AdminNavigator() {
     const menu = (
       <Screen title="Admin setup" leading="none">
         <ScrollBody>
-          <AdminMenu
+          <AdminSidebar
             screens={ADMIN_SCREENS}
             activeName={state.routes[1]?.name}
             onOpen={(name) => navigation.reset({ routes: [{ name: "AdminMenu" }, { name }] })}
@@ -27,7 +29,11 @@ export function AdminNavigator() {
         </ScrollBody>
       </Screen>
     );
-    return <SplitView list={isWide && menu}>{children}</SplitView>;
+    return (
+      <SplitView list={isWide && menu} listWidth={SIDEBAR_WIDTH}>
+        {children}
+      </SplitView>
+    );
   }
 
   return <ScreenStack screens={SCREENS} layout={renderLayout} />;

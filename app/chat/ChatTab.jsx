@@ -21,9 +21,10 @@ export function ChatTab({ route, navigation }) {
       const params = { guardianId: thread.guardian_id };
       const openThread = () =>
         isWide ? navigation.setParams(params) : navigation.navigate("Thread", params);
-      return <ThreadRow thread={thread} onPress={openThread} />;
+      const isCurrent = isWide && thread.guardian_id === selectedGuardianId;
+      return <ThreadRow thread={thread} isCurrent={isCurrent} onPress={openThread} />;
     },
-    [isWide, navigation],
+    [isWide, navigation, selectedGuardianId],
   );
 
   const list = (

@@ -3,28 +3,28 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 
-const GROUPS = ["Your school", "Office", "Records"];
+const GROUP_TITLES = ["Your school", "Office", "Records"];
 
-export function AdminMenu({ screens, activeName, onOpen }) {
-  return GROUPS.map((group) => (
-    <Card key={group} title={group}>
+export function listMenuGroups(screens) {
+  return GROUP_TITLES.map((title) => ({
+    title,
+    screens: screens.filter(({ menu }) => menu?.group === title),
+  }));
+}
+
+export function AdminMenu({ screens, onOpen }) {
+  return listMenuGroups(screens).map((group) => (
+    <Card key={group.title} title={group.title}>
       <RowGroup>
-        {screens
-          .filter(({ menu }) => menu?.group === group)
-          .map(({ name, title, menu }) => (
-            <ListRow
-              key={name}
-              leading={
-                <Avatar
-                  icon={name === activeName ? menu.icon.replace("-outline", "") : menu.icon}
-                />
-              }
-              title={title}
-              titleVariant={name === activeName ? "bold" : "strong"}
-              subtitle={menu.description}
-              onPress={() => onOpen(name)}
-            />
-          ))}
+        {group.screens.map(({ name, title, menu }) => (
+          <ListRow
+            key={name}
+            leading={<Avatar icon={menu.icon} />}
+            title={title}
+            subtitle={menu.description}
+            onPress={() => onOpen(name)}
+          />
+        ))}
       </RowGroup>
     </Card>
   ));

@@ -1,5 +1,4 @@
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
+import { Button, ButtonHint } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { useDeleteAction } from "@/hooks/useDeleteAction";
 
@@ -38,11 +37,7 @@ export function DeleteButton({
         isBusy={deletion.isPending}
         onPress={deletion.run}
       />
-      {Boolean(disabledReason) && (
-        <AppText variant="caption" color="muted" isCentered>
-          {disabledReason}
-        </AppText>
-      )}
+      <ButtonHint text={disabledReason} />
     </>
   );
 }

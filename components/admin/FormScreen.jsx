@@ -2,18 +2,24 @@ import { Card } from "@/components/Card";
 import { SubmitButton } from "@/components/form/SubmitButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import { useIsWide } from "@/hooks/useIsWide";
 
 /** A screen with one card of fields and a submit button. `after` goes below the card. */
 export function FormScreen({ form, submitLabel = "Save", after, children, ...screenProps }) {
+  const isWide = useIsWide();
+  const submitButton = <SubmitButton form={form} label={submitLabel} />;
   return (
     <Screen
       leading="close"
       offlineMessage="Saving needs a connection"
-      footer={<SubmitButton form={form} label={submitLabel} />}
+      footer={!isWide && submitButton}
       {...screenProps}
     >
       <ScrollBody>
-        <Card>{children}</Card>
+        <Card>
+          {children}
+          {isWide && submitButton}
+        </Card>
         {after}
       </ScrollBody>
     </Screen>

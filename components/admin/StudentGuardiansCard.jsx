@@ -1,3 +1,4 @@
+import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -20,14 +21,14 @@ export function StudentGuardiansCard({ studentId, onOpen }) {
                 key={guardian.id}
                 leading={<Avatar name={guardian.name} />}
                 title={guardian.name}
-                subtitle={joinDetails(
-                  guardian.relation,
-                  guardian.email ?? "No e-mail",
-                  guardian.phone,
-                )}
+                subtitle={joinDetails(guardian.relation, guardian.phone)}
                 badge={guardian.restricted && <Badge label="Restricted" tone="danger" icon="ban" />}
                 onPress={() => onOpen(guardian.id)}
-              />
+              >
+                <AppText variant="caption" color="muted">
+                  {guardian.email ?? "No e-mail"}
+                </AppText>
+              </ListRow>
             ))}
           </RowGroup>
           <Button label="Add a guardian" icon="add" variant="secondary" onPress={onOpen} />

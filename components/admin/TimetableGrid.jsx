@@ -8,7 +8,7 @@ import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { joinDetails } from "@/utils/formatText";
 
-const MIN_COLUMN_WIDTH = 116;
+const MIN_COLUMN_WIDTH = 100;
 
 /** The period numbers in use, and the next one, so that every day has a free cell. */
 function listRowIndexes(days) {
@@ -43,7 +43,9 @@ function PeriodCell({ day, index, onAdd, onOpen }) {
         { backgroundColor: period.teacher_id ? palette.paper : palette.warningTint },
       ]}
     >
-      <AppText variant="strong">{period.subject}</AppText>
+      <AppText variant="strong" style={styles.subject}>
+        {period.subject}
+      </AppText>
       <AppText variant="footnote" color="muted">
         {times}
       </AppText>
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 6 },
   rowHeading: { width: 30, flexShrink: 0, alignSelf: "center" },
   column: { flex: 1 },
+  subject: { fontSize: 14, lineHeight: 20 },
   cell: { flexGrow: 1, padding: 8, borderRadius: CONTROL_RADIUS },
   freeCell: { borderWidth: 1, borderStyle: "dashed" },
 });

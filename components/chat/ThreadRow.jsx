@@ -9,7 +9,7 @@ import { formatTimeOrDay } from "@/utils/formatDates";
 import { describeContact } from "@/utils/formatPeople";
 import { capitalize, joinDetails } from "@/utils/formatText";
 
-export function ThreadRow({ thread, onPress }) {
+export function ThreadRow({ thread, isCurrent, onPress }) {
   const schoolTime = useSchoolTime();
   const { queuedItem, last_message: lastMessage, unread_count: unreadCount = 0 } = thread;
   const isOwn = queuedItem || lastMessage.sender_role === "staff";
@@ -31,34 +31,37 @@ export function ThreadRow({ thread, onPress }) {
       titleVariant={unreadCount > 0 ? "bold" : "strong"}
       subtitle={describeContact(thread)}
       numberOfLines={2}
-      trailing={
-        <View style={styles.status}>
-          <AppText
-            variant="footnote"
-            maxFontSizeMultiplier={1.3}
-            color={queuedItem?.state === "failed" ? "danger" : "muted"}
-          >
-            {timeText}
-          </AppText>
-          <CountBadge count={unreadCount} />
-        </View>
+      titleNote={
+        <AppText
+          variant="footnote"
+          maxFontSizeMultiplier={1.3}
+          color={queuedItem?.state === "failed" ? "danger" : "muted"}
+          style={styles.time}
+        >
+          {timeText}
+        </AppText>
       }
+      trailing={false}
+      isCurrent={isCurrent}
       onPress={onPress}
     >
       <ContactWarning guardian={thread} />
-      <AppText variant="caption" color={unreadCount > 0 ? "ink" : "muted"} numberOfLines={1}>
-        {preview}
-      </AppText>
+      <View style={styles.previewLine}>
+        <AppText variant="caption" color={unreadCount > 0 ? "ink" : "muted"} numberOfLines={1}>
+          {preview}
+        </AppText>
+        <CountBadge count={unreadCount} />
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  status: {
-    alignSelf: "flex-start",
-    alignItems: "flex-end",
-    maxWidth: "30%",
-    gap: 6,
-    paddingTop: 3,
+  time: { flexShrink: 0 },
+  previewLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
   },
 });

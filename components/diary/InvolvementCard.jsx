@@ -1,5 +1,5 @@
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
+import { Button, ButtonHint } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FamilyMailNotice } from "@/components/families/FamilyMailNotice";
 import { ListRow } from "@/components/ListRow";
@@ -56,11 +56,7 @@ export function InvolvementCard({ entry, involvement, reminder }) {
         isBusy={reminder.isPending}
         onPress={reminder.run}
       />
-      {Boolean(reminderBlocker) && (
-        <AppText variant="caption" color="muted" isCentered>
-          {reminderBlocker}
-        </AppText>
-      )}
+      <ButtonHint text={reminderBlocker} />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ function PickerField({
   const hasClearButton = isClearable && Boolean(value);
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
-      <View style={styles.row}>
+      <View style={styles.control}>
         <PickerTrigger
           mode={mode}
           label={label}
@@ -36,9 +36,12 @@ function PickerField({
           defaultValue={defaultValue}
           max={max}
           onChange={onChange}
-          style={[boxStyle, styles.fill]}
+          style={boxStyle}
         >
-          <AppText color={value ? "ink" : "muted"} style={styles.value}>
+          <AppText
+            color={value ? "ink" : "muted"}
+            style={[styles.value, hasClearButton && styles.clearableValue]}
+          >
             {displayText}
           </AppText>
           {!hasClearButton && <Icon name={icon} size={20} color="muted" />}
@@ -50,6 +53,7 @@ function PickerField({
             color="muted"
             background={null}
             onPress={() => onChange(null)}
+            style={styles.clearButton}
           />
         )}
       </View>
@@ -86,7 +90,8 @@ export function TimeField(props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  fill: { flex: 1 },
+  control: { justifyContent: "center" },
   value: { flex: 1, paddingVertical: 8 },
+  clearableValue: { marginRight: 28 },
+  clearButton: { position: "absolute", right: 2 },
 });

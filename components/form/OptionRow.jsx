@@ -7,6 +7,11 @@ const INDICATOR_ICONS = {
   checkbox: { selected: "checkbox", unselected: "square-outline" },
 };
 
+function getIndicatorProps(icons, { isSelected, isDisabled }) {
+  if (isSelected) return { name: icons.selected, color: "link" };
+  return { name: isDisabled ? "lock-closed-outline" : icons.unselected, color: "muted" };
+}
+
 /** `role` is "radio", "checkbox" or "button". */
 export function OptionRow({ option, role, isSelected, onPress }) {
   const icons = INDICATOR_ICONS[role];
@@ -21,9 +26,8 @@ export function OptionRow({ option, role, isSelected, onPress }) {
       trailing={
         icons && (
           <Icon
-            name={isSelected ? icons.selected : icons.unselected}
             size={24}
-            color={isSelected ? "link" : "muted"}
+            {...getIndicatorProps(icons, { isSelected, isDisabled: option.disabled })}
           />
         )
       }

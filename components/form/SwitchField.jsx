@@ -11,9 +11,10 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }) {
       style={[
         styles.track,
         value && styles.trackOn,
+        disabled && styles.disabled,
         {
           backgroundColor: value ? palette.violet : palette.field,
-          borderColor: value ? palette.violet : palette.muted,
+          borderColor: value ? palette.link : palette.muted,
         },
       ]}
     >
@@ -39,5 +40,6 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }) {
 const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderWidth: 1, borderRadius: 16 },
   trackOn: { alignItems: "flex-end" },
+  disabled: { opacity: 0.5 },
   thumb: { width: 22, height: 22, borderRadius: 11 },
 });

@@ -20,5 +20,5 @@ export function PairedRow({ gap = 0, style, children, ...viewProps }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap" },
-  pair: { flexDirection: "row", flexShrink: 1 },
+  pair: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
 });

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePalette } from "@/contexts/PaletteContext";
 
 /** Shows `list` beside the detail in `children`. The detail keeps its state when `list` comes and goes. */
-export function SplitView({ list, children }) {
+export function SplitView({ list, listWidth = 360, children }) {
   const palette = usePalette();
+  const width = listWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.split}>
-      {Boolean(list) && <View style={[styles.list, { borderColor: palette.field }]}>{list}</View>}
+      {Boolean(list) && (
+        <View style={[styles.list, { width, borderColor: palette.field }]}>{list}</View>
+      )}
       <View style={styles.detail}>{children}</View>
     </View>
   );
@@ -14,6 +17,6 @@ export function SplitView({ list, children }) {
 
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: "row" },
-  list: { width: 360, borderRightWidth: 1 },
+  list: { maxWidth: "45%", borderRightWidth: 1 },
   detail: { flex: 1 },
 });

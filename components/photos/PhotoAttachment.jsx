@@ -10,7 +10,7 @@ import { useSession } from "@/contexts/SessionContext";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { ignoreError } from "@/services/errors";
 
-export const ATTACHMENT_SIZE = 76;
+export const ATTACHMENT_SIZE = 68;
 
 export function UploadProgress({ photo }) {
   const progress = useStore(

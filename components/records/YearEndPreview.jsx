@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
@@ -10,6 +11,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { formatFullDate } from "@/rules/schoolTime";
 import { formatCount, joinDetails } from "@/utils/formatText";
 
+const NAME_COLUMN_WIDTH = 124;
+
 function NewClassRow({ newClass }) {
   const { label, source_labels: sourceLabels, class_teacher_name: teacherName } = newClass;
   return (
@@ -19,6 +22,19 @@ function NewClassRow({ newClass }) {
       subtitle={joinDetails(formatCount(newClass.student_count, "student"), teacherName)}
       badge={!teacherName && <Badge label="No teacher" tone="warning" />}
     />
+  );
+}
+
+function NameColumns({ names }) {
+  const width = NAME_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.names}>
+      {names.map((name, index) => (
+        <AppText key={index} variant="caption" style={{ width }}>
+          {name}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
@@ -36,12 +52,13 @@ function LeavingClassesCard({ classes }) {
     <Card title="Leaving" action={toggleButton}>
       <RowGroup>
         {classes.map(({ id, label, leaver_names: names }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar classLabel={label} />}
-            title={`${formatCount(names.length, "student")} of ${label}`}
-            subtitle={areNamesShown && joinDetails(...names)}
-          />
+          <View key={id}>
+            <ListRow
+              leading={<Avatar classLabel={label} />}
+              title={`${formatCount(names.length, "student")} of ${label}`}
+            />
+            {areNamesShown && <NameColumns names={names} />}
+          </View>
         ))}
       </RowGroup>
       <AppText variant="caption" color="muted">
@@ -94,3 +111,7 @@ export function YearEndPreview({ plan }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 4, paddingBottom: 12 },
+});

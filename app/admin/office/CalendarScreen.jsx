@@ -1,10 +1,10 @@
 import { Badge } from "@/components/Badge";
+import { ListIntro } from "@/components/families/ListIntro";
 import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { SchoolDaysCard } from "@/components/office/SchoolDaysCard";
 import { QueryList } from "@/components/QueryList";
 import { QueryView } from "@/components/QueryView";
-import { SectionHeading } from "@/components/SectionHeading";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useClosureList } from "@/hooks/admin/useAdminQueries";
 import { useSchool } from "@/hooks/admin/useSchool";
@@ -15,15 +15,13 @@ export function CalendarScreen({ navigation }) {
   const { schoolQuery } = useSchool();
   const closuresQuery = useClosureList();
   const { today } = useSchoolTime();
+  const addClosure = () => navigation.navigate("AdminClosureForm");
 
   return (
     <Screen
       title="School days"
       updatedAt={closuresQuery.dataUpdatedAt}
-      addAction={{
-        label: "Add closed days",
-        onPress: () => navigation.navigate("AdminClosureForm"),
-      }}
+      addAction={{ label: "Add closed days", onPress: addClosure }}
     >
       <QueryList
         query={closuresQuery}
@@ -35,13 +33,15 @@ export function CalendarScreen({ navigation }) {
                 <SchoolDaysCard key={schoolDays.join()} schoolDays={schoolDays} />
               )}
             </QueryView>
-            <SectionHeading>Closed days</SectionHeading>
+            <ListIntro title="Closed days" summary="Holidays and training days" />
           </>
         }
         empty={
           <StatusMessage
             icon="sunny-outline"
-            message="No closed days yet. Tap + to add a holiday or a training day."
+            message="No closed days yet."
+            actionLabel="Add the first"
+            onAction={addClosure}
           />
         }
         renderItem={(closure) => (

@@ -15,7 +15,10 @@ function listScreenNames(links) {
 
 function listShownScreenNames({ login, views }) {
   const screens = login ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS;
-  return views.map(({ path }) => findFocusedRoute(getStateFromPath(path, { screens })).name);
+  return views.map(({ path }) => {
+    const [pathWithoutFragment] = path.split("#");
+    return findFocusedRoute(getStateFromPath(pathWithoutFragment, { screens })).name;
+  });
 }
 
 it("has a catalogue view for every screen in the linking tables", () => {

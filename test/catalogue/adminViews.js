@@ -7,6 +7,9 @@ const UPLOAD_STEP = {
   ].join("\n"),
 };
 
+const CLASSLESS_UPLOAD_STEP = { upload: "Choose a file", text: "Name,Seat\nZoë Brontë,2" };
+const REVIEW_STEPS = [UPLOAD_STEP, { press: "See the changes" }];
+
 export const ADMIN_VIEWS = [
   { name: "Home", path: "" },
   { name: "Menu", path: "admin" },
@@ -28,10 +31,13 @@ export const ADMIN_VIEWS = [
   { name: "Guardian form", path: "admin/student/:studentId/guardian/:guardianId" },
   { name: "Import", path: "admin/import" },
   { name: "Import columns", path: "admin/import", steps: [UPLOAD_STEP] },
+  { name: "Import question", path: "admin/import", steps: [CLASSLESS_UPLOAD_STEP] },
+  { name: "Import problems", path: "admin/import", steps: REVIEW_STEPS },
+  { name: "Import changes", path: "admin/import", steps: [...REVIEW_STEPS, { choose: "Changes" }] },
   {
-    name: "Import review",
+    name: "Import leavers",
     path: "admin/import",
-    steps: [UPLOAD_STEP, { press: "See the changes" }],
+    steps: [...REVIEW_STEPS, { choose: "Missing" }, { press: /^Tick / }],
   },
   { name: "Today", path: "admin/today" },
   { name: "Cover", path: "admin/cover" },
@@ -47,7 +53,11 @@ export const ADMIN_VIEWS = [
   { name: "Leaver", path: "admin/leaver/:leaverId" },
   { name: "Erasure", path: "admin/leaver/:leaverId/erase" },
   { name: "Year end", path: "admin/year-end" },
-  { name: "Year end preview", path: "admin/year-end", steps: [{ press: "Preview" }] },
+  {
+    name: "Year end preview",
+    path: "admin/year-end",
+    steps: [{ press: "Preview" }, { press: "Show names" }],
+  },
 ];
 
 export const ARCHIVE_VIEWS = [

@@ -1,16 +1,13 @@
 import { ADMIN_VIEWS, ARCHIVE_VIEWS, EMPTY_ADMIN_VIEWS } from "./adminViews.js";
 import {
   CLASS_TEACHER_VIEWS,
+  ERROR_VIEWS,
+  LOADING_VIEWS,
   OFFLINE_VIEWS,
   SIGNED_OUT_VIEWS,
   SUBJECT_TEACHER_VIEWS,
   TAB_VIEWS,
 } from "./teacherViews.js";
-
-const QUERY_VIEWS = [
-  { name: "Diary", path: "diary" },
-  { name: "Entry detail", path: "diary/:entryId" },
-];
 
 /**
  * Every screen, main dialog and state of the app. A group is one sign-in: `login` is a key of the
@@ -27,7 +24,7 @@ export const CATALOGUE = {
   archive: { login: "archivedSchoolAdmin", views: ARCHIVE_VIEWS },
   emptyClass: { login: "emptyClassTeacher", views: TAB_VIEWS },
   emptySchool: { login: "emptySchoolAdmin", views: EMPTY_ADMIN_VIEWS },
-  loading: { login: "classTeacher", network: "stalled", views: QUERY_VIEWS },
-  error: { login: "classTeacher", network: "failing", views: QUERY_VIEWS },
+  loading: { login: "classTeacher", network: "stalled", views: LOADING_VIEWS },
+  error: { login: "classTeacher", network: "failing", views: ERROR_VIEWS },
   offline: { login: "classTeacher", network: "offline", views: OFFLINE_VIEWS },
 };

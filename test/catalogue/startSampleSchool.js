@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from "../../dev/sampleSchool/logins.js";
 import { seedSampleSchool } from "../../dev/sampleSchool/seedSampleSchool.js";
+import { generateSecret, hashSecret } from "../../server/access/secrets.js";
 import { sql } from "../../server/database/sql.js";
 import { createTestClassroom, createTestSchool } from "../support/fixtures.js";
 import { createHttpClient } from "../support/httpClient.js";
@@ -45,6 +46,15 @@ async function addOfficeRecords(server) {
   });
 }
 
+async function createPasswordCode(db) {
+  const code = generateSecret();
+  await db.execute(sql`
+    INSERT INTO password_codes (code_hash, user_id, expires_at)
+    SELECT ${hashSecret(code)}, id, ${NOW}::timestamptz + interval '1 day'
+    FROM staff_users WHERE display_name = 'Noel Brooks'`);
+  return code;
+}
+
 async function readPathParams(db) {
   const ids = await db.queryRow(sql`
     SELECT
@@ -84,7 +94,11 @@ export async function startSampleSchool() {
       emptyClassTeacher: (await createTestClassroom(server, { studentCount: 0 })).teacher,
       emptySchoolAdmin: (await createTestSchool(server)).admin,
     };
-    return { server, logins, pathParams: await readPathParams(server.db) };
+    const pathParams = {
+      ...(await readPathParams(server.db)),
+      passwordCode: await createPasswordCode(server.db),
+    };
+    return { server, logins, pathParams };
   } catch (error) {
     await server.close();
     throw error;

@@ -4,8 +4,9 @@ export const SIGNED_OUT_VIEWS = [
   { name: "Sign in", path: "" },
   { name: "Sign in, invalid", path: "", steps: [{ press: "Sign in" }] },
   { name: "Forgot password", path: "forgot-password" },
-  { name: "Choose a password", path: "set-password" },
+  { name: "Choose a password", path: "set-password#code=:passwordCode" },
   { name: "Privacy", path: "privacy" },
+  { name: "Expired link", path: "set-password#code=expired" },
 ];
 
 export const TAB_VIEWS = [
@@ -54,6 +55,21 @@ export const SUBJECT_TEACHER_VIEWS = [
   { name: "Home", path: "" },
   { name: "Attendance", path: "attendance" },
   { name: "Profile", path: "profile" },
+];
+
+export const LOADING_VIEWS = [
+  { name: "Diary", path: "diary" },
+  { name: "Entry detail", path: "diary/:entryId" },
+];
+
+// The save is first, because a server error counts as offline, which disables Publish.
+export const ERROR_VIEWS = [
+  {
+    name: "Failed save",
+    path: NEW_ENTRY_PATH,
+    steps: [{ fill: "Title", text: "Spelling list" }, { press: "Publish" }],
+  },
+  ...LOADING_VIEWS,
 ];
 
 // In order: the first two views queue the work that the last two show.

@@ -1,6 +1,7 @@
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { ENDPOINTS } from "@/config/endpoints";
+import { useStaffList } from "@/hooks/admin/useAdminQueries";
 import { useInvitation } from "@/hooks/admin/useInvitation";
 import { formatCount } from "@/utils/formatText";
 
@@ -19,7 +20,9 @@ export function InviteButton({ path, ...buttonProps }) {
   );
 }
 
-export function InviteAllNotice({ uninvitedCount }) {
+export function InviteAllNotice() {
+  const { data: allStaff = [] } = useStaffList();
+  const uninvitedCount = allStaff.filter((staff) => staff.active && !staff.invited_at).length;
   if (uninvitedCount === 0) return null;
   return (
     <Notice

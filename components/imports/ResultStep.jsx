@@ -6,12 +6,9 @@ import { Icon } from "@/components/Icon";
 import { CountRows } from "@/components/imports/CountRows";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { ENDPOINTS } from "@/config/endpoints";
-import { useListQuery } from "@/hooks/useApiQuery";
 
 export function ResultStep({ flow }) {
   const navigation = useNavigation();
-  const { data: allStaff = [] } = useListQuery(ENDPOINTS.admin.staff);
   return (
     <Screen title="Imported">
       <ScrollBody>
@@ -21,9 +18,7 @@ export function ResultStep({ flow }) {
         >
           <CountRows counts={flow.result.counts} />
         </Card>
-        <InviteAllNotice
-          uninvitedCount={allStaff.filter((staff) => staff.active && !staff.invited_at).length}
-        />
+        <InviteAllNotice />
         <Button
           label="Import another file"
           icon="document-attach-outline"

@@ -1,9 +1,12 @@
 import { useMemo, useState } from "react";
 import { useSearch } from "@/hooks/useSearch";
-import { matchesSearch } from "@/utils/formatText";
+import { joinDetails, matchesSearch } from "@/utils/formatText";
 
 const LISTS = {
-  problems: { label: "Problems", getText: (problem) => `${problem.value} ${problem.message}` },
+  problems: {
+    label: "Problems",
+    getText: (problem) => joinDetails(problem.name, problem.value, problem.message),
+  },
   changes: { label: "Changes", getText: (change) => `${change.title} ${change.details.join(" ")}` },
   leavers: { label: "Missing", getText: (leaver) => `${leaver.full_name} ${leaver.class_label}` },
   excluded: { label: "Left out", getText: (change) => change.title },

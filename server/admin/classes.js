@@ -18,6 +18,7 @@ const classResponse = defineObject({
   class_teacher_id: allowNull(UUID),
   class_teacher_name: allowNull(STRING),
   student_count: INTEGER,
+  joiner_count: INTEGER,
   vacant_period_count: INTEGER,
 });
 
@@ -25,6 +26,7 @@ function buildClassesSql(actor) {
   return sql`
     SELECT c.*, t.class_teacher_id, staff.display_name AS class_teacher_name,
            (SELECT count(*) FROM enrolments WHERE class_id = c.id AND dates @> ${actor.today}::date) AS student_count,
+           (SELECT count(*) FROM enrolments WHERE class_id = c.id AND lower(dates) > ${actor.today}) AS joiner_count,
            (SELECT count(*) FROM periods WHERE class_id = c.id AND teacher_id IS NULL AND archived_at IS NULL)
              AS vacant_period_count
     FROM classes c

@@ -86,6 +86,25 @@ export async function cancelWithdrawal(tx, actor, studentId) {
     await enrolStudent(tx, actor, { studentId, classId, startsOn: addDays(lastDay, 1) });
 }
 
+/** Like withdrawStudent, but `firstDayOut` also replaces an earlier leaving date. */
+export async function setLeavingDate(tx, actor, studentId, firstDayOut) {
+  const { ends_on: lastDay } = await findLastEnrolment(tx, studentId);
+  if (lastDay !== null && addDays(lastDay, 1) < firstDayOut)
+    await cancelWithdrawal(tx, actor, studentId);
+  await withdrawStudent(tx, studentId, firstDayOut);
+}
+
+/** Starts the enrolment of `state`, a row of students_on, on `startsOn`. The one before it lasts until then. */
+export async function postponeEnrolment(tx, state, startsOn) {
+  await tx.execute(sql`
+    UPDATE enrolments SET starts_on = ${startsOn} WHERE student_id = ${state.id} AND dates @> ${startsOn}::date`);
+  await tx.execute(sql`
+    UPDATE enrolments e SET ends_on = ${addDays(startsOn, -1)}
+    FROM classes c
+    WHERE e.student_id = ${state.id} AND e.dates @> ${addDays(state.starts_on, -1)}::date
+      AND c.id = e.class_id AND c.archived_on IS NULL`);
+}
+
 /** `state` is the student's row of students_on(effectiveOn). */
 export async function changeRollNumber(tx, state, rollNo, effectiveOn) {
   requireFreeRollNumber(

@@ -96,8 +96,9 @@ export function registerResourceRoutes(app, db, resource) {
     async handler({ actor, params }, reply) {
       await runRosterChange(db, actor, async (tx) => {
         const row = await requireRow(tx, actor, params.id);
-        await resource.remove(tx, actor, row);
+        // First, because removing a student can anonymise their audit entries, this one included.
         await auditChange(tx, actor, "delete", row, summarizeRemoval(describe(row)));
+        await resource.remove(tx, actor, row);
       });
       return reply.code(204).send();
     },

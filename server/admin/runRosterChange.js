@@ -5,8 +5,12 @@ import { publishAccessChange, publishDataChange } from "../realtime/publishEvent
 const FIELD_ERRORS_BY_CONSTRAINT = {
   classes_label_key: { name: "There is already a class with this name" },
   periods_slot_key: { index: "This class already has that period on that day" },
-  students_external_id_key: { external_id: "Another student has this ID" },
-  teacher_assignments_class_teacher_key: { role: "This class already has a class teacher" },
+  students_external_id_key: {
+    external_id: "Another student has this ID. Search Students and Leavers for it.",
+  },
+  teacher_assignments_class_teacher_key: {
+    role: "This class already has a class teacher. To replace them, edit the class.",
+  },
   teacher_assignments_key: { staff_id: "This teacher is already linked to the class" },
 };
 

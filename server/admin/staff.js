@@ -31,12 +31,18 @@ const staffResponse = defineObject({
   has_password: BOOLEAN,
 });
 
+/** An admin without a password does not count, because their invitation may never arrive. */
 async function requireAnotherAdmin(tx, staff) {
   const otherAdmin = await tx.queryRow(sql`
-    SELECT id FROM staff_users WHERE school_id = ${staff.school_id} AND is_admin AND active AND id <> ${staff.id} LIMIT 1`);
+    ${SELECT_STAFF}
+    WHERE school_id = ${staff.school_id} AND is_admin AND active AND password_hash IS NOT NULL AND id <> ${staff.id}
+    LIMIT 1`);
   if (!otherAdmin)
     throw new ValidationError(
-      { is_admin: "The school needs an admin. Make someone else an admin first." },
+      {
+        is_admin:
+          "The school needs an admin. First make someone an admin who has chosen their password.",
+      },
       "last_admin",
     );
 }

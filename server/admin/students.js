@@ -18,12 +18,15 @@ import {
   STRING,
   UUID,
 } from "../http/responseSchemas.js";
+import { eraseStudentTraces } from "../safeguarding/eraseStudent.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
 import {
   cancelWithdrawal,
   changeRollNumber,
   enrolStudent,
   moveStudent,
+  postponeEnrolment,
+  setLeavingDate,
   withdrawStudent,
 } from "./enrolments.js";
 
@@ -60,12 +63,19 @@ function buildStudentsSql(actor) {
     WHERE s.school_id = ${actor.schoolId} AND s.archived_at IS NULL`;
 }
 
+/** Whether student `s` is in the class, left the school from it, or is due to join it. */
+function buildClassFilterSql(actor, classId) {
+  return sql`EXISTS (
+    SELECT FROM enrolments e
+    WHERE e.student_id = s.id AND e.class_id = ${classId} AND (e.class_id = s.class_id OR lower(e.dates) > ${actor.today}))`;
+}
+
 async function listStudents(db, actor, { class_id: classId, search, cursor }) {
   const pageSize = classId ? MAX_CLASS_SIZE : STUDENT_PAGE_SIZE;
   const rows = await db.queryRows(sql`
     ${buildStudentsSql(actor)}
       AND ${buildSearchSql(sql`concat_ws(' ', s.full_name, s.external_id)`, search)}
-      ${classId ? sql`AND s.id IN (SELECT student_id FROM enrolments WHERE class_id = ${classId}) AND s.class_id = ${classId}` : emptySql}
+      ${classId ? sql`AND ${buildClassFilterSql(actor, classId)}` : emptySql}
       ${cursor ? sql`AND (s.full_name, s.id) > (${cursor[0]}, ${cursor[1]})` : emptySql}
     ORDER BY s.full_name, s.id
     LIMIT ${pageSize + 1}`);
@@ -94,7 +104,11 @@ function getDefaultEffectiveDate(actor, student, changes) {
 
 async function updateMembership(tx, actor, student, changes) {
   const effectiveOn = changes.effective_on ?? getDefaultEffectiveDate(actor, student, changes);
-  if (changes.active === false) return withdrawStudent(tx, student.id, effectiveOn);
+  if (changes.active === false) {
+    return changes.effective_on
+      ? setLeavingDate(tx, actor, student.id, effectiveOn)
+      : withdrawStudent(tx, student.id, effectiveOn);
+  }
 
   const state = await tx.queryRow(
     sql`SELECT * FROM students_on(${effectiveOn}) WHERE id = ${student.id}`,
@@ -108,9 +122,18 @@ async function updateMembership(tx, actor, student, changes) {
   if (changes.active && !state.active) return enrolStudent(tx, actor, enrolment);
   if (enrolment.classId !== state.class_id) return moveStudent(tx, actor, enrolment);
 
-  if (changes.active) await cancelWithdrawal(tx, actor, student.id);
   if (changes.roll_no && changes.roll_no !== state.roll_no)
     await changeRollNumber(tx, state, changes.roll_no, effectiveOn);
+
+  // Naming the class that the student is already in on that day postpones a planned move to it, or
+  // else cancels what is planned after it.
+  if (state.active && changes.class_id && changes.effective_on) {
+    const isPostponed = state.starts_on > actor.today && effectiveOn > state.starts_on;
+    if (isPostponed) await postponeEnrolment(tx, state, effectiveOn);
+    else await enrolStudent(tx, actor, enrolment);
+  } else if (changes.active) {
+    await cancelWithdrawal(tx, actor, student.id);
+  }
 }
 
 async function updateStudent(tx, actor, student, changes) {
@@ -120,18 +143,21 @@ async function updateStudent(tx, actor, student, changes) {
   await updateMembership(tx, actor, student, changes);
 }
 
-async function removeStudent(tx, actor, { id }) {
-  // Deleting would cascade to these guardians, and imports must keep recognising them.
+async function removeStudent(tx, actor, student) {
+  const { id } = student;
+  // Deleting would cascade to the guardians that imports must keep recognising, and to receipts and mail.
   const guardianWithHistory = await tx.queryRow(sql`
     SELECT id FROM guardians g
-    WHERE student_id = ${id}
-      AND (restricted OR archived_at IS NOT NULL OR EXISTS (SELECT FROM diary_receipts WHERE guardian_id = g.id))
+    WHERE student_id = ${id} AND (
+      restricted OR archived_at IS NOT NULL
+      OR EXISTS (SELECT FROM diary_receipts WHERE guardian_id = g.id)
+      OR EXISTS (SELECT FROM family_mails WHERE guardian_id = g.id))
     LIMIT 1`);
-  if (
+  const isDeleted =
     !guardianWithHistory &&
-    (await deleteUnlessReferenced(tx, sql`DELETE FROM students WHERE id = ${id}`))
-  )
-    return;
+    (await deleteUnlessReferenced(tx, sql`DELETE FROM students WHERE id = ${id}`));
+  // Without its row, the student could not be erased later.
+  if (isDeleted) return eraseStudentTraces(tx, student);
 
   await withdrawStudent(tx, id, actor.today);
   await tx.execute(sql`UPDATE students SET archived_at = ${actor.now} WHERE id = ${id}`);

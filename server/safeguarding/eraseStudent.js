@@ -88,6 +88,16 @@ export async function deleteErasedPhotos({ settings }, { photoKeys }) {
   for (const photoKey of photoKeys) await deletePhotoFiles(settings.photoDirectory, photoKey);
 }
 
+/** Removes what still identifies `student` and their guardians once the student's row is deleted. */
+export async function eraseStudentTraces(tx, student) {
+  await deleteUnusedPhotos(tx, await deleteUnusedAccounts(tx));
+  // An import preview that has not been applied can hold the student's name.
+  await tx.execute(
+    sql`DELETE FROM imports WHERE school_id = ${student.school_id} AND plan IS NOT NULL`,
+  );
+  await anonymizeAuditEntries(tx, student);
+}
+
 export async function eraseStudent(tx, actor, studentId, { reason, full_name: typedName }) {
   const student = await requireLeaver(tx, actor, studentId);
   if (nameCollator.compare(typedName, student.full_name) !== 0)
@@ -96,17 +106,10 @@ export async function eraseStudent(tx, actor, studentId, { reason, full_name: ty
   await tx.execute(sql`SELECT FROM students WHERE id = ${studentId} FOR UPDATE`);
   await deleteMarks(tx, studentId);
   await deleteNotifications(tx, studentId);
-  const chatPhotoKeys = await deleteChats(tx, studentId);
+  await deleteUnusedPhotos(tx, await deleteChats(tx, studentId));
   // Cascades to enrolments, absence notices, guardians and their receipts.
   await tx.execute(sql`DELETE FROM students WHERE id = ${studentId}`);
-  const accountPhotoKeys = await deleteUnusedAccounts(tx);
-  await deleteUnusedPhotos(tx, [...chatPhotoKeys, ...accountPhotoKeys]);
-  // An import preview that has not been applied can hold the student's name.
-  await tx.execute(
-    sql`DELETE FROM imports WHERE school_id = ${actor.schoolId} AND plan IS NOT NULL`,
-  );
-
-  await anonymizeAuditEntries(tx, student);
+  await eraseStudentTraces(tx, student);
   await recordAuditEntry(tx, actor, {
     action: "records.erase",
     summary: "Erased all records of a student who had left",

@@ -1,3 +1,4 @@
+import { describeClassSize } from "@/components/admin/describeClassSize";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Screen } from "@/components/layout/Screen";
@@ -6,7 +7,7 @@ import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useClassList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
-import { formatCount, joinDetails, matchesSearch } from "@/utils/formatText";
+import { joinDetails, matchesSearch } from "@/utils/formatText";
 
 export function ClassListScreen({ navigation }) {
   const query = useClassList();
@@ -38,10 +39,7 @@ export function ClassListScreen({ navigation }) {
           <ListRow
             leading={<Avatar icon="easel-outline" />}
             title={item.label}
-            subtitle={joinDetails(
-              item.class_teacher_name,
-              formatCount(item.student_count, "student"),
-            )}
+            subtitle={joinDetails(item.class_teacher_name, describeClassSize(item))}
             badge={
               (!item.class_teacher_id || item.vacant_period_count > 0) && (
                 <Badge label="Needs a teacher" tone="warning" />

@@ -1,5 +1,6 @@
 import { ClassTeachersCard } from "@/components/admin/ClassTeachersCard";
 import { DeleteButton } from "@/components/admin/DeleteButton";
+import { describeClassSize } from "@/components/admin/describeClassSize";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
@@ -29,20 +30,20 @@ export function ClassOverviewScreen({ route, navigation }) {
     >
       <ScrollBody onRefresh={query.refetch}>
         <QueryView query={query}>
-          {({ label, student_count: studentCount, vacant_period_count: vacantCount }) => (
+          {(schoolClass) => (
             <>
               <LinkCard
                 icon="people-outline"
                 title="Students"
-                subtitle={formatCount(studentCount, "student")}
+                subtitle={describeClassSize(schoolClass)}
                 onPress={() => navigation.navigate("AdminStudents", { classId })}
               />
               <LinkCard
                 icon="calendar-outline"
                 title="Timetable"
                 subtitle={
-                  vacantCount > 0
-                    ? `${formatCount(vacantCount, "period")} without a teacher`
+                  schoolClass.vacant_period_count > 0
+                    ? `${formatCount(schoolClass.vacant_period_count, "period")} without a teacher`
                     : "The week's periods"
                 }
                 onPress={() => navigation.navigate("AdminTimetable", { classId })}
@@ -55,7 +56,8 @@ export function ClassOverviewScreen({ route, navigation }) {
                 path={`${ENDPOINTS.admin.classes}/${classId}`}
                 name="this class"
                 disabledReason={
-                  studentCount > 0 && `${label} still has students. Move or remove them first.`
+                  schoolClass.student_count + schoolClass.joiner_count > 0 &&
+                  `${schoolClass.label} still has students. Move or remove them first.`
                 }
                 message="If it has a diary or past attendance, it is archived and stays readable."
               />

@@ -7,13 +7,18 @@ import { ENDPOINTS } from "@/config/endpoints";
 import { useClassOptions } from "@/hooks/admin/useAdminOptions";
 import { useResourceForm } from "@/hooks/admin/useResourceForm";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
-import { studentChangesSchema } from "@/rules/roster";
+import { describeMembership, studentChangesSchema } from "@/rules/roster";
+import { capitalize } from "@/utils/formatText";
 
 const LEAVING_OPTION = { value: "leaving", label: "Leaving the school" };
 
 function MembershipForm({ student }) {
   const { today } = useSchoolTime();
   const classOptions = useClassOptions();
+  const hasPlannedChange =
+    student.active &&
+    student.ends_on !== null &&
+    classOptions.some(({ value }) => value === student.class_id);
   const form = useResourceForm({
     path: ENDPOINTS.admin.students,
     row: student,
@@ -26,11 +31,19 @@ function MembershipForm({ student }) {
   });
 
   return (
-    <FormScreen form={form} title="Move or leave" subtitle={student.full_name}>
+    <FormScreen
+      form={form}
+      title={student.active ? "Move or leave" : "Join a class"}
+      subtitle={student.full_name}
+    >
       <FormField
         form={form}
         name="class_id"
         label="Going to"
+        hint={
+          hasPlannedChange &&
+          `${capitalize(describeMembership(student))}. To cancel that, choose ${student.class_label}.`
+        }
         component={SelectField}
         options={[LEAVING_OPTION, ...classOptions]}
       />

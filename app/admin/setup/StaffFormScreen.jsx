@@ -48,12 +48,16 @@ function StaffForm({ staff, onDeactivated }) {
     <FormScreen
       form={form}
       title={staff ? "Edit staff" : "Invite staff"}
+      subtitle={staff && !isActive && "Deactivated. An invitation restores their access."}
       submitLabel={isActive ? "Save" : "Send invitation"}
       after={accountActions}
     >
       <FormField form={form} name="display_name" label="Name" autoCapitalize="words" />
       {staff ? (
-        <FieldFrame label="E-mail" hint="An account's address can't be changed.">
+        <FieldFrame
+          label="E-mail"
+          hint="It can't be changed. If it is wrong, deactivate this account and invite the right address."
+        >
           <AppText selectable>{email}</AppText>
         </FieldFrame>
       ) : (

@@ -18,7 +18,6 @@ function renderStaffBadge(staff) {
 export function StaffListScreen({ navigation }) {
   const query = useStaffList();
   const search = useSearch();
-  const allStaff = query.data ?? [];
 
   return (
     <Screen
@@ -28,16 +27,12 @@ export function StaffListScreen({ navigation }) {
     >
       <QueryList
         query={query}
-        items={allStaff.filter((staff) =>
+        items={query.data?.filter((staff) =>
           matchesSearch(`${staff.display_name} ${staff.email}`, search.term),
         )}
         search={search}
         isGrouped
-        header={
-          <InviteAllNotice
-            uninvitedCount={allStaff.filter((staff) => staff.active && !staff.invited_at).length}
-          />
-        }
+        header={<InviteAllNotice />}
         renderItem={(staff) => (
           <ListRow
             leading={<Avatar name={staff.display_name} />}

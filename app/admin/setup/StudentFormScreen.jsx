@@ -42,6 +42,7 @@ function StudentForm({ classId = null, student, onCreated }) {
           form={form}
           name="class_id"
           label="Class"
+          hint={classOptions.length === 0 && "Add a class under Classes first"}
           component={SelectField}
           options={classOptions}
         />

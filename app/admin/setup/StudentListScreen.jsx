@@ -4,7 +4,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ListRow } from "@/components/ListRow";
 import { QueryList } from "@/components/QueryList";
 import { StatusMessage } from "@/components/StatusMessage";
-import { useStudentList } from "@/hooks/admin/useAdminQueries";
+import { useClassList, useStudentList } from "@/hooks/admin/useAdminQueries";
 import { useSearch } from "@/hooks/useSearch";
 import { describeMembership } from "@/rules/roster";
 import { capitalize, joinDetails } from "@/utils/formatText";
@@ -13,11 +13,13 @@ export function StudentListScreen({ route, navigation }) {
   const classId = route.params?.classId;
   const search = useSearch();
   const query = useStudentList(classId, search.term);
+  const schoolClass = useClassList().data?.find(({ id }) => id === classId);
   const addStudent = () => navigation.navigate("AdminStudentForm", { classId });
 
   return (
     <Screen
       title="Students"
+      subtitle={schoolClass?.label}
       updatedAt={query.dataUpdatedAt}
       addAction={{ label: "New student", onPress: addStudent }}
     >

@@ -78,6 +78,16 @@ describe("the admin flag", () => {
     assertErrorCode(await admin.client.delete(`/admin/staff/${admin.id}`), 422, "last_admin");
   });
 
+  test("an admin cannot step down for one who has no password yet", async () => {
+    const { admin } = await createTestSchool(server);
+    await admin.client.create("/admin/staff", {
+      display_name: "Tom Reid",
+      email: generateEmail(),
+      is_admin: true,
+    });
+    assertErrorCode(await demoteAdmin(admin, admin), 422, "last_admin");
+  });
+
   test("of two admins who step down concurrently, one stays", async () => {
     const school = await createTestSchool(server);
     const admins = [school.admin, await school.addStaff("Tom Reid", { is_admin: true })];

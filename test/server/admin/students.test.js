@@ -45,6 +45,16 @@ describe("adding a student", () => {
     assertProperties(student, { roll_no: 3, joined_on: TEST_TODAY, active: true });
   });
 
+  test("a first day in the future can be postponed", async () => {
+    const { school, admin, schoolClass } = await createRoster();
+    const joiner = await school.addStudent(schoolClass, "Zoe Lund", { joined_on: "2027-02-01" });
+    const { body } = await admin.client.patch(`/admin/students/${joiner.id}`, {
+      class_id: schoolClass.id,
+      effective_on: "2027-02-08",
+    });
+    assert.equal(body.joined_on, "2027-02-08");
+  });
+
   test("refuses a roll number or an external id that is in use", async () => {
     const { school, admin, schoolClass } = await createRoster();
     await school.addStudent(schoolClass, "Zoe Lund", { external_id: "S-1" });
@@ -99,6 +109,40 @@ describe("a move", () => {
     assertProperties(body, { class_id: otherClass.id, joined_on: "2027-02-01", active: false });
   });
 
+  test("that is planned is cancelled by choosing the present class", async () => {
+    const { schoolClass, otherClass, updateStudent } = await createRoster();
+    await updateStudent({ class_id: otherClass.id, effective_on: "2027-02-01" });
+    assertProperties(await updateStudent({ class_id: schoolClass.id, effective_on: TEST_TODAY }), {
+      roll_no: 1,
+      joined_on: "2026-09-01",
+      ends_on: null,
+      next_class_label: null,
+    });
+  });
+
+  test("that is planned can be postponed", async () => {
+    const { otherClass, updateStudent, getStudentOn } = await createRoster();
+    await updateStudent({ class_id: otherClass.id, effective_on: "2027-01-13" });
+    await updateStudent({ class_id: otherClass.id, effective_on: "2027-01-20" });
+
+    assertProperties(await getStudentOn("2027-01-19"), { class_label: "5B", active: true });
+    assertProperties(await getStudentOn("2027-01-20"), { class_label: "5A", active: true });
+  });
+
+  test("that is planned shows in the new class's list and joiner_count", async () => {
+    const { admin, otherClass, updateStudent } = await createRoster();
+    await updateStudent({ class_id: otherClass.id, effective_on: "2027-01-12" });
+
+    assertProperties(await admin.client.read(`/admin/classes/${otherClass.id}`), {
+      student_count: 0,
+      joiner_count: 1,
+    });
+    assert.deepEqual(
+      await listFieldValues(admin, "/admin/students", "full_name", { class_id: otherClass.id }),
+      ["Amir Haddad"],
+    );
+  });
+
   test("can be undone without losing the roll number or the joining date", async () => {
     const { schoolClass, otherClass, updateStudent } = await createRoster();
     await updateStudent({ class_id: otherClass.id });
@@ -117,6 +161,15 @@ describe("a leaver", () => {
 
     assertProperties(await getStudentOn("2027-01-12"), { active: true, ends_on: "2027-01-12" });
     assertProperties(await getStudentOn("2027-01-13"), { active: false, class_label: "5B" });
+  });
+
+  test("can be given a later leaving date", async () => {
+    const { updateStudent } = await createRoster();
+    await updateStudent({ active: false, effective_on: "2027-02-01" });
+    assertProperties(await updateStudent({ active: false, effective_on: "2027-02-08" }), {
+      joined_on: "2026-09-01",
+      ends_on: "2027-02-07",
+    });
   });
 
   test("stays inactive when their name is corrected", async () => {

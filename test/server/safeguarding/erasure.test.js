@@ -15,6 +15,7 @@ import {
   uploadPhoto,
 } from "../../support/apiRequests.js";
 import { createTestChat } from "../../support/chatFixtures.js";
+import { createMailingClassroom } from "../../support/familyMailFixtures.js";
 import { createTestClassroom, createTestSchool, generateEmail } from "../../support/fixtures.js";
 import { listAuditEntries, withdrawStudent } from "../../support/recordRequests.js";
 import {
@@ -132,6 +133,24 @@ test("a student whom an admin deleted can be erased", async () => {
   await admin.client.requestBody("DELETE", `/admin/students/${student.id}`);
   assertStatus(await requestErasure(admin, student), 204);
   assert.deepEqual(await findTraces(server, [student.id]), []);
+});
+
+test("deleting a student without history leaves no trace of them or their guardian", async () => {
+  const { school, admin, schoolClass } = await createTestClassroom(server, { studentCount: 0 });
+  const student = await school.addStudent(schoolClass, "Odile Varnhagen");
+  const guardian = await school.addGuardian(student, "Imre Varnhagen");
+  await admin.client.requestBody("DELETE", `/admin/students/${student.id}`);
+
+  assert.deepEqual(await findTraces(server, ["Varnhagen", guardian.email, student.id]), []);
+  const [summary] = await listFieldValues(admin, "/admin/audit-log", "summary");
+  assert.equal(summary, "Removed a student who has since been erased");
+});
+
+test("a deleted student whose guardian was mailed is kept as a leaver", async () => {
+  const { admin, students, mailEntry } = await createMailingClassroom(server);
+  await mailEntry();
+  await admin.client.requestBody("DELETE", `/admin/students/${students[1].id}`);
+  assert.deepEqual(await listFieldValues(admin, "/admin/leavers", "full_name"), ["Bea Ortega"]);
 });
 
 test("erasure ends the deleted account's session and socket", async () => {

@@ -19,7 +19,7 @@ function insertItemMails(db, kind, notificationIds, now) {
     ON CONFLICT DO NOTHING`);
 }
 
-// The key includes parent_read_seq, so a run of unread messages shares one row.
+// The key includes parent_read_seq, so a run of unread messages shares one waiting row.
 function insertChatMails(db, notificationIds, now) {
   return db.execute(sql`
     INSERT INTO family_mails (school_id, user_id, guardian_id, kind, thread_id, read_seq, first_seq, created_at, due_at)

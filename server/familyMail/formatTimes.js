@@ -16,10 +16,12 @@ export function formatInstant(utcOffsets, instant) {
 export function formatActivityTimes(utcOffsets, { starts_at: startsAt, ends_at: endsAt }) {
   const start = formatInstant(utcOffsets, startsAt);
   if (!endsAt) return start;
-  if (toSchoolTime(utcOffsets, endsAt) !== END_OF_DAY)
-    return `${start} to ${formatInstant(utcOffsets, endsAt)}`;
+
   const lastDay = toSchoolDate(utcOffsets, endsAt);
-  return lastDay === toSchoolDate(utcOffsets, startsAt)
-    ? start
-    : `${start} to ${formatFullDay(lastDay)}`;
+  const endTime = toSchoolTime(utcOffsets, endsAt);
+  const isSingleDay = lastDay === toSchoolDate(utcOffsets, startsAt);
+  if (endTime === END_OF_DAY) return isSingleDay ? start : `${start} to ${formatFullDay(lastDay)}`;
+  return isSingleDay
+    ? `${start} until ${endTime}`
+    : `${start} to ${formatInstant(utcOffsets, endsAt)}`;
 }

@@ -6,6 +6,7 @@ import { findMailItem } from "./items.js";
 import { getRecipient } from "./recipients.js";
 
 export const LINK_LIFETIME_DAYS = 7;
+export const LINK_LIFETIME_MS = LINK_LIFETIME_DAYS * DAY_MS;
 const RETENTION_MS = 90 * DAY_MS;
 
 const getLinkPath = (secret) => `/family/${secret}`;
@@ -37,7 +38,7 @@ export async function requireLink({ db, clock }, secret) {
     mail,
     recipient,
     parent: { role: "parent", userId: mail.user_id, now },
-    isExpired: now - mail.link_created_at >= LINK_LIFETIME_DAYS * DAY_MS,
+    isExpired: now - mail.link_created_at >= LINK_LIFETIME_MS,
   };
 }
 

@@ -1,8 +1,10 @@
 import { addMilliseconds, MINUTE_MS } from "@chalkpost/rules/durations.js";
 import { sql } from "../database/sql.js";
+import { LINK_LIFETIME_MS } from "./links.js";
 
 export const UNREAD_DELAY_MS = 5 * MINUTE_MS;
 
+/** An unread mail silences the thread only while its link works, so one lost mail does not cut a family off. */
 async function planChatMail(db, mail) {
   const firstUnread = await db.queryRow(sql`
     SELECT m.seq, m.created_at
@@ -11,7 +13,8 @@ async function planChatMail(db, mail) {
     WHERE t.id = ${mail.thread_id} AND NOT EXISTS (
       SELECT FROM family_mails earlier
       WHERE earlier.thread_id = t.id AND earlier.user_id = ${mail.user_id}
-        AND earlier.sent_at IS NOT NULL AND earlier.first_seq > t.parent_read_seq)
+        AND earlier.first_seq > t.parent_read_seq
+        AND earlier.sent_at > ${addMilliseconds(mail.due_at, -LINK_LIFETIME_MS)})
     ORDER BY m.seq LIMIT 1`);
   if (!firstUnread) return null;
   return {

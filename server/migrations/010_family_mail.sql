@@ -24,10 +24,11 @@ CREATE TABLE family_mails (
   sent_at timestamptz(3),
   CHECK (num_nulls(notification_id, item_id) = CASE kind WHEN 'message' THEN 2 ELSE 0 END),
   CHECK (num_nulls(thread_id, read_seq, first_seq) = CASE kind WHEN 'message' THEN 0 ELSE 3 END),
-  UNIQUE (thread_id, user_id, read_seq),
   FOREIGN KEY (school_id, guardian_id) REFERENCES guardians (school_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON family_mails (due_at) WHERE due_at IS NOT NULL;
+CREATE UNIQUE INDEX ON family_mails (thread_id, user_id, read_seq) WHERE sent_at IS NULL;
+CREATE INDEX ON family_mails (thread_id);
 CREATE INDEX ON family_mails (user_id);
 CREATE INDEX ON family_mails (guardian_id);
 

@@ -75,6 +75,18 @@ describe("chat mail", () => {
     assert.equal(await countMails(), 2);
   });
 
+  test("a message written after an unread mail's link has expired is mailed, with the earlier ones", async () => {
+    const { mailMessage, countMails } = await createMailingChat();
+    await mailMessage("First");
+    await server.advanceTime(7 * DAY_MS);
+    assert.equal(await countMails(), 1);
+
+    const url = await mailMessage("Second");
+    await mailMessage("Third");
+    assert.equal(await countMails(), 2);
+    assert.match((await openPage(url)).html, /First.*Second.*Third/s);
+  });
+
   test("in quiet hours, the mail and the page say when the teacher is back", async () => {
     const { teacher, mailMessage, collectMails } = await createMailingChat();
     await teacher.client.patch("/me/notifications", { quiet_starts: "08:30", quiet_ends: "07:30" });

@@ -5,6 +5,7 @@ import { formatActivityTimes } from "../../../server/familyMail/formatTimes.js";
 const UTC_OFFSETS = [{ from: 0, minutes: 60 }];
 
 for (const [endsAt, expectedText] of [
+  ["2027-01-20T14:00Z", "Wednesday 20 January at 09:00 until 15:00"],
   ["2027-01-20T22:59Z", "Wednesday 20 January at 09:00"],
   ["2027-01-21T22:59Z", "Wednesday 20 January at 09:00 to Thursday 21 January"],
   ["2027-01-21T14:00Z", "Wednesday 20 January at 09:00 to Thursday 21 January at 15:00"],

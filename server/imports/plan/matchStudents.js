@@ -1,5 +1,5 @@
 import { groupBy } from "../../groupBy.js";
-import { cleanText, stripZeroFraction, toNameKey } from "../read/text.js";
+import { cleanText, stripLeadingZeros, stripZeroFraction, toNameKey } from "../read/text.js";
 
 const toClassNameKey = (classId, name) => `${classId} ${toNameKey(name)}`;
 
@@ -62,22 +62,34 @@ function matchNamesakes(review, { records, students, isOnlyRecord }, matches) {
   }
 }
 
+/** An ID that differs only in leading zeros matches too if the name is the same. */
+function matchByExternalId(records, students) {
+  const toUnpaddedKey = (id, name) => `${stripLeadingZeros(id)} ${toNameKey(name)}`;
+  const recordIds = new Set(records.map((record) => record.externalId));
+  const studentsById = new Map();
+  const studentsByUnpaddedKey = new Map();
+  for (const student of students.filter(({ external_id: id }) => id)) {
+    const id = stripZeroFraction(cleanText(student.external_id));
+    if (recordIds.has(id)) studentsById.set(id, student);
+    else studentsByUnpaddedKey.set(toUnpaddedKey(id, student.full_name), student);
+  }
+
+  const matches = new Map();
+  for (const record of records.filter(({ externalId }) => externalId)) {
+    const unpaddedKey = toUnpaddedKey(record.externalId, record.name);
+    const student = studentsById.get(record.externalId) ?? studentsByUnpaddedKey.get(unpaddedKey);
+    studentsByUnpaddedKey.delete(unpaddedKey);
+    if (student) matches.set(record, student);
+  }
+  return matches;
+}
+
 /**
  * Matches by the school's own id, then by class and name. Returns `matches`, a Map from record to
  * student, and `missingStudents`: the enrolled students whom no row names, not even a skipped one.
  */
 export function matchStudents(review, records, students) {
-  const studentsByExternalId = new Map(
-    students
-      .filter((student) => student.external_id)
-      .map((student) => [stripZeroFraction(cleanText(student.external_id)), student]),
-  );
-  const matches = new Map();
-  for (const record of records) {
-    if (studentsByExternalId.has(record.externalId))
-      matches.set(record, studentsByExternalId.get(record.externalId));
-  }
-
+  const matches = matchByExternalId(records, students);
   const namedStudents = new Set(matches.values());
   const studentsByName = groupBy(
     students.filter((student) => !student.archived && !namedStudents.has(student)),

@@ -1,4 +1,11 @@
-import { cleanText, isSameName, splitWords, toMatchKey, toNameKey } from "../read/text.js";
+import {
+  cleanText,
+  isSameName,
+  splitWords,
+  stripLeadingZeros,
+  toMatchKey,
+  toNameKey,
+} from "../read/text.js";
 
 const DEFAULT_TEXT = "Guardian";
 
@@ -83,10 +90,12 @@ function matchGuardians(guardians, knownGuardians) {
   return matches;
 }
 
-/** A blank cell never erases a stored value. */
+/** A blank cell never erases a stored value, and a number that has lost its leading 0 or + is no change. */
 function listChangedFields(guardian, known) {
   return ["name", "relation", "email", "phone"].filter((field) => {
     if (guardian[field] === null) return false;
+    if (field === "phone" && guardian.phone === stripLeadingZeros(toDigits(known.phone)))
+      return false;
     return field === "name"
       ? !isSameName(known.name, guardian.name)
       : cleanText(known[field] ?? "") !== guardian[field];

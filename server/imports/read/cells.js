@@ -14,6 +14,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const EARLIEST_UNAMBIGUOUS_HOUR = 6;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::00)?)? ?(?:([ap])\.?m\.?)?$/i;
 const EMPTY_PLACEHOLDER = /^([-–—?]+|#?N\/A|n\/a|NULL|null|[Nn]one|NaN)$/;
+const FORMULA_ERROR = /^(#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|SPILL|VALUE)!)|Err:\d{3})$/;
 const NOT_A_NAME = /:|^(required|optional|(grand |sub)?totals?)\b|^#|^\P{L}+$/iu;
 const ACTIVE_STATUS = /^(active|current|enroll?ed|on roll|yes|true)?$/i;
 const INACTIVE_STATUS =
@@ -95,6 +96,10 @@ export const CELL_SCHEMAS = {
 
 /** Parses `text`, by default the cell of `field`. Reports an error and returns null if it is invalid. */
 export function readCell(review, row, field, schema, text = row.values[field] ?? "") {
+  if (FORMULA_ERROR.test(text)) {
+    review.addError(row, field, "The spreadsheet's formula gave an error here. Type the value.");
+    return null;
+  }
   const result = v.safeParse(schema, text, { abortPipeEarly: true });
   if (result.success) return result.output;
   review.addError(row, field, result.issues[0].message);

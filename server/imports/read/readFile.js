@@ -1,5 +1,4 @@
 import { posix } from "node:path";
-import { MINUTE_MS } from "@chalkpost/rules/durations.js";
 import {
   IMPORT_LIMIT_MESSAGES,
   MAX_IMPORT_ROWS,
@@ -83,23 +82,16 @@ function parseCsv(bytes) {
   return rows;
 }
 
-function formatWorkbookCell(value) {
-  if (!(value instanceof Date)) return String(value ?? "");
-  const instant = new Date(Math.round(value / MINUTE_MS) * MINUTE_MS).toISOString();
-  const time = instant.slice(11, 16);
-  return time === "00:00" ? instant.slice(0, 10) : time;
-}
-
 async function parseWorkbook(bytes) {
   // Loaded on demand, because a process starts for every preview.
-  const { default: readWorkbook } = await import("read-excel-file/universal");
+  const { readWorkbook } = await import("./workbook.js");
   const sheets = await readWorkbook(bytes).catch(() => {
     throw new FileError(DAMAGED_MESSAGE);
   });
-  return sheets.map(({ sheet, data }) => {
+  return sheets.map((sheet) => {
     const rows = [];
-    data.forEach((cells, index) => appendRow(rows, index + 1, cells.map(formatWorkbookCell)));
-    return { name: sheet, rows };
+    sheet.rows.forEach((cells, index) => appendRow(rows, index + 1, cells));
+    return { name: sheet.name, rows };
   });
 }
 

@@ -1,6 +1,6 @@
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
-// The apostrophe that formatCsv puts before a cell that a spreadsheet would evaluate.
-const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
+// The apostrophe that sendCsv puts before a cell that a spreadsheet would evaluate or convert.
+const TEXT_ESCAPE = /^'(?=[=+\-@\d])/;
 // How exports keep leading zeros in Excel: ="007".
 const TEXT_FORMULA = /^="(.*)"$/;
 const NAME_SUFFIX = /^(jr|sr|jnr|snr|ii|iii|iv)\.?$/i;
@@ -12,7 +12,7 @@ export function cleanText(text) {
     .normalize("NFC")
     .replace(/\s+/g, " ")
     .trim()
-    .replace(FORMULA_ESCAPE, "")
+    .replace(TEXT_ESCAPE, "")
     .replace(TEXT_FORMULA, "$1");
 }
 
@@ -30,6 +30,11 @@ export function splitWords(text) {
 /** "12.0", as a spreadsheet writes a whole number, becomes "12". */
 export function stripZeroFraction(text) {
   return text.replace(/^(\d+)[.,]0{1,2}$/, "$1");
+}
+
+/** What a spreadsheet leaves of an ID or phone number that it takes for a number. */
+export function stripLeadingZeros(text) {
+  return text.replace(/^0+(?=\d+$)/, "");
 }
 
 /** "Ortega, Bea" becomes "Bea Ortega". "Sam Reid, Jr." keeps its order. */

@@ -32,7 +32,6 @@ export function toZip(files) {
 function buildSheetXml(rows) {
   function buildCellXml(value, reference) {
     if (typeof value === "number") return `<c r="${reference}"><v>${value}</v></c>`;
-    if (value.dayFraction) return `<c r="${reference}" s="1"><v>${value.dayFraction}</v></c>`;
     return `<c r="${reference}" t="inlineStr"><is><t>${value.replaceAll("&", "&amp;").replaceAll("<", "&lt;")}</t></is></c>`;
   }
   const rowsXml = rows.map((cells, rowIndex) => {
@@ -44,7 +43,7 @@ function buildSheetXml(rows) {
   return `<worksheet><sheetData>${rowsXml.join("")}</sheetData></worksheet>`;
 }
 
-/** `sheets` maps names to rows. A cell is text, a number, or `{ dayFraction }` for a time of day. */
+/** `sheets` maps names to rows. A cell is text or a number. */
 export function toWorkbook(sheets) {
   const namespace = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
   const names = Object.keys(sheets);
@@ -57,9 +56,7 @@ export function toWorkbook(sheets) {
   );
   return toZip({
     "xl/workbook.xml": `<workbook xmlns:r="${namespace}"><sheets>${sheetsXml.join("")}</sheets></workbook>`,
-    "xl/_rels/workbook.xml.rels": `<Relationships>${relationshipsXml.join("")}<Relationship Id="styles" Type="${namespace}/styles" Target="styles.xml"/></Relationships>`,
-    "xl/styles.xml":
-      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="20"/></cellXfs></styleSheet>',
+    "xl/_rels/workbook.xml.rels": `<Relationships>${relationshipsXml.join("")}</Relationships>`,
     ...Object.fromEntries(
       names.map((name, index) => [`xl/worksheets/sheet${index}.xml`, buildSheetXml(sheets[name])]),
     ),

@@ -33,6 +33,21 @@ describe("matching students", () => {
     assert.equal(register.marks.length, 2);
   });
 
+  test("an ID and a phone number that a spreadsheet stripped of zeros change nothing", async () => {
+    const { admin } = await createClassroom();
+    const header = "ID,Name,Class,Parent,Parent phone";
+    await importFile(admin, `${header}\n007,Zoe Lund,5B,Ingrid Lund,07700900123`);
+    const preview = await previewFile(admin, `${header}\n7,Zoe Lund,5B,Ingrid Lund,7700900123`);
+    assertProperties(preview, { has_changes: false, problem_count: 0 });
+  });
+
+  test("an ID without its zeros is another student's if the name differs", async () => {
+    const { admin, students } = await createClassroom();
+    await updateStudent(admin, students[0], { external_id: "007" });
+    const { counts } = await previewFile(admin, "ID,Name,Class\n7,Zoe Lund,5B");
+    assertProperties(counts.students, { added: 1, changed: 0 });
+  });
+
   test("by class and name lets roll numbers swap", async () => {
     const { admin } = await createClassroom();
     await importFile(admin, 'ID,Name,Class,Roll\n7,"Haddad, Amir",5b,2\n8,Bea Ortega,5B,1');

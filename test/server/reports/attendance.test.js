@@ -237,6 +237,25 @@ describe("CSV files", () => {
     ]);
   });
 
+  for (const [note, expectedCell] of [
+    ["007", `"'007"`],
+    ["1/2", `"'1/2"`],
+    ["123456789012", `"'123456789012"`],
+    ["Bus;=1+1", '"Bus;=1+1"'],
+    ["12", "12"],
+  ]) {
+    test(`the text ${note} is written as ${expectedCell}`, async () => {
+      const { admin, schoolClass, students, saveDay } = await createMarkedClassroom({});
+      await saveDay(
+        TEST_TODAY,
+        buildMarks(students).map((mark) => ({ ...mark, note })),
+      );
+      const query = { ...YEAR, class_id: schoolClass.id };
+      const bytes = await admin.client.read("/reports/attendance/marks.csv", query);
+      assert.equal(bytes.toString().split(",").at(-1), expectedCell);
+    });
+  }
+
   test("the marks need a class or a student", async () => {
     const { admin } = await createMarkedClassroom({});
     assertInvalidFields(await admin.client.get("/reports/attendance/marks.csv", YEAR), "class_id");

@@ -9,14 +9,18 @@ import { RowGroup } from "@/components/RowGroup";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { getNextReminderTime } from "@/rules/diary";
+import { MINUTE_MS } from "@/rules/durations";
 import { isReceiptUnreachable } from "@/rules/families";
 import { formatDayAndTime } from "@/utils/formatDates";
 import { formatSeenCount } from "@/utils/formatPeople";
 
+const roundUpToMinute = (instant) => Math.ceil(instant / MINUTE_MS) * MINUTE_MS;
+
 function getReminderBlocker({ entry, involvement, isOffline, schoolTime }) {
   if (involvement.seen_count === involvement.guardian_count) return "Everyone has seen this";
   const nextReminderAt = getNextReminderTime(entry.last_reminder_at, schoolTime.now);
-  if (nextReminderAt) return `You can remind again ${formatDayAndTime(nextReminderAt, schoolTime)}`;
+  if (nextReminderAt)
+    return `You can remind again ${formatDayAndTime(roundUpToMinute(nextReminderAt), schoolTime)}`;
   return isOffline ? "Reminders need a connection" : null;
 }
 

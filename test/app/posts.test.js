@@ -136,7 +136,7 @@ describe("Entry detail", () => {
 
   function expectReminderBlocked() {
     expect(getControl("Remind unseen")).toBeDisabled();
-    expectTexts("You can remind again today at 21:00");
+    expectTexts("You can remind again today at 21:01");
   }
 
   it("updates involvement when a parent acknowledges", async () => {

@@ -15,6 +15,7 @@ function describeRemainingWork({ query, marks, queuedItem, hasEdits }) {
       unmarkedNames.length <= MAX_NAMED_STUDENT_COUNT && unmarkedNames.length < marks.length;
     return isNearlyDone ? `Still to mark: ${joinDetails(...unmarkedNames)}` : null;
   }
+  if (queuedItem && queuedItem.state !== "waiting") return "Not saved: see the top of the register";
   return hasEdits && (query.data.saved_at || queuedItem) ? "Changes not saved" : null;
 }
 

@@ -132,6 +132,13 @@ describe("Attendance", () => {
     expect(getControl("Absent, Bea Ortega")).toBeChecked();
   });
 
+  it("points from the footer to a refusal that may be scrolled out of view", async () => {
+    const app = await startTeacherApp();
+    app.network.setFault("PUT /attendance", createForbiddenError());
+    await takeRegister();
+    expectTexts("Not saved: see the top of the register");
+  });
+
   it("remembers the chosen class after a restart", async () => {
     const app = await startTeacherApp("Attendance");
     await runAndFlush(() =>

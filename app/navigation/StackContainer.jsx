@@ -6,7 +6,7 @@ import { usePalette } from "@/contexts/PaletteContext";
 
 const Stack = createNativeStackNavigator();
 
-const renderScreenLayout = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+export const renderScreenLayout = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 /** `screens` are `{ name, title, component }`. */
 export function ScreenStack({ screens, layout }) {

@@ -6,7 +6,7 @@ import { BroadcastsTab } from "@/app/broadcasts/BroadcastsTab";
 import { ChatTab } from "@/app/chat/ChatTab";
 import { DiaryTab } from "@/app/diary/DiaryTab";
 import { HomeTab } from "@/app/home/HomeTab";
-import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { renderScreenLayout } from "@/app/navigation/StackContainer";
 import { TabBar } from "@/components/navigation/TabBar";
 
 // Off by default in a browser, where tabs in the background would then stay reachable by keyboard.
@@ -26,7 +26,6 @@ export const TAB_SCREENS = [
 const renderTabBar = ({ state, navigation }) => (
   <TabBar activeName={state.routeNames[state.index]} onSelect={navigation.navigate} />
 );
-const renderScreenLayout = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 export function TabNavigator() {
   return (

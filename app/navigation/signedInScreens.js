@@ -8,7 +8,8 @@ import { NewChatScreen } from "@/app/chat/NewChatScreen";
 import { ThreadScreen } from "@/app/chat/ThreadScreen";
 import { EntryDetailScreen } from "@/app/diary/EntryDetailScreen";
 import { EntryEditorScreen } from "@/app/diary/EntryEditorScreen";
-import { FAMILY_SCREENS } from "@/app/families/familyScreens";
+import { FamiliesScreen } from "@/app/families/FamiliesScreen";
+import { StudentFamilyScreen } from "@/app/families/StudentFamilyScreen";
 import { PUBLIC_SCREENS } from "@/app/navigation/publicScreens";
 import { toLinkingScreens } from "@/app/navigation/StackContainer";
 import { TAB_SCREENS, TabNavigator } from "@/app/navigation/TabNavigator";
@@ -31,6 +32,13 @@ export const SIGNED_IN_SCREENS = [
     title: "Entry editor",
     link: "diary/edit/:draftId",
     component: EntryEditorScreen,
+  },
+  { name: "Families", title: "Families", link: "families", component: FamiliesScreen },
+  {
+    name: "StudentFamily",
+    title: "Family",
+    link: "families/:studentId",
+    component: StudentFamilyScreen,
   },
   {
     name: "ActivityDetail",
@@ -78,7 +86,6 @@ export const SIGNED_IN_SCREENS = [
     link: { path: "admin", initialRouteName: "AdminMenu", screens: ADMIN_LINKS },
     component: LazyAdminNavigator,
   },
-  ...FAMILY_SCREENS,
   ...REPORT_SCREENS,
   ...PUBLIC_SCREENS,
 ];

@@ -35,6 +35,7 @@ const RESOURCES = {
       label: getClassLabel(db, row.id),
       class_teacher_name: getStaffName(db, row.class_teacher_id),
       student_count: db.students.list({ class_id: row.id }).length,
+      joiner_count: 0,
       vacant_period_count: db.periods.list({ class_id: row.id, teacher_id: null }).length,
     }),
   },

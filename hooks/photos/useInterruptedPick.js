@@ -2,14 +2,11 @@ import { useEffect } from "react";
 import { showErrorToast } from "@/components/showErrorToast";
 import { showToast } from "@/components/ToastHost";
 import { useSession } from "@/contexts/SessionContext";
+import { addPhotoToDraft } from "@/services/addPhotoToDraft";
 import { getInterruptedPick, preparePhoto } from "@/services/device/photoPicker";
 
-async function addPhotoToDraft({ drafts, photos }, draftCopy, uri) {
-  const photo = await photos.addPhoto(await preparePhoto(uri));
-  await drafts.commit(draftCopy.id, (storedDraft) => {
-    const draft = storedDraft ?? draftCopy;
-    return { ...draft, values: { ...draft.values, photos: [...draft.values.photos, photo] } };
-  });
+async function recoverPhoto({ drafts, photos }, draftCopy, uri) {
+  await addPhotoToDraft(drafts, draftCopy, await photos.addPhoto(await preparePhoto(uri)));
   showToast("Your photo was added to its draft");
 }
 
@@ -17,7 +14,7 @@ async function recoverInterruptedPick(session) {
   const openPick = session.preferences.get("openPick");
   if (!openPick) return;
   for (const uri of (await getInterruptedPick()).slice(0, openPick.freeCount))
-    await addPhotoToDraft(session, openPick.draft, uri).catch(showErrorToast);
+    await recoverPhoto(session, openPick.draft, uri).catch(showErrorToast);
   await session.preferences.set("openPick", null);
 }
 

@@ -1,7 +1,8 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useSession } from "@/contexts/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useDialogs } from "@/hooks/useDialogs";
+import { addPhotoToDraft } from "@/services/addPhotoToDraft";
 import { PhotoPermissionError, pickPhotos, preparePhoto } from "@/services/device/photoPicker";
 import { ignoreError, UserError } from "@/services/errors";
 import { formatCount } from "@/utils/formatText";
@@ -16,12 +17,18 @@ export function usePhotoPicker(form, maxCount) {
   const { drafts, photos, preferences } = useSession();
   const { chooseOption } = useDialogs();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const isMountedRef = useRef(false);
 
-  async function pickUris(source, freeCount) {
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function pickUris(source, draft, freeCount) {
     // Android may kill the app while the picker is open; useInterruptedPick finishes the job.
-    // It gets a copy of the draft, because an editor deletes a blank draft when it unmounts.
-    await form.saveDraft();
-    await preferences.set("openPick", { draft: drafts.get(form.draftId), freeCount });
+    await preferences.set("openPick", { draft, freeCount });
     try {
       return await pickPhotos(source, freeCount);
     } catch (error) {
@@ -32,9 +39,10 @@ export function usePhotoPicker(form, maxCount) {
     }
   }
 
-  async function addPhoto(uri) {
+  async function addPhoto(draft, uri) {
     const photo = await photos.addPhoto(await preparePhoto(uri));
-    form.setValue("photos", [...form.getValues("photos"), photo]);
+    if (isMountedRef.current) form.setValue("photos", [...form.getValues("photos"), photo]);
+    else await addPhotoToDraft(drafts, draft, photo);
     photos.uploadPhoto(photo).catch(ignoreError);
   }
 
@@ -44,10 +52,12 @@ export function usePhotoPicker(form, maxCount) {
     if (!source) return;
 
     const freeCount = maxCount - form.getValues("photos").length;
-    const uris = await pickUris(source, freeCount);
+    await form.saveDraft();
+    const draft = drafts.get(form.draftId);
+    const uris = await pickUris(source, draft, freeCount);
     const errors = [];
     for (const uri of uris.slice(0, freeCount))
-      await addPhoto(uri).catch((error) => errors.push(error));
+      await addPhoto(draft, uri).catch((error) => errors.push(error));
     if (errors.length > 0) throw errors[0];
     if (uris.length > freeCount)
       throw new UserError(

@@ -134,6 +134,20 @@ describe("encoding", () => {
     expect(listFileUris(Paths.cache)).toEqual([]);
   });
 
+  it("keeps a photo in the draft when the editor closes before it is resized", async () => {
+    const encodeImage = saveImage.getMockImplementation();
+    saveImage.mockImplementationOnce(async (image) => {
+      await new Promise((resolve) => setTimeout(resolve, 20000));
+      return encodeImage(image);
+    });
+    await fillFields({ Title: "Pond dipping" });
+    await pickFromLibrary({});
+    await press("Close");
+    await advanceTime(20000);
+    await press("Pond dipping");
+    expectTexts("1 / 10");
+  });
+
   it("reports a full disk", async () => {
     saveImage.mockRejectedValueOnce(new Error("ENOSPC"));
     await pickFromLibrary({});

@@ -14,6 +14,7 @@ export function startLiveUpdates({
   cache,
   chatCache,
   outbox,
+  broadcastReads,
   alerts,
   connectivity,
   clock,
@@ -26,9 +27,14 @@ export function startLiveUpdates({
     return toSchoolDate(utcOffsets, clock.now()) !== toSchoolDate(utcOffsets, lastCatchUpAt);
   }
 
+  function sendQueuedWork() {
+    outbox.flush();
+    broadcastReads.flush();
+  }
+
   function catchUp() {
     lastCatchUpAt = clock.now();
-    outbox.flush();
+    sendQueuedWork();
     cache.invalidateAll();
   }
 
@@ -88,7 +94,7 @@ export function startLiveUpdates({
     observeQuery(cache.queryClient, HOME_QUERY, alertPolledBroadcasts),
   ];
   socket.ensureConnected();
-  outbox.flush();
+  sendQueuedWork();
 
   return function stopLiveUpdates() {
     clearInterval(pollTimer);

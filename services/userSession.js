@@ -1,6 +1,7 @@
 import { createAlerts } from "@/services/alerts";
 import { createApiClient } from "@/services/api/apiClient";
 import { createSocketClient } from "@/services/api/socketClient";
+import { createBroadcastReads } from "@/services/broadcastReads";
 import { createChatCache } from "@/services/cache/chatCache";
 import { observeQuery } from "@/services/cache/observeQuery";
 import { startOfflineDataSync } from "@/services/cache/offlineData";
@@ -51,6 +52,7 @@ export async function openUserSession(
   const outbox = createOutbox({ records: outboxRecords, clock });
   const { saveRegister } = createRegisterQueue({ api, cache, outbox, connectivity, createId });
   const { sendMessage } = createMessageQueue({ api, socket, outbox, chatCache, photos, createId });
+  const broadcastReads = createBroadcastReads({ api, cache, preferences });
   const alerts = createAlerts({ cache, clock });
 
   cache.queryClient.setQueryData(PROFILE_QUERY.queryKey, profile, { updatedAt: 0 });
@@ -58,7 +60,17 @@ export async function openUserSession(
   const stopFunctions = [
     observeQuery(cache.queryClient, PROFILE_QUERY, onProfileChange),
     startOfflineDataSync({ cache, preferences, clearCachedFiles }),
-    startLiveUpdates({ socket, cache, chatCache, outbox, alerts, connectivity, clock, appState }),
+    startLiveUpdates({
+      socket,
+      cache,
+      chatCache,
+      outbox,
+      broadcastReads,
+      alerts,
+      connectivity,
+      clock,
+      appState,
+    }),
     appState.subscribe(({ isActive }) => isActive && reloadDrafts()),
     device.onStorageChange(`${userPrefix}drafts/`, reloadDrafts),
     outbox.stop,
@@ -93,6 +105,7 @@ export async function openUserSession(
     preferences,
     photos,
     alerts,
+    broadcastReads,
     saveRegister,
     sendMessage,
     stop,

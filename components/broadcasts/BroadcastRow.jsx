@@ -2,6 +2,7 @@ import { AppText } from "@/components/AppText";
 import { ScopeBadge } from "@/components/broadcasts/ScopeBadge";
 import { ListRow } from "@/components/ListRow";
 import { useProfile } from "@/contexts/SessionContext";
+import { useIsBroadcastUnread } from "@/hooks/broadcasts/useIsBroadcastUnread";
 import { useSchoolTime } from "@/hooks/useSchoolTime";
 import { formatTimeOrDay } from "@/utils/formatDates";
 import { capitalize, joinDetails } from "@/utils/formatText";
@@ -9,7 +10,7 @@ import { capitalize, joinDetails } from "@/utils/formatText";
 export function BroadcastRow({ broadcast, onPress }) {
   const { user } = useProfile();
   const schoolTime = useSchoolTime();
-  const isUnread = !broadcast.read_at;
+  const isUnread = useIsBroadcastUnread(broadcast);
   return (
     <ListRow
       title={broadcast.title}

@@ -161,6 +161,29 @@ describe("Broadcasts", () => {
     expectNoText(/Unread/);
   });
 
+  describe("opened offline", () => {
+    let app;
+
+    beforeEach(async () => {
+      app = await createTestApp();
+      await app.addBroadcast();
+      await app.launchAndSignIn();
+      await app.setOnline(false);
+      await press("Early finish", "Back");
+    });
+
+    it("shows as read at once", () => {
+      expectNoText(/Unread/);
+      expect(getControl("Broadcasts")).toHaveAccessibleName("Broadcasts");
+    });
+
+    it("is reported as read after a restart with a connection", async () => {
+      await app.restart();
+      await app.setOnline(true);
+      expect(app.db.broadcastReads.find({ staff_id: app.teacher.id })).toBeDefined();
+    });
+  });
+
   it("sends a teacher's broadcast to their class", async () => {
     await startTeacherApp();
     await composeBroadcast();

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { describe, test } from "node:test";
+import { describe, mock, test } from "node:test";
 import { createRegisterLoader } from "../../../server/attendance/loadRegister.js";
 import { createQueuedBatcher } from "../../../server/database/createBatcher.js";
 import { createHomeLoader } from "../../../server/home/getHome.js";
@@ -35,27 +35,24 @@ async function createTeachers() {
   );
 }
 
-async function assertBatchMatchesSingles(context, items, loadItem) {
+async function assertBatchMatchesSingles(createLoader) {
+  // Only the loader gets this object, so the server's event handlers do not add to the count.
+  const db = { queryRows: mock.fn(server.db.queryRows) };
+  const loadItem = createLoader(db);
+  const loadForTeacher = ({ actor, registerKey }) => loadItem(actor, registerKey);
+  const teachers = await createTeachers();
   const expected = [];
-  for (const item of items) expected.push(await loadItem(item));
+  for (const teacher of teachers) expected.push(await loadForTeacher(teacher));
 
-  const queryRows = context.mock.method(server.db, "queryRows");
-  assert.deepEqual(await Promise.all(items.map(loadItem)), expected);
-  assert.equal(queryRows.mock.callCount(), 1);
+  db.queryRows.mock.resetCalls();
+  assert.deepEqual(await Promise.all(teachers.map(loadForTeacher)), expected);
+  assert.equal(db.queryRows.mock.callCount(), 1);
 }
 
 describe("teachers who share a query", () => {
-  test("each get their own Home", async (context) => {
-    const getHome = createHomeLoader(server.db);
-    await assertBatchMatchesSingles(context, await createTeachers(), ({ actor }) => getHome(actor));
-  });
+  test("each get their own Home", () => assertBatchMatchesSingles(createHomeLoader));
 
-  test("each get their own register", async (context) => {
-    const loadRegister = createRegisterLoader(server.db);
-    await assertBatchMatchesSingles(context, await createTeachers(), ({ actor, registerKey }) =>
-      loadRegister(actor, registerKey),
-    );
-  });
+  test("each get their own register", () => assertBatchMatchesSingles(createRegisterLoader));
 });
 
 test("a queued batch runs although the previous one never ends", async () => {

@@ -101,7 +101,7 @@ export function YearEndPreview({ plan }) {
       <ClassListCard
         title="To be archived"
         classes={plan.archived_classes}
-        explanation="Teachers lose these classes at once, so check that their registers are in. Admins can still read them."
+        explanation="Teachers lose these classes at once, so check that their registers are in. Families lose their posts after the last day. Admins can still read them."
       />
       <ClassListCard
         title="Unchanged"

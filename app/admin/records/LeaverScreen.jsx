@@ -19,6 +19,7 @@ export function LeaverScreen({ route, navigation }) {
       title={query.data?.full_name ?? "Leaver"}
       subtitle={query.data && describeLeaver(query.data)}
       isTitleUserText
+      updatedAt={query.dataUpdatedAt}
     >
       <ScrollBody onRefresh={query.refetch}>
         <QueryView query={query}>

@@ -18,6 +18,7 @@ export function ClassOverviewScreen({ route, navigation }) {
     <Screen
       title={query.data?.label ?? "Class"}
       isTitleUserText
+      updatedAt={query.dataUpdatedAt}
       actions={
         query.data && (
           <IconButton

@@ -8,7 +8,7 @@ import { useSchool } from "@/hooks/admin/useSchool";
 export function SchoolScreen() {
   const { schoolQuery, updateSchool } = useSchool();
   return (
-    <Screen title="School">
+    <Screen title="School" updatedAt={schoolQuery.dataUpdatedAt}>
       <ScrollBody onRefresh={schoolQuery.refetch}>
         <QueryView query={schoolQuery}>
           {(school) => (

@@ -56,7 +56,10 @@ function StaffForm({ staff, onDeactivated }) {
       {staff ? (
         <FieldFrame
           label="E-mail"
-          hint="It can't be changed. If it is wrong, deactivate this account and invite the right address."
+          hint={
+            isActive &&
+            "It can't be changed. If it is wrong, deactivate this account and invite the right address."
+          }
         >
           <AppText selectable>{email}</AppText>
         </FieldFrame>

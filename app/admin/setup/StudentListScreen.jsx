@@ -41,7 +41,7 @@ export function StudentListScreen({ route, navigation }) {
             title={student.full_name}
             subtitle={joinDetails(
               capitalize(describeMembership(student)),
-              student.active && `No. ${student.roll_no}`,
+              student.active && `No.\u00A0${student.roll_no}`,
             )}
             badge={
               student.active &&

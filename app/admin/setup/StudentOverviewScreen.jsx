@@ -22,6 +22,7 @@ export function StudentOverviewScreen({ route, navigation }) {
     <Screen
       title={query.data?.full_name ?? "Student"}
       isTitleUserText
+      updatedAt={query.dataUpdatedAt}
       actions={
         query.data && (
           <IconButton

@@ -1,10 +1,11 @@
 import { posix } from "node:path";
-import { strFromU8, unzipSync } from "fflate";
+import { unzipSync } from "fflate";
 import { Parser } from "saxen";
 
 // read-excel-file gives cell values only. This reads the number formats and merges that it omits.
 
 const BUILT_IN_FORMATS = [["2", "0.00"]];
+const CHUNK_BYTES = 32 * 1024;
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 
 /** Calls `visit(localName, getAttributes)` for each element of the XML file at `path` in the zip. */
@@ -12,7 +13,11 @@ function visitElements(zipBytes, path, visit) {
   const parser = new Parser();
   parser.on("openTag", (name, getAttributes) => visit(name.split(":").at(-1), getAttributes));
   const entries = unzipSync(zipBytes, { filter: ({ name }) => name === path });
-  for (const content of Object.values(entries)) parser.parse(strFromU8(content));
+  const content = entries[path] ?? [];
+  // In chunks, so that a large sheet is never held as one string.
+  const decoder = new TextDecoder();
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES)
+    parser.write(decoder.decode(content.subarray(offset, offset + CHUNK_BYTES), { stream: true }));
 }
 
 function listSheetPaths(zipBytes) {

@@ -23,7 +23,12 @@ export function Avatar({ icon, name, classLabel }) {
       {icon ? (
         <Icon name={icon} />
       ) : (
-        <AppText variant="bold" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.text}>
+        <AppText
+          variant="bold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={isShortLabel ? 2 : 1.1}
+          style={styles.text}
+        >
           {isShortLabel ? classLabel : getInitials(classLabel ?? name)}
         </AppText>
       )}
@@ -33,12 +38,12 @@ export function Avatar({ icon, name, classLabel }) {
 
 const styles = StyleSheet.create({
   avatar: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
     borderRadius: MIN_TARGET_SIZE / 2,
     alignItems: "center",
     justifyContent: "center",
   },
-  square: { borderRadius: CONTROL_RADIUS },
+  square: { padding: 2, borderRadius: CONTROL_RADIUS },
   text: { fontSize: 15 },
 });

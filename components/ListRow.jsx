@@ -71,7 +71,7 @@ export function ListRow({
     <Touchable
       onPress={onPress}
       aria-current={isCurrent}
-      style={[styles.row, isCurrent && [styles.current, { backgroundColor: palette.paper }]]}
+      style={[styles.row, styles.pressable, isCurrent && { backgroundColor: palette.paper }]}
       {...touchableProps}
     >
       {content}
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 8,
   },
-  current: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: CONTROL_RADIUS },
+  // Keeps the highlight and the focus ring clear of the text.
+  pressable: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: CONTROL_RADIUS },
 });

@@ -2,11 +2,11 @@ import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SearchField } from "@/components/form/SearchField";
 import { PullToRefresh } from "@/components/layout/PullToRefresh";
-import { SCROLL_VIEW_PROPS } from "@/components/layout/ScrollBody";
+import { SCROLL_VIEW_PROPS, useContentStyle } from "@/components/layout/ScrollBody";
 import { QueryView, Spinner } from "@/components/QueryView";
 import { Divider } from "@/components/RowGroup";
 import { StatusMessage } from "@/components/StatusMessage";
-import { CARD_RADIUS, CONTENT_COLUMN } from "@/constants/layout";
+import { CARD_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 
 const MIN_SEARCHABLE_COUNT = 10;
@@ -55,6 +55,7 @@ export function QueryList({
   empty,
   bottomPadding = 96,
 }) {
+  const contentStyle = useContentStyle();
   const isSearchShown =
     search && (search.text !== "" || search.term !== "" || items.length >= MIN_SEARCHABLE_COUNT);
   const emptyState = search?.term ? (
@@ -81,7 +82,7 @@ export function QueryList({
       renderItem={renderListItem}
       initialNumToRender={12}
       windowSize={9}
-      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      contentContainerStyle={[contentStyle, { paddingBottom: bottomPadding }]}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       onEndReached={() =>
         query.hasNextPage &&
@@ -106,7 +107,6 @@ export function QueryList({
 }
 
 const styles = StyleSheet.create({
-  content: CONTENT_COLUMN,
   header: { gap: 12 },
   footer: { gap: 12, marginTop: 12 },
   cardItem: { marginBottom: 12 },

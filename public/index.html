@@ -35,6 +35,11 @@
         display: flex;
       }
 
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: color-mix(in srgb, var(--muted) 65%, transparent) transparent;
+      }
+
       /* Outside #root, because React empties that before the fonts and the first screen are ready. */
       #splash {
         position: fixed;

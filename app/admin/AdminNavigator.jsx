@@ -7,7 +7,7 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SplitView } from "@/components/layout/SplitView";
 import { useIsWide } from "@/hooks/useIsWide";
 
-const SIDEBAR_WIDTH = 248;
+const SIDEBAR_WIDTH = 256;
 
 const SCREENS = [
   { name: "AdminMenu", title: "Admin setup", component: AdminMenuScreen },

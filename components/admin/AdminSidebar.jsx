@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   item: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
+    gap: 8,
     paddingHorizontal: 12,
     borderRadius: CONTROL_RADIUS,
   },

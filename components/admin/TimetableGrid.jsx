@@ -27,7 +27,7 @@ function PeriodCell({ day, index, onAdd, onOpen }) {
         icon="add"
         label={`Add period ${index} on ${day.name}`}
         onPress={() => onAdd({ weekday: day.weekday, index })}
-        style={[styles.cell, styles.freeCell, { borderColor: palette.lilac }]}
+        style={[styles.cell, styles.freeCell, { borderColor: palette.outline }]}
       />
     );
   }

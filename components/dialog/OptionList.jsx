@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { OptionRow } from "@/components/form/OptionRow";
 import { SearchField } from "@/components/form/SearchField";
@@ -24,6 +24,8 @@ export function OptionList({ options, value, onClose }) {
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
+        style={styles.list}
+        contentContainerStyle={styles.content}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <AppText color="muted">
@@ -42,3 +44,9 @@ export function OptionList({ options, value, onClose }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wider than its rows, whose focus ring it would otherwise clip.
+  list: { marginHorizontal: -12 },
+  content: { paddingHorizontal: 12, paddingVertical: 2 },
+});

@@ -2,18 +2,14 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/contexts/PaletteContext";
-import { useIsWide } from "@/hooks/useIsWide";
 
 const SWEEP_PATH = "M0 0H100V24C90 22 87 40 74 54C55 75 26 98 0 100Z";
-// Level, so that it runs unbroken across screens that sit side by side.
-const BAND_PATH = "M0 0H100V48H0Z";
 
 export const HeaderBackdrop = memo(function Backdrop({ height }) {
-  const path = useIsWide() ? BAND_PATH : SWEEP_PATH;
   return (
     <View aria-hidden style={[styles.backdrop, { height }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Path d={path} fill={usePalette().lilac} />
+        <Path d={SWEEP_PATH} fill={usePalette().lilac} />
       </Svg>
     </View>
   );

@@ -57,6 +57,8 @@ export function Screen({
   const { fontScale } = useWindowDimensions();
   const isAboveTabBar = useNavigation().getState().type === "tab" && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // A solid header runs unbroken across screens that sit side by side.
+  const hasSolidHeader = hasSolidBars || isWide;
   const isFooterUnderContent = isWide && Boolean(footer) && !hasSolidBars;
   const headerActions =
     addAction && isWide ? (
@@ -76,10 +78,10 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: palette.paper }]}
     >
-      {!hasSolidBars && <HeaderBackdrop height={BACKDROP_HEIGHT + insets.top} />}
+      {!hasSolidHeader && <HeaderBackdrop height={BACKDROP_HEIGHT + insets.top} />}
       <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View
-          style={[{ paddingTop: insets.top }, hasSolidBars && { backgroundColor: palette.lilac }]}
+          style={[{ paddingTop: insets.top }, hasSolidHeader && { backgroundColor: palette.lilac }]}
         >
           <ScreenHeader leading={leading} actions={headerActions} {...headerProps} />
         </View>
@@ -87,7 +89,7 @@ export function Screen({
           <OfflineBanner
             message={offlineMessage}
             updatedAt={updatedAt}
-            style={!hasSolidBars && styles.banner}
+            style={!hasSolidHeader && styles.banner}
           />
         )}
         <ButtonWidthContext value={isWide ? WIDE_BUTTON_WIDTH * fontScale : undefined}>

@@ -44,6 +44,6 @@ export function SideRail({ navigationRef }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 96 },
+  rail: { width: 96, paddingHorizontal: 4 },
   tabs: { gap: 8 },
 });

@@ -3,6 +3,7 @@ import { AppText } from "@/components/AppText";
 import { CountBadge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
+import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 
 export function TabButton({ name, icon, unreadCount, isActive, style, ...touchableProps }) {
@@ -30,7 +31,7 @@ export function TabButton({ name, icon, unreadCount, isActive, style, ...touchab
 }
 
 const styles = StyleSheet.create({
-  tab: { alignItems: "center", gap: 2, paddingVertical: 8 },
+  tab: { alignItems: "center", gap: 2, paddingVertical: 8, borderRadius: CONTROL_RADIUS },
   icon: { width: 44, height: 30, alignItems: "center", justifyContent: "center" },
   highlight: { position: "absolute", top: 0, left: -4, width: 52, height: 30, borderRadius: 15 },
   badge: { position: "absolute", top: -4, right: -3 },

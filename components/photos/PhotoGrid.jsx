@@ -39,6 +39,7 @@ export function PhotoGrid({ photoKeys, isPreview = false }) {
                 onPress={() =>
                   navigation.navigate("PhotoViewer", { photoKeys: photoKeys.join(), index })
                 }
+                style={styles.button}
               >
                 {photo}
               </Touchable>
@@ -54,6 +55,8 @@ export function PhotoGrid({ photoKeys, isPreview = false }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
   cell: { width: "33.33%", padding: 3 },
+  // The offset keeps the photo from covering a browser's focus ring.
+  button: { borderRadius: CONTROL_RADIUS, outlineOffset: 2 },
   photo: { aspectRatio: 1.1 },
   overflow: {
     position: "absolute",

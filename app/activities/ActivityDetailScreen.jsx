@@ -19,6 +19,7 @@ export function ActivityDetailScreen({ route, navigation }) {
   return (
     <Screen
       title={capitalize(kind)}
+      updatedAt={query.dataUpdatedAt}
       actions={
         isAuthor && (
           <AuthorActions

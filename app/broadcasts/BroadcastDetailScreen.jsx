@@ -13,7 +13,7 @@ export function BroadcastDetailScreen({ route }) {
   const query = useBroadcastDetail(route.params.broadcastId);
   const schoolTime = useSchoolTime();
   return (
-    <Screen title="Broadcast">
+    <Screen title="Broadcast" updatedAt={query.dataUpdatedAt}>
       <ScrollBody>
         <QueryView query={query}>
           {(broadcast) => (

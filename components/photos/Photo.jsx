@@ -1,5 +1,6 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -19,6 +20,11 @@ export function Photo({ photo, size = "thumb", label = "Photo", style }) {
         size={26}
         color={isThumb ? "muted" : "onViolet"}
       />
+      {hasFailed && !isThumb && (
+        <AppText color="onViolet" isCentered>
+          This photo could not be loaded.
+        </AppText>
+      )}
       <Image
         key={attemptCount}
         {...imageProps}
@@ -32,6 +38,6 @@ export function Photo({ photo, size = "thumb", label = "Photo", style }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  frame: { alignItems: "center", justifyContent: "center", gap: 8, overflow: "hidden" },
   thumb: { borderRadius: CONTROL_RADIUS },
 });

@@ -46,10 +46,11 @@ for (const [groupName, group] of Object.entries(CATALOGUE)) {
         await showView(view);
         await expect(page).toHaveTitle(/. · Chalkpost$/);
         for (const fontScale of [2, 1]) await expectLayoutToFit(page, fontScale);
-        for (const colorScheme of ["light", "dark"]) {
-          await setColorScheme(page, colorScheme);
-          await expectAccessible(page);
-        }
+        await setColorScheme(page, "light");
+        await expectAccessible(page);
+        // The themes differ only in colour.
+        await setColorScheme(page, "dark");
+        await expectAccessible(page, { runOnly: ["color-contrast"] });
       });
     }
   });

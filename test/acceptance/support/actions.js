@@ -39,16 +39,17 @@ export async function signIn(page, server, user) {
   await expect(findButton(page, "See all")).toBeVisible({ timeout: 20000 });
 }
 
-async function listAxeViolations(page) {
+async function listAxeViolations(page, axeOptions) {
   // Injecting axe takes longer than running it, so a page that has it gets an empty script.
   const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
   // Legacy mode saves opening a second page for each run. It skips cross-origin frames; the app has none.
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
+    .options({ resultTypes: ["violations"], ...axeOptions })
     .analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 /** Polls, because axe misreads the contrast of an element that fades, moves or unmounts during a run. */
-export const expectAccessible = (page) => expect.poll(() => listAxeViolations(page)).toEqual([]);
+export const expectAccessible = (page, axeOptions) =>
+  expect.poll(() => listAxeViolations(page, axeOptions)).toEqual([]);

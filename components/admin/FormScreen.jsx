@@ -5,9 +5,16 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { useIsWide } from "@/hooks/useIsWide";
 
 /** A screen with one card of fields and a submit button. `after` goes below the card. */
-export function FormScreen({ form, submitLabel = "Save", after, children, ...screenProps }) {
+export function FormScreen({
+  form,
+  submitLabel = "Save",
+  submitVariant,
+  after,
+  children,
+  ...screenProps
+}) {
   const isWide = useIsWide();
-  const submitButton = <SubmitButton form={form} label={submitLabel} />;
+  const submitButton = <SubmitButton form={form} label={submitLabel} variant={submitVariant} />;
   return (
     <Screen
       leading="close"

@@ -131,6 +131,9 @@ test("a deleted student's records are exported and then erased", async ({ page, 
   await pressButton(page, "Erase for good");
   await expect(findText(page, "That isn't this student's name")).toBeVisible();
   await fillField(page, "Student's name", "amir haddad");
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByRole("navigation")).toBeVisible();
+  await expect(findButton(page, "Save")).toBeHidden();
   await pressButton(page, "Erase for good");
   await expect(findText(page, "No leavers.")).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { ResourceLoader } from "@/components/admin/ResourceLoader";
 import { AppText } from "@/components/AppText";
 import { FormField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
-import { SubmitButton } from "@/components/form/SubmitButton";
 import { Notice } from "@/components/Notice";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useErasureForm } from "@/hooks/records/useErasureForm";
@@ -18,7 +17,8 @@ function ErasureForm({ leaver }) {
       form={form}
       title="Erase records"
       offlineMessage="Erasing needs a connection"
-      footer={<SubmitButton form={form} label="Erase for good" variant="danger" />}
+      submitLabel="Erase for good"
+      submitVariant="danger"
     >
       <AppText>
         This erases {leaver.full_name} with their attendance, guardians, chats and chat photos, and

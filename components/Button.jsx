@@ -6,6 +6,7 @@ import { Touchable } from "@/components/Touchable";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { ButtonWidthContext } from "@/contexts/ButtonWidthContext";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useIsTextOversized } from "@/hooks/useIsTextOversized";
 
 const VARIANTS = {
   primary: { background: "apricot", border: "apricot", content: "onApricot" },
@@ -27,6 +28,7 @@ export function Button({
 }) {
   const palette = usePalette();
   const maxWidth = useContext(ButtonWidthContext);
+  const isTextOversized = useIsTextOversized();
   const { background, border, content } = VARIANTS[disabled ? "disabled" : variant];
   return (
     <Touchable
@@ -35,7 +37,8 @@ export function Button({
       disabled={disabled || isBusy}
       style={[
         styles.button,
-        !isCompact && [styles.regular, maxWidth && { maxWidth }],
+        !isCompact && styles.regular,
+        maxWidth && { maxWidth },
         background && [
           styles.filled,
           { backgroundColor: palette[background], borderColor: palette[border] },
@@ -47,7 +50,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={palette[content]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={content} />
+        icon && !isTextOversized && <Icon name={icon} size={20} color={content} />
       )}
       <AppText variant={isCompact ? "label" : "button"} color={content} isCentered>
         {label}

@@ -4,10 +4,9 @@ import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useIsTextOversized } from "@/hooks/useIsTextOversized";
 
 const MIN_TEXT_WIDTH = 130;
-// With less window width than this for each unit of fontScale, `leading` moves above the text.
-const STACKED_WINDOW_WIDTH = 200;
 
 /**
  * `badge` sits beside the text and drops below it when space is short. `trailing` always ends the row;
@@ -29,8 +28,9 @@ export function ListRow({
   ...touchableProps
 }) {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < STACKED_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsTextOversized();
+  const hasChevron = Boolean(onPress) && !badge && !touchableProps.disabled;
   const titleText = (
     <AppText
       variant={titleVariant}
@@ -63,7 +63,7 @@ export function ListRow({
         </View>
         {badge}
       </View>
-      {trailing ?? (onPress && !badge && <Icon name="chevron-forward" size={20} color="muted" />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={20} color="muted" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

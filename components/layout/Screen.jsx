@@ -59,7 +59,7 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   // A solid header runs unbroken across screens that sit side by side.
   const hasSolidHeader = hasSolidBars || isWide;
-  const isFooterUnderContent = isWide && Boolean(footer) && !hasSolidBars;
+  const isWidePage = isWide && !hasSolidBars;
   const headerActions =
     addAction && isWide ? (
       <>
@@ -92,8 +92,8 @@ export function Screen({
             style={!hasSolidHeader && styles.banner}
           />
         )}
-        <ButtonWidthContext value={isWide ? WIDE_BUTTON_WIDTH * fontScale : undefined}>
-          <View style={isFooterUnderContent ? styles.shrink : styles.fill}>
+        <ButtonWidthContext value={isWidePage ? WIDE_BUTTON_WIDTH * fontScale : undefined}>
+          <View style={isWidePage && footer ? styles.shrink : styles.fill}>
             {children}
             {addAction && !isWide && <FloatingAddButton {...addAction} />}
           </View>
@@ -113,6 +113,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The footer follows short content instead of staying at the bottom of the window.
   shrink: { flexShrink: 1 },
   banner: { marginBottom: 12 },
   footer: { gap: 8, paddingTop: 8, paddingBottom: 12 },

@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -18,9 +17,7 @@ export function UnsentCard({
   return (
     <Card>
       <Row isSpread>
-        <AppText variant="strong" style={styles.title}>
-          {title}
-        </AppText>
+        <AppText variant="strong">{title}</AppText>
         <Badge tone={tone} label={label} />
       </Row>
       {Boolean(content) && <AppText selectable>{content}</AppText>}
@@ -35,7 +32,3 @@ export function UnsentCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -27,9 +27,23 @@ class SelfClosingClient extends pg.Client {
   }
 }
 
+/** graphile-worker 0.17 releases a client twice if it stops while its LISTEN is failing, and pg then throws. */
+class SingleReleasePool extends pg.Pool {
+  connect(callback) {
+    if (!callback) return super.connect();
+    return super.connect((error, client, release) => {
+      let isReleased = Boolean(error);
+      callback(error, client, (releaseError) => {
+        if (!isReleased) release(releaseError);
+        isReleased = true;
+      });
+    });
+  }
+}
+
 export function createPool(databaseUrl, logger) {
   const logConnectionError = (error) => logger.warn({ err: error }, "database connection failed");
-  const pool = new pg.Pool({
+  const pool = new SingleReleasePool({
     ...CONNECTION_OPTIONS,
     Client: SelfClosingClient,
     connectionString: databaseUrl,

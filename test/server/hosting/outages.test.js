@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
+import { EventEmitter, once } from "node:events";
 import { test } from "node:test";
+import { Logger, runTaskList } from "graphile-worker";
 import { createPool } from "../../../server/database/createPool.js";
 import { DatabaseUnavailableError } from "../../../server/database/errors.js";
 import { sql } from "../../../server/database/sql.js";
@@ -64,6 +66,23 @@ test("the worker runs jobs again after an outage that interrupted one", async (c
 
   const mail = await waitUntil(() => server.getMailsTo(guardians[1].email)[0], 60000);
   assert.equal(mail.subject, "Choose a new Chalkpost password");
+});
+
+test("the pool survives a job runner that stops while its LISTEN is unanswered", async (context) => {
+  const proxy = await startProxy(context);
+  const pool = createPool(proxy.url, server.parts.logger);
+  // The event precedes the LISTEN statement.
+  const events = new EventEmitter().on("pool:listen:success", proxy.dropTraffic);
+  const options = { events, noHandleSignals: true, logger: new Logger(() => () => {}) };
+  const workerPool = runTaskList(options, { unused_job() {} }, pool);
+  await once(events, "pool:listen:success");
+
+  const shutdown = workerPool.gracefulShutdown();
+  proxy.close();
+  await Promise.allSettled([shutdown, workerPool.promise]);
+  await pool.end();
+
+  assert.equal(pool.totalCount, 0);
 });
 
 test("the pool discards a connection whose query got no answer", async (context) => {

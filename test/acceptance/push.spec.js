@@ -21,6 +21,7 @@ test.beforeAll(async () => {
     projectDirectory: DEV_DIRECTORY,
     outputDirectory: DEV_BUNDLE_DIRECTORY,
     environment: { EXPO_PUBLIC_API_URL: "" },
+    isOptimized: false,
   });
   server = await startTestServer(createLocalPushParts());
 });

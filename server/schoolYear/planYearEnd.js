@@ -42,7 +42,7 @@ function applyMappings(openClasses, mappings) {
   });
 }
 
-/** The memberships of `classes` from `firstDay` on. A planned joining or leaving date is kept. */
+/** The memberships of `classes` from `firstDay` on, by student and date. A planned joining or leaving date is kept. */
 function listRemainingEnrolments(db, classes, firstDay) {
   return db.queryRows(sql`
     SELECT e.student_id, s.full_name, e.class_id, e.roll_no, greatest(e.starts_on, ${firstDay}) AS starts_on, e.ends_on
@@ -64,6 +64,20 @@ function groupByNewLabel(movingClasses) {
   return [...groups.values()];
 }
 
+/** A move between two classes that merge is no longer a move. */
+function joinAdjacentEnrolments(enrolments) {
+  const joined = [];
+  for (const enrolment of enrolments) {
+    const previous = joined.at(-1);
+    const isContinuation =
+      previous?.student_id === enrolment.student_id &&
+      previous.ends_on === addDays(enrolment.starts_on, -1);
+    if (isContinuation) previous.ends_on = enrolment.ends_on;
+    else joined.push({ ...enrolment });
+  }
+  return joined;
+}
+
 /** Several `sourceClasses` merge, and are then numbered again by name. */
 function planNewClass(sourceClasses, { classes, enrolments, staffing }) {
   const [{ newLabel: label, nameField }] = sourceClasses;
@@ -73,7 +87,7 @@ function planNewClass(sourceClasses, { classes, enrolments, staffing }) {
       [nameField]: `${namesake.label} stays as it is, so its name is taken`,
     });
 
-  const members = filterByClasses(enrolments, sourceClasses);
+  const members = joinAdjacentEnrolments(filterByClasses(enrolments, sourceClasses));
   const studentIds = listStudentIds(members);
   if (studentIds.length > MAX_CLASS_SIZE)
     throw new ValidationError({ [nameField]: `A class can hold up to ${MAX_CLASS_SIZE} students` });
@@ -93,13 +107,15 @@ function planNewClass(sourceClasses, { classes, enrolments, staffing }) {
   };
 }
 
-/** A student who is due to move to a class that continues is not a leaver. */
-function planLeavingClass(schoolClass, enrolments, continuingStudentIds) {
-  const leavers = filterByClasses(enrolments, [schoolClass]).filter(
-    (enrolment) => !continuingStudentIds.has(enrolment.student_id),
+/** The class that a student is due to be in last decides whether they leave. */
+function planLeavingClass(schoolClass, enrolments) {
+  const lastEnrolments = enrolments.filter(
+    (enrolment, index) => enrolment.student_id !== enrolments[index + 1]?.student_id,
   );
-  const namesById = new Map(leavers.map((leaver) => [leaver.student_id, leaver.full_name]));
-  return { id: schoolClass.id, label: schoolClass.label, leaver_names: [...namesById.values()] };
+  const leaverNames = filterByClasses(lastEnrolments, [schoolClass]).map(
+    (leaver) => leaver.full_name,
+  );
+  return { id: schoolClass.id, label: schoolClass.label, leaver_names: leaverNames };
 }
 
 /** Works out what a year end would do, changing nothing. `preview_hash` identifies the result. */
@@ -115,9 +131,6 @@ export async function planYearEnd(db, actor, { last_day: lastDay, staffing, clas
   const filterByOutcome = (...outcomes) =>
     classes.filter(({ outcome }) => outcomes.includes(outcome));
   const toReference = ({ id, label }) => ({ id, label });
-  const continuingStudentIds = new Set(
-    listStudentIds(filterByClasses(enrolments, filterByOutcome("move", "keep"))),
-  );
   const plan = {
     last_day: lastDay,
     first_day: firstDay,
@@ -127,7 +140,7 @@ export async function planYearEnd(db, actor, { last_day: lastDay, staffing, clas
       planNewClass(sourceClasses, { classes, enrolments, staffing }),
     ),
     leaving_classes: filterByOutcome("leave").map((schoolClass) =>
-      planLeavingClass(schoolClass, enrolments, continuingStudentIds),
+      planLeavingClass(schoolClass, enrolments),
     ),
   };
   return { ...plan, preview_hash: createHash("sha256").update(JSON.stringify(plan)).digest("hex") };

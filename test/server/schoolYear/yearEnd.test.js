@@ -57,6 +57,13 @@ async function createTwoYearSchool() {
   };
 }
 
+function planMove(admin, student, schoolClass) {
+  return admin.client.patch(`/admin/students/${student.id}`, {
+    class_id: schoolClass.id,
+    effective_on: "2027-02-01",
+  });
+}
+
 test("the suggested mapping moves each year up, lets the highest leave and keeps empty classes", () => {
   const studentCounts = { Reception: 20, "1A": 0, "Year 9 Blue": 25, "10B": 30 };
   const classes = Object.entries(studentCounts).map(([label, count]) => ({
@@ -78,6 +85,17 @@ describe("a preview", () => {
       { label: "5B", source_labels: ["4B"], student_count: 1, class_teacher_name: "Maya Okafor" },
     ]);
     assert.deepEqual(body.leaving_classes[0].leaver_names, ["Amir Haddad", "Bea Ortega"]);
+  });
+
+  test("lists as a leaver a student who is due to move to a class that leaves", async () => {
+    const { admin, lowerStudent, upperClass, requestPreview } = await createTwoYearSchool();
+    await planMove(admin, lowerStudent, upperClass);
+    const { body } = await requestPreview();
+    assert.deepEqual(body.leaving_classes[0].leaver_names, [
+      "Amir Haddad",
+      "Bea Ortega",
+      "Zoe Lund",
+    ]);
   });
 
   test("changes nothing", async () => {
@@ -156,6 +174,14 @@ describe("a year end", () => {
       await listFieldValues(admin, "/admin/students", "roll_no", { class_id: classes.Oak.id }),
       [1, 2, 3],
     );
+  });
+
+  test("drops a planned move between two classes that merge", async () => {
+    const { admin, lowerClass, upperClass, lowerStudent, endYear, getStudent } =
+      await createTwoYearSchool();
+    await planMove(admin, lowerStudent, upperClass);
+    await endYear({ classes: [lowerClass, upperClass].map((item) => mapToNewClass(item, "6")) });
+    assertProperties(await getStudent(lowerStudent), { class_label: "6", ends_on: null });
   });
 
   test("leaves a kept class as it is", async () => {

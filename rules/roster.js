@@ -103,6 +103,12 @@ export const periodSchema = v.pipe(
   ),
 );
 
+export function doPeriodsOverlap(first, second) {
+  return (
+    first.weekday === second.weekday && first.starts < second.ends && second.starts < first.ends
+  );
+}
+
 const studentFields = {
   class_id: idSchema,
   full_name: nameSchema,
@@ -133,17 +139,22 @@ export function isDateInRange(date, range) {
   return range.starts_on <= date && (range.ends_on === null || date <= range.ends_on);
 }
 
-/** An admin's summary of a student's class, with any move or leaving date. */
+/** An admin's summary of a student's class, with every planned move, leaving date and return. */
 export function describeMembership(student) {
-  const { class_label: classLabel, next_class_label: nextClassLabel, ends_on: endsOn } = student;
-  if (endsOn === null)
-    return student.active
-      ? classLabel
-      : `joins ${classLabel} on ${formatFullDate(student.joined_on)}`;
+  const { enrolments } = student;
+  if (enrolments.length === 0)
+    return `left ${student.class_label} on ${formatFullDate(addDays(student.ends_on, 1))}`;
 
-  const changeDay = formatFullDate(addDays(endsOn, 1));
-  if (!student.active) return `left ${classLabel} on ${changeDay}`;
-  return nextClassLabel
-    ? `${classLabel}, moves to ${nextClassLabel} on ${changeDay}`
-    : `${classLabel}, leaves on ${changeDay}`;
+  const describeStart = (verb, enrolment) =>
+    `${verb} ${enrolment.class_label} on ${formatFullDate(enrolment.starts_on)}`;
+  const steps = [student.active ? student.class_label : describeStart("joins", enrolments[0])];
+  for (const [index, { ends_on: endsOn }] of enrolments.entries()) {
+    if (endsOn === null) break;
+    const changeDay = addDays(endsOn, 1);
+    const next = enrolments[index + 1];
+    const isMove = next?.starts_on === changeDay;
+    if (!isMove) steps.push(`leaves on ${formatFullDate(changeDay)}`);
+    if (next) steps.push(describeStart(isMove ? "moves to" : "joins", next));
+  }
+  return steps.join(", ");
 }

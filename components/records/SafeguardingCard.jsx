@@ -4,7 +4,7 @@ import { Card } from "@/components/Card";
 import { ConversationExportButton } from "@/components/records/ExportButtons";
 
 export function SafeguardingCard({ student, onOpenRecords }) {
-  const hasLeft = !student.active && student.ends_on !== null && !student.next_class_label;
+  const hasLeft = student.enrolments.length === 0;
   return (
     <Card title="Safeguarding">
       <AppText variant="caption" color="muted">

@@ -1,5 +1,5 @@
 import { MAX_CLASS_SIZE } from "@chalkpost/rules/roster.js";
-import { addDays } from "@chalkpost/rules/schoolTime.js";
+import { addDays, formatFullDate } from "@chalkpost/rules/schoolTime.js";
 import { sql } from "../database/sql.js";
 import { ValidationError } from "../http/errors.js";
 import { requireOpenClass } from "./references.js";
@@ -95,14 +95,36 @@ export async function setLeavingDate(tx, actor, studentId, firstDayOut) {
 }
 
 /** Starts the enrolment of `state`, a row of students_on, on `startsOn`. The one before it lasts until then. */
-export async function postponeEnrolment(tx, state, startsOn) {
+async function postponeEnrolment(tx, state, startsOn) {
   await tx.execute(sql`
     UPDATE enrolments SET starts_on = ${startsOn} WHERE student_id = ${state.id} AND dates @> ${startsOn}::date`);
+  const previous = await tx.queryRow(sql`
+    SELECT e.id, e.class_id FROM enrolments e JOIN classes c ON c.id = e.class_id AND c.archived_on IS NULL
+    WHERE e.student_id = ${state.id} AND e.dates @> ${addDays(state.starts_on, -1)}::date`);
+  if (!previous) return;
+
+  const extension = { studentId: state.id, classId: previous.class_id, startsOn: state.starts_on };
+  const rollNo = await getDefaultRollNumber(
+    tx,
+    extension,
+    await listTakenRollNumbers(tx, extension),
+  );
   await tx.execute(sql`
-    UPDATE enrolments e SET ends_on = ${addDays(startsOn, -1)}
-    FROM classes c
-    WHERE e.student_id = ${state.id} AND e.dates @> ${addDays(state.starts_on, -1)}::date
-      AND c.id = e.class_id AND c.archived_on IS NULL`);
+    UPDATE enrolments SET ends_on = ${addDays(startsOn, -1)}, roll_no = ${rollNo} WHERE id = ${previous.id}`);
+}
+
+/**
+ * For an `enrolment` in the class that `state`, the row of students_on for its first day, already has.
+ * It postpones a start that is not yet past, or else cancels what is planned after that day.
+ */
+export function rescheduleEnrolment(tx, actor, state, enrolment) {
+  const cancelsPlan = state.ends_on !== null && state.starts_on <= actor.today;
+  if (cancelsPlan || enrolment.startsOn === state.starts_on)
+    return enrolStudent(tx, actor, enrolment);
+  if (state.starts_on >= actor.today) return postponeEnrolment(tx, state, enrolment.startsOn);
+  throw new ValidationError({
+    effective_on: `They have been in this class since ${formatFullDate(state.starts_on)}. To correct that, first move them out from that day.`,
+  });
 }
 
 /** `state` is the student's row of students_on(effectiveOn). */

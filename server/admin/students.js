@@ -13,6 +13,7 @@ import {
   allowNull,
   BOOLEAN,
   DATE,
+  defineArray,
   defineObject,
   INTEGER,
   STRING,
@@ -25,7 +26,7 @@ import {
   changeRollNumber,
   enrolStudent,
   moveStudent,
-  postponeEnrolment,
+  rescheduleEnrolment,
   setLeavingDate,
   withdrawStudent,
 } from "./enrolments.js";
@@ -48,7 +49,10 @@ const studentResponse = defineObject({
   active: BOOLEAN,
   joined_on: DATE,
   ends_on: allowNull(DATE),
-  next_class_label: allowNull(STRING),
+  // Today's and the planned ones, in order. Empty for a student who has left.
+  enrolments: defineArray(
+    defineObject({ class_label: STRING, starts_on: DATE, ends_on: allowNull(DATE) }),
+  ),
   guardian_count: INTEGER,
 });
 
@@ -56,8 +60,10 @@ function buildStudentsSql(actor) {
   return sql`
     SELECT s.*, s.starts_on AS joined_on,
            (SELECT label FROM classes WHERE id = s.class_id) AS class_label,
-           (SELECT c.label FROM enrolments e JOIN classes c ON c.id = e.class_id
-            WHERE e.student_id = s.id AND e.starts_on > s.starts_on ORDER BY e.starts_on LIMIT 1) AS next_class_label,
+           (SELECT coalesce(json_agg(enrolment ORDER BY starts_on), '[]') FROM (
+              SELECT (SELECT label FROM classes WHERE id = e.class_id) AS class_label, starts_on, ends_on
+              FROM enrolments e WHERE student_id = s.id AND dates && daterange(${actor.today}, NULL)
+            ) enrolment) AS enrolments,
            (SELECT count(*) FROM guardians WHERE student_id = s.id AND archived_at IS NULL) AS guardian_count
     FROM students_on(${actor.today}) s
     WHERE s.school_id = ${actor.schoolId} AND s.archived_at IS NULL`;
@@ -119,21 +125,16 @@ async function updateMembership(tx, actor, student, changes) {
     rollNo: changes.roll_no,
     startsOn: effectiveOn,
   };
-  if (changes.active && !state.active) return enrolStudent(tx, actor, enrolment);
-  if (enrolment.classId !== state.class_id) return moveStudent(tx, actor, enrolment);
+  if (changes.active && student.enrolments.length === 0) return enrolStudent(tx, actor, enrolment);
+  if ((changes.active && !state.active) || enrolment.classId !== state.class_id)
+    return moveStudent(tx, actor, enrolment);
 
   if (changes.roll_no && changes.roll_no !== state.roll_no)
     await changeRollNumber(tx, state, changes.roll_no, effectiveOn);
 
-  // Naming the class that the student is already in on that day postpones a planned move to it, or
-  // else cancels what is planned after it.
-  if (state.active && changes.class_id && changes.effective_on) {
-    const isPostponed = state.starts_on > actor.today && effectiveOn > state.starts_on;
-    if (isPostponed) await postponeEnrolment(tx, state, effectiveOn);
-    else await enrolStudent(tx, actor, enrolment);
-  } else if (changes.active) {
-    await cancelWithdrawal(tx, actor, student.id);
-  }
+  if (state.active && changes.class_id && changes.effective_on)
+    await rescheduleEnrolment(tx, actor, state, enrolment);
+  else if (changes.active) await cancelWithdrawal(tx, actor, student.id);
 }
 
 async function updateStudent(tx, actor, student, changes) {

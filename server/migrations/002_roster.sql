@@ -100,7 +100,7 @@ CREATE INDEX ON enrolments (school_id);
 CREATE INDEX ON enrolments (class_id);
 CREATE INDEX ON enrolments (student_id, starts_on);
 
--- Each student's state on on_date. An inactive student reports their last class, or their first future one.
+-- Each student's state on on_date. An inactive student reports their next class, or else their last.
 CREATE FUNCTION students_on(on_date date)
 RETURNS TABLE (id uuid, school_id uuid, full_name text, external_id text, archived_at timestamptz,
                class_id uuid, roll_no integer, active boolean, starts_on date, ends_on date)
@@ -110,7 +110,7 @@ LANGUAGE sql STABLE AS $$
   FROM students s
   LEFT JOIN LATERAL (
     SELECT * FROM enrolments WHERE student_id = s.id
-    ORDER BY starts_on > on_date, abs(on_date - starts_on) LIMIT 1
+    ORDER BY dates && daterange(on_date, NULL) DESC, starts_on > on_date, abs(on_date - starts_on) LIMIT 1
   ) e ON true
 $$;
 

@@ -86,7 +86,7 @@ describe("a move", () => {
 
     assertProperties(await getStudentOn("2027-01-12"), {
       class_id: schoolClass.id,
-      next_class_label: "5A",
+      ends_on: "2027-01-12",
     });
     assertProperties(await getStudentOn("2027-01-13"), { class_id: otherClass.id, active: true });
   });
@@ -116,7 +116,6 @@ describe("a move", () => {
       roll_no: 1,
       joined_on: "2026-09-01",
       ends_on: null,
-      next_class_label: null,
     });
   });
 

@@ -64,6 +64,9 @@ const RESOURCES = {
       class_label: getClassLabel(db, row.class_id),
       active: true,
       ends_on: null,
+      enrolments: [
+        { class_label: getClassLabel(db, row.class_id), starts_on: row.joined_on, ends_on: null },
+      ],
       guardian_count: db.guardians.list({ student_id: row.id }).length,
     }),
   },
@@ -76,6 +79,7 @@ const RESOURCES = {
     }),
     getDerivedFields: ({ db }, row) => ({
       student_name: db.students.get(row.student_id).full_name,
+      do_not_contact: row.restricted,
     }),
   },
 };

@@ -11,7 +11,7 @@ function buildSnapshotSql({ schoolId, today }) {
         SELECT id, full_name, external_id, archived_at IS NOT NULL AS archived, class_id, roll_no, starts_on, ends_on
         FROM students_on(${today}) WHERE school_id = ${schoolId} ORDER BY id) item),
       'enrolments', ARRAY(SELECT to_json(item) FROM (
-        SELECT student_id, class_id, roll_no FROM enrolments
+        SELECT student_id, class_id, roll_no, starts_on FROM enrolments
         WHERE school_id = ${schoolId} AND dates && daterange(${today}, NULL) ORDER BY student_id, starts_on) item),
       'guardians', ARRAY(SELECT to_json(item) FROM (
         SELECT id, student_id, name, relation, phone, restricted, archived_at IS NOT NULL AS archived,

@@ -14,7 +14,7 @@ function assignInClass(review, placements, reservedNumbers) {
   }
 
   claimNumbers(({ record }) => record.rollNo);
-  claimNumbers(({ student, isJoining }) => !isJoining && student.roll_no);
+  claimNumbers(({ enrolment }) => enrolment?.roll_no);
   let highestNumber = [...takenNumbers].reduce((first, second) => Math.max(first, second), 0);
   claimNumbers(() => (highestNumber += 1));
 
@@ -38,11 +38,14 @@ function assignInClass(review, placements, reservedNumbers) {
  */
 export function assignRollNumbers({ review, roster, plan }, placements) {
   const releasedIds = new Set([
-    ...placements.map(({ student }) => student?.id),
+    ...placements.filter(({ isJoining }) => isJoining).map(({ student }) => student?.id),
     ...plan.leavers.map((leaver) => leaver.student_id),
   ]);
+  const renumberedEnrolments = new Set(placements.map(({ enrolment }) => enrolment));
   const keptEnrolments = groupBy(
-    roster.enrolments.filter((enrolment) => !releasedIds.has(enrolment.student_id)),
+    roster.enrolments.filter(
+      (enrolment) => !releasedIds.has(enrolment.student_id) && !renumberedEnrolments.has(enrolment),
+    ),
     (enrolment) => enrolment.class_id,
   );
   return new Map(

@@ -84,16 +84,13 @@ function matchByExternalId(records, students) {
   return matches;
 }
 
-/**
- * Matches by the school's own id, then by class and name. Returns `matches`, a Map from record to
- * student, and `missingStudents`: the enrolled students whom no row names, not even a skipped one.
- */
-export function matchStudents(review, records, students) {
-  const matches = matchByExternalId(records, students);
-  const namedStudents = new Set(matches.values());
+/** Adds to `matches` and `namedStudents`, taking each student's class from `getClassId(student)`. */
+function matchByName(review, { records, students, getClassId }, { matches, namedStudents }) {
   const studentsByName = groupBy(
-    students.filter((student) => !student.archived && !namedStudents.has(student)),
-    (student) => toClassNameKey(student.class_id, student.full_name),
+    students.filter(
+      (student) => !student.archived && !namedStudents.has(student) && getClassId(student),
+    ),
+    (student) => toClassNameKey(getClassId(student), student.full_name),
   );
   const recordsByName = groupBy(
     records.filter((record) => !matches.has(record)),
@@ -119,8 +116,22 @@ export function matchStudents(review, records, students) {
     if (namesakeRecords.some((record) => record.rows.every(review.isSkipped)))
       candidates.forEach((student) => namedStudents.add(student));
   }
-
   for (const student of matches.values()) namedStudents.add(student);
+}
+
+const getPresentClassId = (student) => student.class_id;
+const getNextClassId = (student) =>
+  student.enrolments.find((enrolment) => enrolment.class_id !== student.class_id)?.class_id;
+
+/**
+ * Matches by the school's own id, then by class and name. Returns `matches`, a Map from record to
+ * student, and `missingStudents`: the enrolled students whom no row names, not even a skipped one.
+ */
+export function matchStudents(review, records, students) {
+  const matches = matchByExternalId(records, students);
+  const namedStudents = new Set(matches.values());
+  for (const getClassId of [getPresentClassId, getNextClassId])
+    matchByName(review, { records, students, getClassId }, { matches, namedStudents });
   return {
     matches,
     missingStudents: students.filter(

@@ -1,3 +1,4 @@
+import { doPeriodsOverlap } from "@chalkpost/rules/roster.js";
 import { getWeekdayName } from "@chalkpost/rules/schoolTime.js";
 import { groupBy } from "../../groupBy.js";
 import { cleanText, toNameKey } from "../read/text.js";
@@ -48,9 +49,7 @@ function warnOfOverlaps({ review, roster, classes, plan }, rowsBySlot, namesByEm
   for (const period of plan.periods.filter(({ email }) => email)) {
     const overlap = periodsByTeacherDay
       .get(toTeacherDayKey(period))
-      .find(
-        (other) => other !== period && other.starts < period.ends && period.starts < other.ends,
-      );
+      .find((other) => other !== period && doPeriodsOverlap(period, other));
     if (overlap)
       review.addWarning(
         rowsBySlot.get(toSlotKey(period)),

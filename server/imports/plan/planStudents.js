@@ -22,7 +22,8 @@ function placeStudent(context, blockedGuardians, record, student) {
   const { review } = context;
   if (record.rows.every(review.isSkipped)) return null;
   const classId = record.classId ?? student?.enrolments[0]?.class_id;
-  const isJoining = !student?.enrolments.some((enrolment) => enrolment.class_id === classId);
+  const enrolment = student?.enrolments.find((item) => item.class_id === classId);
+  const isJoining = !enrolment;
   const skipReason = findSkipReason(context, record, student, isJoining);
   if (skipReason) {
     review.addWarning(record.rows[0], "full_name", skipReason);
@@ -36,10 +37,8 @@ function placeStudent(context, blockedGuardians, record, student) {
     student?.guardians ?? [],
   );
   if (record.rows.every(review.isSkipped)) return null;
-  const needsRollNo =
-    isJoining ||
-    (classId === student.class_id && record.rollNo !== null && record.rollNo !== student.roll_no);
-  return { record, student, classId, isJoining, needsRollNo, guardians };
+  const needsRollNo = isJoining || (record.rollNo !== null && record.rollNo !== enrolment.roll_no);
+  return { record, student, classId, enrolment, isJoining, needsRollNo, guardians };
 }
 
 function planIdentity({ review, plan }, id, { record, student }) {
@@ -67,7 +66,7 @@ function planIdentity({ review, plan }, id, { record, student }) {
   return [isRenamed && `Was ${student.full_name}`, gainsId && `ID ${record.externalId}`];
 }
 
-function planMembership({ classes, plan }, id, { student, classId, isJoining }, rollNo) {
+function planMembership({ classes, plan }, id, { student, classId, enrolment, isJoining }, rollNo) {
   classes.markUsed(classId);
   if (isJoining) {
     plan.enrolments.push({ student_id: id, class_id: classId, roll_no: rollNo });
@@ -77,9 +76,9 @@ function planMembership({ classes, plan }, id, { student, classId, isJoining }, 
       ? `Moves from ${classes.getLabel(student.class_id)} to ${destination}`
       : `Had left, and rejoins ${destination}`;
   }
-  if (!rollNo || rollNo === student.roll_no) return null;
-  plan.roll_numbers.push({ student_id: id, starts_on: student.starts_on, roll_no: rollNo });
-  return `Roll number ${student.roll_no} → ${rollNo}`;
+  if (!rollNo || rollNo === enrolment.roll_no) return null;
+  plan.roll_numbers.push({ student_id: id, starts_on: enrolment.starts_on, roll_no: rollNo });
+  return `Roll number ${enrolment.roll_no} → ${rollNo}`;
 }
 
 /** Only a student whom the preview offers can be made a leaver. */

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { createTestClassroom, generateEmail } from "../../support/fixtures.js";
+import { endSchoolYear, mapToNewClass } from "../../support/recordRequests.js";
 import { assertProperties } from "../../support/responseAssertions.js";
 import { setUpServerSuite } from "../../support/serverSuite.js";
 import {
@@ -52,6 +53,31 @@ describe("matching students", () => {
     const { admin } = await createClassroom();
     await importFile(admin, 'ID,Name,Class,Roll\n7,"Haddad, Amir",5b,2\n8,Bea Ortega,5B,1');
     assert.deepEqual(await listStudents(admin), ["5B 1 Bea Ortega", "5B 2 Amir Haddad"]);
+  });
+
+  test("by class and name works on the last day of a year that has been ended", async () => {
+    const { admin, schoolClass } = await createClassroom();
+    await endSchoolYear(admin, {
+      last_day: "2027-01-11",
+      staffing: "none",
+      classes: [mapToNewClass(schoolClass, "6B")],
+    });
+    await importFile(admin, "Name,Class\nAmir Haddad,6B\nBea Ortega,6B");
+    await server.setTime("2027-01-12T12:00Z");
+    assert.deepEqual(await listStudents(admin), ["6B 1 Amir Haddad", "6B 2 Bea Ortega"]);
+  });
+
+  test("sets the roll number in a class that the student is due to move to", async () => {
+    const { school, admin, students } = await createClassroom();
+    await updateStudent(admin, students[0], {
+      external_id: "7",
+      class_id: (await school.addClass("5A")).id,
+      effective_on: "2027-01-12",
+    });
+    await importFile(admin, "ID,Name,Class,Roll\n7,Amir Haddad,5A,9");
+    assert.deepEqual(await listStudents(admin), ["5B 1 Amir Haddad", "5B 2 Bea Ortega"]);
+    await server.setTime("2027-01-12T12:00Z");
+    assert.deepEqual(await listStudents(admin), ["5A 9 Amir Haddad", "5B 2 Bea Ortega"]);
   });
 
   test("never gives a guardian to one of two namesakes", async () => {

@@ -22,12 +22,19 @@ export function StudentGuardiansCard({ studentId, onOpen }) {
                 leading={<Avatar name={guardian.name} />}
                 title={guardian.name}
                 subtitle={joinDetails(guardian.relation, guardian.phone)}
-                badge={guardian.restricted && <Badge label="Restricted" tone="danger" icon="ban" />}
+                badge={
+                  guardian.do_not_contact && <Badge label="Restricted" tone="danger" icon="ban" />
+                }
                 onPress={() => onOpen(guardian.id)}
               >
                 <AppText variant="caption" color="muted">
                   {guardian.email ?? "No e-mail"}
                 </AppText>
+                {guardian.do_not_contact && !guardian.restricted && (
+                  <AppText variant="caption" color="muted">
+                    Set on their other child in this class
+                  </AppText>
+                )}
               </ListRow>
             ))}
           </RowGroup>

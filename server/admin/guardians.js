@@ -12,12 +12,17 @@ import { studentResource } from "./students.js";
 
 const GUARDIAN_PAGE_SIZE = 200;
 
-const SELECT_GUARDIANS = sql`
-  SELECT g.*, u.email, s.full_name AS student_name
-  FROM guardians g
-  JOIN students s ON s.id = g.student_id AND s.archived_at IS NULL
-  LEFT JOIN users u ON u.id = g.parent_user_id
-  WHERE g.archived_at IS NULL`;
+/** do_not_contact is also true when the restriction is on the guardian's row for a twin. */
+function buildGuardiansSql(actor) {
+  return sql`
+    SELECT g.*, u.email, s.full_name AS student_name,
+           coalesce((SELECT restricted FROM current_guardians(${actor.now}) WHERE guardian_id = g.id), g.restricted)
+             AS do_not_contact
+    FROM guardians g
+    JOIN students s ON s.id = g.student_id AND s.archived_at IS NULL
+    LEFT JOIN users u ON u.id = g.parent_user_id
+    WHERE g.archived_at IS NULL`;
+}
 
 const guardianQuerySchema = v.object({
   student_id: v.optional(idSchema),
@@ -34,11 +39,12 @@ const guardianResponse = defineObject({
   email: allowNull(STRING),
   phone: allowNull(STRING),
   restricted: BOOLEAN,
+  do_not_contact: BOOLEAN,
 });
 
 async function listGuardians(db, actor, { student_id: studentId, cursor }) {
   const rows = await db.queryRows(sql`
-    ${SELECT_GUARDIANS} AND g.school_id = ${actor.schoolId}
+    ${buildGuardiansSql(actor)} AND g.school_id = ${actor.schoolId}
       ${studentId ? sql`AND g.student_id = ${studentId}` : emptySql}
       ${cursor ? sql`AND (g.name, g.id) > (${cursor[0]}, ${cursor[1]})` : emptySql}
     ORDER BY g.name, g.id
@@ -73,6 +79,19 @@ function inheritRestriction(tx, guardianId) {
     UPDATE guardians SET restricted = true WHERE id = ${guardianId} AND EXISTS (SELECT FROM inherited)`);
 }
 
+/**
+ * A restriction reaches a twin's row only through the shared address. Before `guardian`'s changes,
+ * this turns it on in each row that it reaches and that has the restricted person's name.
+ */
+function restrictTwinRows(tx, actor, guardian) {
+  return tx.execute(sql`
+    UPDATE guardians g SET restricted = true
+    FROM current_guardians(${actor.now}) access
+    WHERE access.guardian_id = g.id AND access.restricted
+      AND g.parent_user_id = ${guardian.parent_user_id} AND g.school_id = ${actor.schoolId}
+      AND lower(g.name) IN (SELECT lower(name) FROM guardians WHERE parent_user_id = g.parent_user_id AND restricted)`);
+}
+
 async function createGuardian(tx, actor, input) {
   requireSchoolRow(actor, await studentResource.find(tx, actor, input.student_id));
   const guardian = await tx.queryRow(sql`
@@ -87,14 +106,16 @@ async function createGuardian(tx, actor, input) {
 async function updateGuardian(tx, actor, guardian, changes) {
   requireUnchanged(guardian, changes, ["student_id"]);
   const updated = { ...guardian, ...changes };
-  const parentUserId =
-    updated.email === guardian.email
-      ? guardian.parent_user_id
-      : await resolveParentUserId(tx, updated);
+  await tx.execute(sql`
+    UPDATE guardians SET restricted = ${updated.restricted} WHERE id = ${guardian.id}`);
+  const isAddressChanged = updated.email !== guardian.email;
+  if (isAddressChanged) await restrictTwinRows(tx, actor, guardian);
+  const parentUserId = isAddressChanged
+    ? await resolveParentUserId(tx, updated)
+    : guardian.parent_user_id;
   await tx.execute(sql`
     UPDATE guardians
-    SET parent_user_id = ${parentUserId}, name = ${updated.name}, relation = ${updated.relation},
-        phone = ${updated.phone}, restricted = ${updated.restricted}
+    SET parent_user_id = ${parentUserId}, name = ${updated.name}, relation = ${updated.relation}, phone = ${updated.phone}
     WHERE id = ${guardian.id}`);
   await inheritRestriction(tx, guardian.id);
 }
@@ -124,7 +145,7 @@ export const guardianResource = {
     response: guardianResponse,
   },
   list: listGuardians,
-  find: (db, actor, id) => db.queryRow(sql`${SELECT_GUARDIANS} AND g.id = ${id}`),
+  find: (db, actor, id) => db.queryRow(sql`${buildGuardiansSql(actor)} AND g.id = ${id}`),
   create: createGuardian,
   update: updateGuardian,
   remove: (tx, actor, { id }) =>

@@ -18,11 +18,19 @@ LANGUAGE sql STABLE AS $$
 $$;
 
 -- Guardians of active students. A restriction extends to the same account's other children in that class.
+-- visible_from is the child's first day in the class, or the day after a restricted sibling's last there.
 CREATE FUNCTION current_guardians(instant timestamptz)
 RETURNS TABLE (school_id uuid, timezone text, guardian_id uuid, parent_user_id uuid,
-               student_id uuid, class_id uuid, joined_on date, restricted boolean)
+               student_id uuid, class_id uuid, visible_from date, restricted boolean)
 LANGUAGE sql STABLE AS $$
-  SELECT e.school_id, s.timezone, g.id, g.parent_user_id, g.student_id, e.class_id, e.starts_on,
+  SELECT e.school_id, s.timezone, g.id, g.parent_user_id, g.student_id, e.class_id,
+         greatest(e.starts_on, (
+           SELECT max(upper(other_enrolment.dates)) FROM guardians other
+           JOIN enrolments other_enrolment ON other_enrolment.student_id = other.student_id
+           WHERE other.parent_user_id = g.parent_user_id AND other.restricted
+             AND other_enrolment.class_id = e.class_id
+             AND other_enrolment.ends_on < school_date(instant, s.timezone)
+         )),
          g.restricted OR EXISTS (
            SELECT FROM guardians other
            JOIN enrolments other_enrolment ON other_enrolment.student_id = other.student_id
@@ -44,7 +52,7 @@ LANGUAGE sql STABLE AS $$
   FROM diary_entries d
   JOIN current_guardians(instant) g ON g.class_id = d.class_id AND NOT g.restricted
   WHERE d.status = 'published'
-    AND (school_date(d.published_at, g.timezone) >= g.joined_on
+    AND (school_date(d.published_at, g.timezone) >= g.visible_from
          OR (d.type = 'homework' AND d.due_date >= school_date(instant, g.timezone)))
 $$;
 
@@ -55,7 +63,7 @@ LANGUAGE sql STABLE AS $$
   FROM activities a
   JOIN current_guardians(instant) g ON g.class_id = a.class_id AND NOT g.restricted
   WHERE NOT a.deleted
-    AND (school_date(a.created_at, g.timezone) >= g.joined_on OR coalesce(a.ends_at, a.starts_at) > instant)
+    AND (school_date(a.created_at, g.timezone) >= g.visible_from OR coalesce(a.ends_at, a.starts_at) > instant)
 $$;
 
 CREATE FUNCTION broadcast_audience(instant timestamptz)
@@ -67,7 +75,7 @@ LANGUAGE sql STABLE AS $$
   WHERE CASE
     WHEN b.class_id IS NULL THEN school_date(b.sent_at, g.timezone) >=
       (SELECT min(starts_on) FROM enrolments WHERE student_id = g.student_id)
-    ELSE b.class_id = g.class_id AND school_date(b.sent_at, g.timezone) >= g.joined_on
+    ELSE b.class_id = g.class_id AND school_date(b.sent_at, g.timezone) >= g.visible_from
   END
 $$;
 

@@ -10,7 +10,7 @@ import {
   uploadPhoto,
 } from "../../support/apiRequests.js";
 import { createTestChat } from "../../support/chatFixtures.js";
-import { generateEmail } from "../../support/fixtures.js";
+import { generateEmail, signInUser } from "../../support/fixtures.js";
 import {
   assertErrorCode,
   assertProperties,
@@ -104,6 +104,15 @@ describe("a restriction", () => {
     return chat;
   }
 
+  /** The restricted guardian's address also belongs to `twinGuardian`, of a child in the same class. */
+  async function createTwinRestriction(twinGuardianName) {
+    const chat = await createRestriction();
+    const { name, email } = chat.guardian;
+    const twin = await chat.school.addStudent(chat.schoolClass, "Samir Haddad");
+    const twinGuardian = await chat.school.addGuardian(twin, twinGuardianName ?? name, { email });
+    return { ...chat, twinGuardian };
+  }
+
   const listChildNames = (guardian) => listFieldValues(guardian, "/parent/children", "full_name");
 
   test("shows teachers do_not_contact, hides the phone number and blocks the chat", async () => {
@@ -135,6 +144,52 @@ describe("a restriction", () => {
     await addSibling(chat, chat.schoolClass);
     await chat.admin.client.delete(`/admin/guardians/${chat.guardian.id}`);
     assert.deepEqual(await listChildNames(chat.guardian), []);
+  });
+
+  test("still extends to a twin after the restricted row loses its address", async () => {
+    const { admin, guardian } = await createTwinRestriction();
+    await admin.client.patch(`/admin/guardians/${guardian.id}`, { email: "" });
+    assert.deepEqual(await listChildNames(guardian), []);
+  });
+
+  test("still extends to a twin whose row gets a new address", async () => {
+    const { admin, twinGuardian } = await createTwinRestriction();
+    const { body } = await admin.client.patch(`/admin/guardians/${twinGuardian.id}`, {
+      email: generateEmail(),
+      restricted: false,
+    });
+    const client = await signInUser(server, body.parent_user_id, "parent");
+    assert.deepEqual(await listChildNames({ client }), []);
+  });
+
+  test("releases another person who no longer shares the address", async () => {
+    const { admin, guardian, twinGuardian } = await createTwinRestriction("Omar Haddad");
+    await admin.client.patch(`/admin/guardians/${guardian.id}`, { email: "" });
+    assert.deepEqual(await listChildNames(twinGuardian), ["Samir Haddad"]);
+  });
+
+  test("shows admins do_not_contact on the twin's row", async () => {
+    const { admin, twinGuardian } = await createTwinRestriction();
+    assertProperties(await admin.client.read(`/admin/guardians/${twinGuardian.id}`), {
+      restricted: false,
+      do_not_contact: true,
+    });
+  });
+
+  test("keeps hiding the posts from the child's time in the twin's class after a move", async () => {
+    const { school, admin, teacher, schoolClass, student, guardian } =
+      await createTwinRestriction();
+    const photoKey = await uploadPhoto(teacher);
+    await createEntry(teacher, schoolClass, { type: "note", photo_keys: [photoKey] });
+    await admin.client.patch(`/admin/students/${student.id}`, {
+      class_id: (await school.addClass("5A")).id,
+      effective_on: "2027-01-12",
+    });
+    await server.setTime("2027-01-12T12:00Z");
+    await createEntry(teacher, schoolClass, { type: "note", title: "After the move" });
+
+    assert.deepEqual(await listFieldValues(guardian, "/parent/diary", "title"), ["After the move"]);
+    assertStatus(await guardian.client.get(`/photos/${photoKey}`), 404);
   });
 
   test("carries over to a guardian who is removed and added again, where it can be lifted", async () => {

@@ -18,6 +18,13 @@ export function usePeriodList(classId) {
   return useListQuery(ENDPOINTS.admin.periods, { params: { class_id: classId } });
 }
 
+export function useTeacherPeriodList(teacherId) {
+  return useListQuery(ENDPOINTS.admin.periods, {
+    params: { teacher_id: teacherId },
+    enabled: Boolean(teacherId),
+  });
+}
+
 export function useStudentList(classId, searchTerm) {
   return usePagedQuery(ENDPOINTS.admin.students, {
     params: { class_id: classId, search: searchTerm },

@@ -30,10 +30,11 @@ const periodResponse = defineObject({
   ends: STRING,
 });
 
-async function listPeriods(db, actor, { class_id: classId }) {
+async function listPeriods(db, actor, { class_id: classId, teacher_id: teacherId }) {
   return toSinglePage(
     await db.queryRows(sql`
       ${SELECT_PERIODS} AND c.school_id = ${actor.schoolId} ${classId ? sql`AND p.class_id = ${classId}` : emptySql}
+        ${teacherId ? sql`AND p.teacher_id = ${teacherId}` : emptySql}
       ORDER BY c.label, p.weekday, p.index`),
   );
 }
@@ -85,7 +86,7 @@ export const periodResource = {
   path: "/admin/periods",
   entity: "period",
   schemas: {
-    query: v.object({ class_id: v.optional(idSchema) }),
+    query: v.object({ class_id: v.optional(idSchema), teacher_id: v.optional(idSchema) }),
     create: periodSchema,
     update: periodChangesSchema,
     response: periodResponse,

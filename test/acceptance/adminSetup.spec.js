@@ -13,10 +13,11 @@ import {
 import { expect, test } from "./support/test.js";
 
 let classroom;
+let otherClass;
 
 test.beforeEach(async ({ page, server }) => {
   classroom = await createTestClassroom(server, { studentCount: 2 });
-  await classroom.school.addClass("6A");
+  otherClass = await classroom.school.addClass("6A");
   await signIn(page, server, classroom.admin);
   await pressButton(page, /^Admin setup/);
 });
@@ -26,6 +27,7 @@ async function pressButtons(page, ...names) {
 }
 
 test("a period is added to the timetable, moved and deleted", async ({ page }) => {
+  await classroom.school.addPeriod(otherClass, classroom.teacher, { weekday: 2, starts: "09:30" });
   await pressButtons(page, /^Classes/, /^5B/, /^Timetable/, "Add period on Monday");
   await fillField(page, "Subject", "Science");
   await chooseOption(page, "Teacher", "Maya Okafor");
@@ -34,6 +36,7 @@ test("a period is added to the timetable, moved and deleted", async ({ page }) =
   await pressButtons(page, "Save", /Science 09:00–09:50 · Maya Okafor/);
 
   await chooseOption(page, "Day", "Tuesday");
+  await expect(findText(page, "Maya Okafor also teaches 6A on Tuesday, 09:30–10:50")).toBeVisible();
   await pressButtons(page, "Save", /Science/);
   await expect(findButton(page, "Day, Tuesday")).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { DeleteButton } from "@/components/admin/DeleteButton";
 import { FormScreen } from "@/components/admin/FormScreen";
+import { PeriodOverlapNotice } from "@/components/admin/PeriodOverlapNotice";
 import { ResourceLoader } from "@/components/admin/ResourceLoader";
 import { TimeField } from "@/components/form/DateTimeFields";
 import { FieldPair } from "@/components/form/FieldPair";
@@ -84,6 +85,7 @@ function PeriodForm({ params, period }) {
         <FormField form={form} name="starts" label="Starts" component={TimeField} />
         <FormField form={form} name="ends" label="Ends" component={TimeField} />
       </FieldPair>
+      <PeriodOverlapNotice form={form} periodId={period?.id} />
     </FormScreen>
   );
 }

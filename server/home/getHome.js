@@ -22,7 +22,8 @@ function selectHomes(db, scopes) {
     SELECT
       (SELECT coalesce(json_agg(class), '[]') FROM (
          SELECT assigned.*, (
-           SELECT coalesce(json_agg(json_build_object('period_id', session.period_id, 'totals', totals)), '[]')
+           SELECT coalesce(json_agg(json_build_object(
+             'period_id', session.period_id, 'saved_at', session.saved_at, 'totals', totals)), '[]')
            FROM attendance_sessions session, LATERAL (
              SELECT ${TOTALS_SQL} AS totals FROM attendance_marks WHERE session_id = session.id
            ) counted
@@ -45,6 +46,10 @@ function selectHomes(db, scopes) {
 function toHomeResponse(actor, home) {
   const classes = toAssignedClasses(actor, home.classes).map((assignedClass) => ({
     ...assignedClass,
+    sessions: assignedClass.sessions.map((session) => ({
+      ...session,
+      saved_at: new Date(session.saved_at),
+    })),
     attendance_status: getAttendanceStatus({
       assignedClass,
       calendar: home.calendar,

@@ -6,6 +6,7 @@ import {
   DATE,
   defineArray,
   defineObject,
+  INSTANT,
   INTEGER,
   STRING,
   UUID,
@@ -20,7 +21,9 @@ const homeResponse = defineObject({
     defineObject({
       ...assignedClassResponse.properties,
       attendance_status: allowNull(STRING),
-      sessions: defineArray(defineObject({ period_id: allowNull(UUID), totals: totalsResponse })),
+      sessions: defineArray(
+        defineObject({ period_id: allowNull(UUID), saved_at: INSTANT, totals: totalsResponse }),
+      ),
     }),
   ),
   broadcasts: defineArray(broadcastResponse),

@@ -90,3 +90,10 @@ describe("attendance_status", () => {
     assert.equal(await getStatus(subjectTeacher), null);
   });
 });
+
+test("a session on Home has its register's saved_at", async () => {
+  const { teacher, schoolClass, students } = await createTestClassroom(server, { studentCount: 1 });
+  const register = await saveRegister(teacher, buildRegisterKey(schoolClass), buildMarks(students));
+  const { classes } = await teacher.client.read("/me/home");
+  assert.equal(classes[0].sessions[0].saved_at, register.saved_at);
+});

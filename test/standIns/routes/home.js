@@ -26,7 +26,11 @@ function addAttendance({ db, today }, assignedClass) {
   const registers = db.registers.list({ class_id: assignedClass.id, date: today });
   return {
     ...assignedClass,
-    sessions: registers.map(({ period_id, marks }) => ({ period_id, totals: countTotals(marks) })),
+    sessions: registers.map(({ period_id, saved_at, marks }) => ({
+      period_id,
+      saved_at,
+      totals: countTotals(marks),
+    })),
     attendance_status: getAttendanceStatus({
       assignedClass,
       calendar: db.calendar,

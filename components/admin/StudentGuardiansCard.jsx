@@ -32,7 +32,7 @@ export function StudentGuardiansCard({ studentId, onOpen }) {
                 </AppText>
                 {guardian.do_not_contact && !guardian.restricted && (
                   <AppText variant="caption" color="muted">
-                    Set on their other child in this class
+                    Restricted through another child in this class
                   </AppText>
                 )}
               </ListRow>

@@ -123,7 +123,7 @@ export function rescheduleEnrolment(tx, actor, state, enrolment) {
     return enrolStudent(tx, actor, enrolment);
   if (state.starts_on >= actor.today) return postponeEnrolment(tx, state, enrolment.startsOn);
   throw new ValidationError({
-    effective_on: `They have been in this class since ${formatFullDate(state.starts_on)}. To correct that, first move them out from that day.`,
+    effective_on: `Already in this class since ${formatFullDate(state.starts_on)}. If that date is wrong, first move them out from that day.`,
   });
 }
 

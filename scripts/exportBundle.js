@@ -29,13 +29,14 @@ export async function exportBundle({
   const args = [
     EXPO_CLI,
     "export",
+    ...(isOptimized ? [] : ["--no-minify"]),
     "--platform",
     platform,
     "--output-dir",
     outputDirectory,
     "--source-maps",
     "external",
-    ...(isOptimized ? [] : ["--no-minify"]),
+    // Expo ignores the project directory if it directly follows a flag that has no value.
     projectDirectory,
   ];
   await promisify(execFile)(process.execPath, args, {

@@ -43,11 +43,14 @@ function getContrast(...hexColors) {
 }
 
 describe.each(Object.entries(PALETTES))("the %s palette", (themeName, palette) => {
-  it.each(TEXT_PAIRS)("gives %s text on %s a contrast of 4.5", (foreground, background) => {
-    expect(getContrast(palette[foreground], palette[background])).toBeGreaterThanOrEqual(4.5);
+  const listPairsBelow = (pairs, minContrast) =>
+    pairs.filter(([first, second]) => getContrast(palette[first], palette[second]) < minContrast);
+
+  it("gives text a contrast of 4.5", () => {
+    expect(listPairsBelow(TEXT_PAIRS, 4.5)).toEqual([]);
   });
 
-  it.each(GRAPHIC_PAIRS)("gives %s shapes on %s a contrast of 3", (foreground, background) => {
-    expect(getContrast(palette[foreground], palette[background])).toBeGreaterThanOrEqual(3);
+  it("gives shapes a contrast of 3", () => {
+    expect(listPairsBelow(GRAPHIC_PAIRS, 3)).toEqual([]);
   });
 });

@@ -80,16 +80,15 @@ function inheritRestriction(tx, guardianId) {
 }
 
 /**
- * A restriction reaches a twin's row only through the shared address. Before `guardian`'s changes,
- * this turns it on in each row that it reaches and that has the restricted person's name.
+ * A restriction reaches a twin's row only through the shared address. Before `guardian`'s address
+ * changes, this turns it on in each row that it reaches, so that only an admin can lift it.
  */
 function restrictTwinRows(tx, actor, guardian) {
   return tx.execute(sql`
     UPDATE guardians g SET restricted = true
     FROM current_guardians(${actor.now}) access
     WHERE access.guardian_id = g.id AND access.restricted
-      AND g.parent_user_id = ${guardian.parent_user_id} AND g.school_id = ${actor.schoolId}
-      AND lower(g.name) IN (SELECT lower(name) FROM guardians WHERE parent_user_id = g.parent_user_id AND restricted)`);
+      AND g.parent_user_id = ${guardian.parent_user_id} AND g.school_id = ${actor.schoolId}`);
 }
 
 async function createGuardian(tx, actor, input) {

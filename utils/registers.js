@@ -48,6 +48,17 @@ export function getSavedMarks(register, queuedItem) {
   return applyMarks(register.marks, queuedItem?.payload.marks ?? []);
 }
 
+/** The marks of `studentIds`, in the shape of `edits`. */
+export function pickMarks(marks, studentIds) {
+  const marksByStudentId = indexMarks(marks);
+  return Object.fromEntries(
+    studentIds.map((studentId) => {
+      const { status = null, note = null } = marksByStudentId.get(studentId) ?? {};
+      return [studentId, { status, note }];
+    }),
+  );
+}
+
 export function hasChangedMarks(marks, edits) {
   const marksByStudentId = indexMarks(marks);
   return Object.entries(edits).some(([studentId, edit]) =>

@@ -83,8 +83,15 @@ export function useRegister(assignedClass, selection) {
 
   const save = useAction(async () => {
     const savedDraft = drafts.get(registerId);
-    const { edits, isBaseUnknown } = savedDraft ?? {};
-    await saveRegister({ registerKey, title, register: query.data, edits, isBaseUnknown });
+    const { edits, baseMarks, isBaseUnknown } = savedDraft ?? {};
+    await saveRegister({
+      registerKey,
+      title,
+      register: query.data,
+      edits,
+      baseMarks,
+      isBaseUnknown,
+    });
     if (drafts.get(registerId) === savedDraft) await discardEdits();
   });
 

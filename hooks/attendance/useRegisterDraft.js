@@ -7,7 +7,7 @@ import { autosaveDraft } from "@/hooks/useStoredRecords";
 import { MAX_NOTE_LENGTH, noteSchema } from "@/rules/attendance";
 import { getRegisterQuery } from "@/services/cache/queries";
 import { ignoreError } from "@/services/errors";
-import { getRegisterId, hasChangedMarks, isUnconfirmedBlank } from "@/utils/registers";
+import { getRegisterId, hasChangedMarks, isUnconfirmedBlank, pickMarks } from "@/utils/registers";
 
 /** Edits one register's draft. `editMarks` and `editNote` keep their identity, so rows can be memoised. */
 export function useRegisterDraft(registerKey, title) {
@@ -25,6 +25,7 @@ export function useRegisterDraft(registerKey, title) {
       const queuedItem = outbox.store.getState()[registerId];
       const queryState = cache.queryClient.getQueryState(getRegisterQuery(registerKey).queryKey);
       const savedMarks = queuedItem?.payload.marks ?? queryState.data?.marks ?? [];
+      const baseMarks = { ...pickMarks(savedMarks, studentIds), ...draft?.baseMarks };
       const isBaseUnknown =
         draft?.isBaseUnknown ??
         (!queuedItem && isUnconfirmedBlank(queryState, connectivity.isOffline()));
@@ -33,7 +34,9 @@ export function useRegisterDraft(registerKey, title) {
       autosaveDraft(
         drafts,
         registerId,
-        isDraftNeeded ? { kind: "register", registerKey, title, edits, isBaseUnknown } : null,
+        isDraftNeeded
+          ? { kind: "register", registerKey, title, edits, baseMarks, isBaseUnknown }
+          : null,
       );
       selectionAsync().catch(ignoreError);
     },

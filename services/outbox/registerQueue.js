@@ -2,7 +2,7 @@ import { ENDPOINTS } from "@/config/endpoints";
 import { mergeMarks } from "@/rules/attendanceMerge";
 import { getRegisterQuery, HOME_QUERY } from "@/services/cache/queries";
 import { isTransientError, NetworkError } from "@/services/errors";
-import { applyEdits, getRegisterId, getSavedMarks } from "@/utils/registers";
+import { applyEdits, getRegisterId, getSavedMarks, hasChangedMarks } from "@/utils/registers";
 
 const BLANK_BASE = { savedAt: null, marks: [] };
 
@@ -14,6 +14,14 @@ const toBase = (register) => ({
 
 const updatePayload = (item, changes) => ({ ...item, payload: { ...item.payload, ...changes } });
 const rebaseItem = (item, register) => updatePayload(item, { base: toBase(register) });
+
+/** `register` as the teacher saw it. If it changed under her edits, a null `savedAt` makes the server answer 409. */
+function getEditedBase(register, baseMarks) {
+  const base = toBase(register);
+  return hasChangedMarks(base.marks, baseMarks)
+    ? { savedAt: null, marks: applyEdits(base.marks, baseMarks) }
+    : base;
+}
 
 function startAttempt(item) {
   if (item?.state !== "waiting" || item.payload.attempt) return item;
@@ -125,9 +133,17 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
 
   /**
    * `register` is the one on screen, `edits` the taps made on it, and `title` its name for the user.
+   * `baseMarks` are the saved marks that those taps replaced.
    * With `isBaseUnknown`, the edits began before the saved marks loaded, so they overwrite none.
    */
-  function saveRegister({ registerKey, register, edits, title, isBaseUnknown = false }) {
+  function saveRegister({
+    registerKey,
+    register,
+    edits,
+    baseMarks = {},
+    title,
+    isBaseUnknown = false,
+  }) {
     const id = getRegisterId(registerKey);
     return outbox.enqueue(id, (queuedItem) => {
       // Read here, because an earlier save may have been answered since the screen was drawn.
@@ -137,8 +153,10 @@ export function createRegisterQueue({ api, cache, outbox, connectivity, createId
       if (cachedRegister && !isBaseUnknown && !queuedItem && !connectivity.isOffline())
         overwritingClientIds.add(clientId);
 
-      const { base = isBaseUnknown ? BLANK_BASE : toBase(latestRegister), attempt = null } =
-        queuedItem?.payload ?? {};
+      const {
+        base = isBaseUnknown ? BLANK_BASE : getEditedBase(latestRegister, baseMarks),
+        attempt = null,
+      } = queuedItem?.payload ?? {};
       const marks = applyEdits(getSavedMarks(latestRegister, queuedItem), edits);
       return {
         kind: "register",

@@ -331,6 +331,38 @@ describe("offline", () => {
   });
 });
 
+describe("a register that another device saves", () => {
+  let app;
+  const saveElsewhere = (statuses) =>
+    runAndFlush(() => app.teacher.send("PUT", "/attendance", app.buildRegister(statuses)));
+
+  async function saveOffline() {
+    await app.setOnline(false);
+    await press("Save");
+    await app.setOnline(true);
+  }
+
+  beforeEach(async () => {
+    app = await startTeacherApp();
+  });
+
+  it("keeps an absence that unsaved marks hid, when those are saved offline", async () => {
+    await press("Attendance", "Mark all present");
+    await saveElsewhere(["present", "absent"]);
+    await saveOffline();
+    expect(getControl("Already saved: absent, Bea Ortega")).toBeOnTheScreen();
+    expect(listSavedStatuses(app, "2027-01-11")).toEqual(["present", "absent"]);
+  });
+
+  it("asks nothing about a mark that was on screen when it was changed", async () => {
+    await press("Attendance", "Present, Amir Haddad");
+    await saveElsewhere(["present", "absent"]);
+    await press("Late, Bea Ortega");
+    await saveOffline();
+    expect(listSavedStatuses(app, "2027-01-11")).toEqual(["present", "late"]);
+  });
+});
+
 describe("a saved register that has not loaded", () => {
   const YESTERDAY = "2027-01-10";
   let app;

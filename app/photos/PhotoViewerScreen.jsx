@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
@@ -9,6 +9,7 @@ import { SCROLL_VIEW_PROPS } from "@/components/layout/ScrollBody";
 import { Photo } from "@/components/photos/Photo";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useGoBack } from "@/hooks/useGoBack";
+import { onEscapeKey } from "@/services/device/escapeKey";
 
 const BUTTON_COLORS = { color: "onViolet", background: "violetHighlight" };
 
@@ -23,6 +24,8 @@ export function PhotoViewerScreen({ route: { params } }) {
   const photoKeys = params.photoKeys.split(",");
 
   const showPhoto = (nextIndex) => listRef.current.scrollToIndex({ index: nextIndex });
+
+  useEffect(() => onEscapeKey(goBack), [goBack]);
 
   return (
     <View

@@ -13,14 +13,16 @@ const RADIO_GROUP_PROPS = { role: "radiogroup", "aria-orientation": "vertical" }
 export function OptionList({ options, value, onClose }) {
   const [search, setSearch] = useState("");
   const areActions = options.some((option) => option.icon);
+  const isLong = options.length >= MIN_SEARCHABLE_COUNT;
+  const matches = options.filter((option) => matchesSearch(option.label, search));
+  // A long list opens with the current choice in view.
+  const leadingOptions = matches.filter((option) => isLong && option.value === value);
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField value={search} onChange={setSearch} background="field" />
-      )}
+      {isLong && <SearchField value={search} onChange={setSearch} background="field" />}
       <FlatList
         {...(!areActions && RADIO_GROUP_PROPS)}
-        data={options.filter((option) => matchesSearch(option.label, search))}
+        data={[...new Set([...leadingOptions, ...matches])]}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}

@@ -30,7 +30,9 @@ export function useDraftForm({ draftId, draftFields, initialValues, ...formOptio
   const saveDraft = () =>
     autosaveDraft(drafts, draftId, { ...drafts.get(draftId), ...draftFields, values: getValues() });
   const handleChange = useEffectEvent(() =>
-    isBlank(getValues()) ? autosaveDraft(drafts, draftId, null) : saveDraft(),
+    isBlank(getValues()) && !drafts.get(draftId)?.sentFields
+      ? autosaveDraft(drafts, draftId, null)
+      : saveDraft(),
   );
 
   const deleteDraftIfUnused = useEffectEvent(() => {

@@ -8,6 +8,16 @@ export class NetworkError extends UserError {
   }
 }
 
+/** A NetworkError on a write that the server may have carried out. */
+class UnconfirmedError extends NetworkError {
+  message =
+    "Chalkpost didn't answer, so this may or may not have been sent. Send it again: it won't go out twice.";
+}
+
+export function throwAsUnconfirmed(error) {
+  throw error instanceof NetworkError ? new UnconfirmedError({ cause: error }) : error;
+}
+
 export class StorageError extends UserError {
   constructor(options) {
     super("This couldn't be saved on your device. Free some storage and try again.", options);
@@ -33,6 +43,10 @@ export function isTransientError(error) {
 
 export function isAccessError(error) {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
+export function ignoreNotFound(error) {
+  if (error.status !== 404) throw error;
 }
 
 export function getErrorMessage(error) {

@@ -1,6 +1,7 @@
 import { ENDPOINTS } from "@/config/endpoints";
 import { createFromDraft } from "@/services/createFromDraft";
 import { getErrorMessage, ignoreError, UserError } from "@/services/errors";
+import { updateFromDraft } from "@/services/updateFromDraft";
 
 // A draft on the server has one class, so the others chosen for it are kept on the device.
 const getOtherClassesKey = (entryId) => `otherClassIds:${entryId}`;
@@ -17,11 +18,22 @@ export function setOtherClassIds({ preferences }, entryId, classIds) {
 
 export const listLabels = (classes) => classes.map(({ label }) => label).join(", ");
 
+/** Other text on a later day is a new entry, not a correction. */
+function isSameEntry(entry, input) {
+  const hasSameText = entry.title === input.title && entry.body === input.body;
+  return hasSameText || entry.status === "draft" || entry.entry_date === input.entry_date;
+}
+
 function saveInClass(session, { draftId, entry, input, values }, classId) {
   return session.photos.submitWithPhotos(values.photos, (photoKeys) => {
     const body = { ...input, class_id: classId, photo_keys: photoKeys };
-    if (classId === entry?.class_id) return session.api.patch(ENDPOINTS.entry(entry.id), body);
-    return createFromDraft(session, { draftId, path: ENDPOINTS.diary, input: body });
+    const request = { draftId, path: ENDPOINTS.diary, input: body };
+    if (classId === entry?.class_id) return updateFromDraft(session, { ...request, item: entry });
+    return createFromDraft(session, {
+      ...request,
+      listParams: { class_id: classId },
+      isSameItem: isSameEntry,
+    });
   });
 }
 

@@ -1,9 +1,8 @@
 import { ENDPOINTS } from "@/config/endpoints";
-import { NetworkError, UserError } from "@/services/errors";
+import { addCachedPost } from "@/services/cache/postCache";
+import { throwAsUnconfirmed, UserError } from "@/services/errors";
 
 const CONTENT_FIELDS = ["class_id", "title", "body"];
-const UNCONFIRMED_MESSAGE =
-  "Chalkpost didn't answer, so this may or may not have been sent. Send it again: it won't go out twice.";
 
 /**
  * Sends `input` under the client_id of the draft `draftId`. A broadcast cannot be edited, so if an
@@ -16,11 +15,8 @@ export async function sendBroadcast({ api, cache, drafts, createId }, { draftId,
 
   const broadcast = await api
     .post(ENDPOINTS.broadcasts, { ...input, client_id: clientId })
-    .catch((error) => {
-      throw error instanceof NetworkError
-        ? new UserError(UNCONFIRMED_MESSAGE, { cause: error })
-        : error;
-    });
+    .catch(throwAsUnconfirmed);
+  await addCachedPost(cache, ENDPOINTS.broadcasts, broadcast);
   cache.invalidateTopics(["broadcasts"]);
   if (CONTENT_FIELDS.every((field) => broadcast[field] === input[field])) return;
 

@@ -1,3 +1,4 @@
+import { createStore } from "zustand/vanilla";
 import { createAlerts } from "@/services/alerts";
 import { createApiClient } from "@/services/api/apiClient";
 import { createSocketClient } from "@/services/api/socketClient";
@@ -102,6 +103,8 @@ export async function openUserSession(
     chatCache,
     outbox,
     drafts,
+    // By draft id, while the draft is being sent.
+    submittedInputs: createStore(() => ({})),
     preferences,
     photos,
     alerts,

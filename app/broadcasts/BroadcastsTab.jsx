@@ -8,7 +8,7 @@ import { useOpenBroadcast } from "@/hooks/broadcasts/useOpenBroadcast";
 
 export function BroadcastsTab({ navigation }) {
   const { query, search, broadcasts, updatedAt, isPartial, canCompose } = useBroadcastList();
-  const openBroadcast = useOpenBroadcast();
+  const openBroadcast = useOpenBroadcast(updatedAt);
   const openComposer = () => navigation.navigate("BroadcastComposer");
 
   return (

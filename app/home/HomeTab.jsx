@@ -26,7 +26,7 @@ export function HomeTab({ navigation }) {
   const { user } = useProfile();
   const isOffline = useIsOffline();
   const openRegister = useOpenRegister();
-  const openBroadcast = useOpenBroadcast();
+  const openBroadcast = useOpenBroadcast(query.dataUpdatedAt);
 
   return (
     <Screen

@@ -1,6 +1,8 @@
 import { useController } from "react-hook-form";
 import { TextField } from "@/components/form/TextField";
 
+const ignoreChange = () => {};
+
 /** Binds field `name` of a useApiForm `form` to a `component` that takes value, onChange and error. */
 export function FormField({ form, name, component: Field = TextField, ...fieldProps }) {
   const {
@@ -12,7 +14,7 @@ export function FormField({ form, name, component: Field = TextField, ...fieldPr
       ref={ref}
       value={value}
       error={fieldState.error?.message}
-      onChange={onChange}
+      onChange={form.isLocked ? ignoreChange : onChange}
       {...fieldProps}
     />
   );

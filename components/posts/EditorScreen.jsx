@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/layout/Screen";
@@ -15,7 +16,7 @@ function DiscardDraftButton({ form }) {
   const { confirmAction } = useDialogs();
   const goBack = useGoBack();
   const draft = useDraft(form.draftId);
-  if (!draft) return null;
+  if (!draft || form.isLocked) return null;
 
   async function discardDraft() {
     const isConfirmed = await confirmAction({
@@ -39,7 +40,7 @@ function DiscardDraftButton({ form }) {
   );
 }
 
-/** The frame of an editor whose `form` comes from useDraftForm. */
+/** The frame of an editor whose `form` comes from useEditorForm. */
 export function EditorScreen({ form, footer, children, ...screenProps }) {
   const isClassUnassigned = useIsClassUnassigned(form);
   return (
@@ -55,9 +56,13 @@ export function EditorScreen({ form, footer, children, ...screenProps }) {
       {...screenProps}
     >
       <ScrollBody>
-        <Card>{children}</Card>
+        <Card style={form.isLocked && styles.locked}>{children}</Card>
         <DiscardDraftButton form={form} />
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: "none" },
+});

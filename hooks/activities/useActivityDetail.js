@@ -3,6 +3,7 @@ import { useProfile, useSession } from "@/contexts/SessionContext";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { useDeleteAction } from "@/hooks/useDeleteAction";
 import { deleteDraft } from "@/hooks/useStoredRecords";
+import { removeCachedPost } from "@/services/cache/postCache";
 
 export function useActivityDetail(activityId) {
   const session = useSession();
@@ -19,7 +20,11 @@ export function useActivityDetail(activityId) {
       message: "Parents will no longer see it or its photos.",
     },
     successMessage: "Deleted",
-    onDeleted: () => deleteDraft(session, activityId),
+    onDeleted: () =>
+      Promise.all([
+        deleteDraft(session, activityId),
+        removeCachedPost(session.cache, ENDPOINTS.activities, activityId),
+      ]),
   });
 
   return { query, kind, deletion, isAuthor: query.data?.author_id === user.id };

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import dayjs from "dayjs";
 import { useEffect } from "react";
 import { showToast } from "@/components/ToastHost";
 import { ENDPOINTS } from "@/config/endpoints";
 import { useSession } from "@/contexts/SessionContext";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
-import { useDraftForm } from "@/hooks/useDraftForm";
+import { useEditorForm } from "@/hooks/useEditorForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -19,6 +20,7 @@ import {
 } from "@/rules/activities";
 import { toInstant, toSchoolDate, toSchoolTime } from "@/rules/schoolTime";
 import { createFromDraft } from "@/services/createFromDraft";
+import { updateFromDraft } from "@/services/updateFromDraft";
 
 function getInitialValues(activity, classId, { now, utcOffsets }) {
   const {
@@ -57,6 +59,10 @@ function toActivityInput(values, utcOffsets) {
   };
 }
 
+function isSameActivity(activity, input) {
+  return activity.title === input.title || dayjs(activity.starts_at).isSame(input.starts_at);
+}
+
 /** The current time suits only an activity of today, so another date or kind clears it unless it was chosen. */
 function useDefaultStartTimeReset({ subscribe, setValue }) {
   useEffect(
@@ -83,12 +89,7 @@ export function useActivityEditor({ draftId, classId, activity }) {
   const openClassTab = useOpenClassTab();
   const { classes } = useSelectedClass();
 
-  function showInFeed(saved) {
-    const when = isUpcoming(saved, schoolTime.now) ? "upcoming" : "past";
-    openClassTab("Activities", saved.class_id, { when });
-  }
-
-  const form = useDraftForm({
+  const form = useEditorForm({
     draftId,
     draftFields: { kind: "activity", item: activity },
     initialValues: getInitialValues(activity, classId, schoolTime),
@@ -96,16 +97,22 @@ export function useActivityEditor({ draftId, classId, activity }) {
     fieldAliases: { starts_at: "start_time", ends_at: "end_date", photo_keys: "photos" },
     toInput: (values) => toActivityInput(values, schoolTime.utcOffsets),
     async onSubmit(input, values) {
-      const saved = await session.photos.submitWithPhotos(values.photos, (photoKeys) => {
+      const when = isUpcoming(input, schoolTime.now) ? "upcoming" : "past";
+      await session.photos.submitWithPhotos(values.photos, (photoKeys) => {
         const body = { ...input, photo_keys: photoKeys };
-        if (activity) return session.api.patch(ENDPOINTS.activity(activity.id), body);
-        return createFromDraft(session, { draftId, path: ENDPOINTS.activities, input: body });
+        const request = { draftId, path: ENDPOINTS.activities, input: body };
+        if (activity) return updateFromDraft(session, { ...request, item: activity });
+        return createFromDraft(session, {
+          ...request,
+          listParams: { class_id: input.class_id, when },
+          isSameItem: isSameActivity,
+        });
       });
       await form.deleteDraft();
       session.cache.invalidateTopics(["activities"]);
       showToast(activity ? "Changes saved" : "Published");
       if (activity) goBack();
-      else if (navigation.isFocused()) showInFeed(saved);
+      else if (navigation.isFocused()) openClassTab("Activities", input.class_id, { when });
     },
   });
 

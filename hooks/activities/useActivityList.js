@@ -9,14 +9,15 @@ export function useActivityList(classId) {
   const navigation = useNavigation();
   const when = useRoute().params?.when === "past" ? "past" : "upcoming";
   const { createId } = useSession();
-  const openItem = useOpenItem();
   const search = useSearch();
+  const query = usePagedQuery(ENDPOINTS.activities, {
+    params: { class_id: classId, when, search: search.term },
+    topics: ["activities"],
+  });
+  const openItem = useOpenItem(query.dataUpdatedAt);
 
   return {
-    query: usePagedQuery(ENDPOINTS.activities, {
-      params: { class_id: classId, when, search: search.term },
-      topics: ["activities"],
-    }),
+    query,
     search,
     when,
     selectWhen: (value) => navigation.setParams({ when: value }),

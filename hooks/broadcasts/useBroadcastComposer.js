@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { showToast } from "@/components/ToastHost";
 import { useProfile, useSession } from "@/contexts/SessionContext";
-import { useDraftForm } from "@/hooks/useDraftForm";
+import { useEditorForm } from "@/hooks/useEditorForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -24,7 +24,7 @@ export function useBroadcastComposer() {
   const goBack = useGoBack();
   const isOffline = useIsOffline();
 
-  const form = useDraftForm({
+  const form = useEditorForm({
     draftId: DRAFT_ID,
     draftFields: { kind: "broadcast" },
     initialValues: {

@@ -1,8 +1,8 @@
 import { ENDPOINTS } from "@/config/endpoints";
 import { useOpenItem } from "@/hooks/useOpenItem";
 
-export function useOpenBroadcast() {
-  const openItem = useOpenItem();
+export function useOpenBroadcast(listUpdatedAt) {
+  const openItem = useOpenItem(listUpdatedAt);
   return (broadcast) =>
     openItem({
       item: broadcast,

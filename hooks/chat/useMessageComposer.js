@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useWatch } from "react-hook-form";
 import * as v from "valibot";
 import { useSession } from "@/contexts/SessionContext";
@@ -6,16 +8,18 @@ import { useDraftForm } from "@/hooks/useDraftForm";
 import { MAX_MESSAGE_LENGTH, messageSchema } from "@/rules/chat";
 import { countCodePoints } from "@/rules/fields";
 
+const BLANK_MESSAGE = { text: "", photos: [] };
 const textSchema = v.object({ text: messageSchema.entries.text });
 
 export function useMessageComposer({ guardian_id: guardianId, guardian_name: guardianName }) {
-  const { sendMessage } = useSession();
+  const { drafts, sendMessage } = useSession();
+  const draftId = `message:${guardianId}`;
   const title = `Message to ${guardianName}`;
 
   const form = useDraftForm({
-    draftId: `message:${guardianId}`,
+    draftId,
     draftFields: { kind: "message", guardianId, title },
-    initialValues: { text: "", photos: [] },
+    initialValues: BLANK_MESSAGE,
     schema: textSchema,
     async onSubmit(input, values) {
       await sendMessage({
@@ -29,6 +33,16 @@ export function useMessageComposer({ guardian_id: guardianId, guardian_name: gua
       form.setValue("photos", []);
     },
   });
+
+  // A chat can be open twice, one screen above the other, and the upper one may change or send the draft.
+  const { reset } = form;
+  useFocusEffect(
+    useCallback(
+      () => reset(drafts.get(draftId)?.values ?? BLANK_MESSAGE),
+      [drafts, draftId, reset],
+    ),
+  );
+
   const picker = usePhotoPicker(form, 1);
   const [text, [photo]] = useWatch({ control: form.control, name: ["text", "photos"] });
   const length = countCodePoints(text.trim());

@@ -5,6 +5,7 @@ import { useProfile, useSession } from "@/contexts/SessionContext";
 import { useEntryDeletion } from "@/hooks/diary/useEntryDeletion";
 import { useAction } from "@/hooks/useAction";
 import { useApiQuery } from "@/hooks/useApiQuery";
+import { useLateErrorToast } from "@/hooks/useLateErrorToast";
 import { formatCount } from "@/utils/formatText";
 
 const TOPICS = ["diary"];
@@ -25,10 +26,12 @@ export function useEntryDetail(entryId) {
   const entry = entryQuery.data;
   const allReceipts = receiptsQuery.data?.items ?? [];
 
+  const handleReminderError = useLateErrorToast("Reminding didn't finish");
   const reminder = useAction(async () => {
     // Also after a refusal: another device may have started the 12-hour window.
     const { reminded_count: remindedCount } = await api
       .post(ENDPOINTS.remind(entryId))
+      .catch(handleReminderError)
       .finally(() => cache.invalidateTopics(TOPICS));
     if (remindedCount > 0) showToast(`Reminder sent to ${formatCount(remindedCount, "parent")}`);
     else showToast("The reminder couldn't reach any parent", { tone: "warning" });

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { showToast } from "@/components/ToastHost";
 import { useSession } from "@/contexts/SessionContext";
 import { useEntryDeletion } from "@/hooks/diary/useEntryDeletion";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
-import { useDraftForm } from "@/hooks/useDraftForm";
+import { useEditorForm } from "@/hooks/useEditorForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsClassUnassigned } from "@/hooks/useIsClassUnassigned";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -46,7 +45,6 @@ export function useEntryEditor({ draftId, classId, entry }) {
   const goBack = useGoBack();
   const openClassTab = useOpenClassTab();
   const { classes } = useSelectedClass();
-  const [submittedStatus, setSubmittedStatus] = useState(null);
   const isPublished = entry?.status === "published";
 
   async function finishSubmission(message) {
@@ -78,7 +76,7 @@ export function useEntryEditor({ draftId, classId, entry }) {
     }
   }
 
-  const form = useDraftForm({
+  const form = useEditorForm({
     draftId,
     draftFields: { kind: "entry", item: entry },
     initialValues: getInitialValues(entry, classId, getOtherClassIds(session, draftId)),
@@ -90,9 +88,6 @@ export function useEntryEditor({ draftId, classId, entry }) {
       entry_date: isPublished ? entry.entry_date : today,
     }),
     async onSubmit(input, values) {
-      setSubmittedStatus(input.status);
-      // The draft holds the client_ids that make a repeated attempt safe.
-      await form.saveDraft();
       const submit = input.status === "draft" ? submitDraft : submitPublished;
       showToast(await submit({ draftId, entry, input, values }));
       if (isPublished) goBack();
@@ -112,6 +107,6 @@ export function useEntryEditor({ draftId, classId, entry }) {
     isPublished,
     canSaveDraft,
     canPublish: canSaveDraft && !isOffline,
-    pendingStatus: form.isSubmitting ? submittedStatus : null,
+    pendingStatus: form.submittedInput?.status,
   };
 }

@@ -8,12 +8,12 @@ import { useSearch } from "@/hooks/useSearch";
 export function useEntryList(classId) {
   const navigation = useNavigation();
   const { createId } = useSession();
-  const openItem = useOpenItem();
   const search = useSearch();
   const query = usePagedQuery(ENDPOINTS.diary, {
     params: { class_id: classId, search: search.term },
     topics: ["diary"],
   });
+  const openItem = useOpenItem(query.dataUpdatedAt);
 
   function openEntry(entry) {
     const target =

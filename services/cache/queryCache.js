@@ -2,7 +2,7 @@ import { hashKey, QueryCache, QueryClient } from "@tanstack/react-query";
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
 import { MESSAGE_PAGE_SIZE } from "@/rules/chat";
 import { DAY_MS, MINUTE_MS } from "@/rules/durations";
-import { isAccessError } from "@/services/errors";
+import { ignoreNotFound, isAccessError } from "@/services/errors";
 import { createCacheStorage } from "@/services/storage/cacheStorage";
 
 const MAX_STORED_AGE_MS = 90 * DAY_MS;
@@ -82,7 +82,8 @@ export function createQueryCache({ api, storage, prefix }) {
   async function deleteItem(path) {
     deletedPaths.add(path);
     try {
-      await api.delete(path);
+      // An earlier attempt whose response was lost may have deleted it.
+      await api.delete(path).catch(ignoreNotFound);
     } catch (error) {
       deletedPaths.delete(path);
       throw error;
@@ -128,16 +129,19 @@ export function createQueryCache({ api, storage, prefix }) {
     async write(queryOptions, getNextData) {
       const storedData = await read(queryOptions);
       const query = ensureQuery(queryOptions);
-      const data = queryClient.setQueryData(queryOptions.queryKey, (current) =>
-        getNextData(current ?? storedData),
+      const data = queryClient.setQueryData(
+        queryOptions.queryKey,
+        (current) => getNextData(current ?? storedData),
+        // A local change makes the rest of the data no newer.
+        { updatedAt: query.state.dataUpdatedAt || undefined },
       );
       if (data !== undefined) await persister.persistQuery(query);
     },
 
     /** Gives the query `data` that is refetched as soon as a screen uses it. */
-    seed(queryOptions, data) {
+    seed(queryOptions, data, updatedAt) {
       const query = ensureQuery(queryOptions);
-      queryClient.setQueryData(queryOptions.queryKey, data);
+      queryClient.setQueryData(queryOptions.queryKey, data, { updatedAt });
       queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
     },
 

@@ -168,8 +168,12 @@ describe("Broadcasts", () => {
       app = await createTestApp();
       await app.addBroadcast();
       await app.launchAndSignIn();
-      await app.setOnline(false);
+      await app.restartOfflineAt("2027-01-12T08:00Z");
       await press("Early finish", "Back");
+    });
+
+    it("leaves the age of Home's data unchanged", () => {
+      expectTexts("Last updated yesterday at 09:00");
     });
 
     it("shows as read at once", () => {
@@ -188,6 +192,13 @@ describe("Broadcasts", () => {
     await startTeacherApp();
     await composeBroadcast();
     expectTexts("Broadcast sent", "Sports day", "5B");
+  });
+
+  it("lists a sent broadcast although the list's request times out", async () => {
+    const app = await startTeacherApp("Broadcasts");
+    app.network.setFault("GET /broadcasts", "timeout");
+    await composeBroadcast();
+    expectTexts("Sports day");
   });
 
   it("sends an admin's broadcast to the school", async () => {
@@ -256,6 +267,17 @@ describe("banners", () => {
     await runAndFlush(app.addBroadcast);
     await press("We close at 2");
     expectTexts("Ada Lindqvist · today at 09:00");
+  });
+
+  it("clears a chat's text once it is sent from a second copy that a banner opened", async () => {
+    const app = await startTeacherApp();
+    await openFirstChat();
+    await fillFields({ Message: "Hello" });
+    await runAndFlush(app.addBroadcast);
+    await press("We close at 2");
+    await receiveMessage(app);
+    await press("Is there swimming?", "Send", "Back", "Back");
+    expect(getControl("Message")).toHaveDisplayValue("");
   });
 
   it("shows none for the thread on screen", async () => {

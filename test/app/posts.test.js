@@ -109,7 +109,7 @@ describe("an entry for two classes", () => {
     });
 
     it("says which class has the entry", () => {
-      expectTexts(/^Published to 5B, but not yet to 6A\. Can't reach/);
+      expectTexts(/^Published to 5B, but not yet to 6A\. Chalkpost didn't answer/);
     });
 
     it("publishes once in each class after the editor is reopened", async () => {

@@ -30,6 +30,7 @@ export function createFakeNetwork(server, { readFile } = {}) {
   const changeHandlers = new Set();
   const sockets = [];
   const requests = [];
+  const heldRequests = [];
   let isOnline = true;
 
   function toResponse({ status, body }) {
@@ -52,6 +53,13 @@ export function createFakeNetwork(server, { readFile } = {}) {
     requests.push(request);
     const fault = faultsByRouteName.get(request.routeName);
     if (fault === "timeout") return rejectOnAbort(options.signal);
+    if (fault === "held") {
+      await Promise.race([
+        new Promise((release) => heldRequests.push(release)),
+        rejectOnAbort(options.signal),
+      ]);
+      return toResponse(server.handleRequest(request));
+    }
     if (fault === "captivePortal") return new Response("<h1>Guest wifi</h1>");
     if (fault === "lostResponse") {
       server.handleRequest(request);
@@ -88,9 +96,10 @@ export function createFakeNetwork(server, { readFile } = {}) {
     listRequests: (routeName) => requests.filter((request) => request.routeName === routeName),
     /** Answers `routeName` with `body`, for a route or a state that the in-memory server lacks. */
     setResponse: (routeName, body) => cannedBodiesByRouteName.set(routeName, body),
-    /** `fault` is a ResponseError, "timeout", "captivePortal" or "lostResponse". It applies until `clearFaults`. */
+    /** `fault` is a ResponseError, "timeout", "held", "captivePortal" or "lostResponse". It applies until `clearFaults`. */
     setFault: (routeName, fault) => faultsByRouteName.set(routeName, fault),
     clearFaults: () => faultsByRouteName.clear(),
+    releaseHeldRequests: () => heldRequests.splice(0).forEach((release) => release()),
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
       if (!isOnline) sockets.splice(0).forEach((socket) => socket.close());

@@ -8,3 +8,4 @@ export const { observeQuery } = await import("@/services/cache/observeQuery");
 export const queries = await import("@/services/cache/queries");
 export const { NetworkError, StorageError } = await import("@/services/errors");
 export const registers = await import("@/utils/registers");
+export const { saveEntry } = await import("@/services/saveEntry");

@@ -47,6 +47,7 @@ export function usePhotoPicker(form, maxCount) {
   }
 
   const { run, isPending, errorMessage } = useAction(async () => {
+    if (form.isLocked) return;
     setIsPermissionDenied(false);
     const source = await chooseOption({ title: "Add a photo", options: SOURCE_OPTIONS });
     if (!source) return;
@@ -66,6 +67,7 @@ export function usePhotoPicker(form, maxCount) {
   });
 
   function removePhoto(index) {
+    if (form.isLocked) return;
     const currentPhotos = form.getValues("photos");
     form.setValue(
       "photos",

@@ -26,6 +26,20 @@ function raiseStatus({ messages }, { seq, status }) {
   };
 }
 
+/** The thread list led by the thread of `message`, or undefined if the list already has that message. */
+function addLastMessage(page, message) {
+  const thread = page?.items.find(({ id }) => id === message.thread_id);
+  if (!thread || thread.last_seq >= message.seq) return undefined;
+  const { seq, created_at: createdAt, sender_role, text } = message;
+  const updatedThread = {
+    ...thread,
+    last_seq: seq,
+    last_message_at: createdAt,
+    last_message: { sender_role, text },
+  };
+  return { ...page, items: [updatedThread, ...page.items.filter((other) => other !== thread)] };
+}
+
 /** Threads and their messages. A thread's data is `{ messages }`: an unbroken run, newest first. */
 export function createChatCache({ api, cache }) {
   const { queryClient } = cache;
@@ -74,6 +88,8 @@ export function createChatCache({ api, cache }) {
       // A sent message arrives twice, as its ack and as message.new. One refetch covers both.
       if (message.id === lastAddedMessageId) return;
       lastAddedMessageId = message.id;
+      if (message.sender_role === "staff")
+        await cache.write(THREADS_QUERY, (page) => addLastMessage(page, message));
       cache.invalidateTopics(isContiguous ? ["threads"] : ["threads", message.thread_id]);
     },
 

@@ -8,18 +8,18 @@ import {
   THREADS_QUERY,
 } from "@/services/cache/queries";
 import { ignoreError } from "@/services/errors";
-import { createRegisterKey, formatTotals } from "@/utils/registers";
+import { createRegisterKey } from "@/utils/registers";
 
 /** Without this, a register that Home shows as done could open blank while offline. */
 async function prefetchSavedRegisters(cache, assignedClass, date) {
   const ownPeriodIds = assignedClass.periods.map(({ id }) => id);
   if (assignedClass.takes_day_attendance) ownPeriodIds.push(null);
 
-  for (const { period_id: periodId, totals } of assignedClass.sessions) {
+  for (const { period_id: periodId, saved_at: savedAt } of assignedClass.sessions) {
     if (!ownPeriodIds.includes(periodId)) continue;
     const query = getRegisterQuery(createRegisterKey(assignedClass.id, date, periodId));
     const register = await cache.read(query);
-    if (!register || formatTotals(register.totals) !== formatTotals(totals))
+    if (register?.saved_at !== savedAt)
       await cache.queryClient.prefetchQuery({ ...query, staleTime: 0 });
   }
 }

@@ -33,7 +33,7 @@ function addSessionToHome(home, register) {
   if (home?.today !== register.date) return undefined;
   const addSession = (sessions) => [
     ...sessions.filter((session) => session.period_id !== register.period_id),
-    { period_id: register.period_id, totals: register.totals },
+    { period_id: register.period_id, saved_at: register.saved_at, totals: register.totals },
   ];
   return {
     ...home,

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { createForbiddenError } from "../standIns/errors.js";
 import {
   advanceTime,
@@ -137,6 +138,15 @@ describe("Attendance", () => {
     app.network.setFault("PUT /attendance", createForbiddenError());
     await takeRegister();
     expectTexts("Not saved: see the top of the register");
+  });
+
+  it("leads a long list of classes with the chosen one", async () => {
+    const app = await createTestApp();
+    for (const section of "ABCDEFGHIJK")
+      await app.addRecord("classes", { name: `6${section}`, class_teacher_id: app.teacher.id });
+    await app.launchAndSignIn();
+    await press("Diary", "Class 5B, change class", "6K", "Class 6K, change class");
+    expect(screen.getAllByRole("radio")[0]).toHaveTextContent(/^6K/);
   });
 
   it("remembers the chosen class after a restart", async () => {
@@ -344,6 +354,14 @@ describe("a register that another device saves", () => {
 
   beforeEach(async () => {
     app = await startTeacherApp();
+  });
+
+  it("shows offline a correction that left the totals unchanged", async () => {
+    await saveElsewhere(["present", "absent"]);
+    await saveElsewhere(["absent", "present"]);
+    await app.setOnline(false);
+    await press("Attendance");
+    expect(getControl("Absent, Amir Haddad")).toBeChecked();
   });
 
   it("keeps an absence that unsaved marks hid, when those are saved offline", async () => {

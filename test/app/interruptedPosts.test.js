@@ -159,6 +159,16 @@ it("lists a published entry although the list's request times out", async () => 
   expectTexts("Volcanoes", "seen by 0 of 2 parents");
 });
 
+it("does not report a failed Publish to the next user", async () => {
+  const app = await startTeacherApp("Diary", "New entry");
+  await fillFields({ Title: "Volcanoes" });
+  app.network.setFault("POST /diary", "timeout");
+  await press("Publish", "Close", "Home", "Profile", "Sign out", "Delete and sign out");
+  await app.signIn(app.admin);
+  await advanceTime(WRITE_TIMEOUT_MS);
+  expectNoText("Check your entry");
+});
+
 describe("a draft on the server", () => {
   let app;
   const listStatuses = () => app.db.entries.list().map(({ status }) => status);

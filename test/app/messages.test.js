@@ -59,6 +59,13 @@ describe("Chat", () => {
     expect(app.db.messages.list()).toMatchObject([{ status: "read" }]);
   });
 
+  it("lists a new chat although the list's request times out", async () => {
+    app.network.setFault("GET /threads", "timeout");
+    await sendFirstMessage("Hello");
+    await press("Back");
+    expectTexts("You: Hello");
+  });
+
   it("refuses more than 2,000 characters", async () => {
     await sendFirstMessage("a".repeat(2001));
     expectTexts("Too long: 2001 of 2000 characters");

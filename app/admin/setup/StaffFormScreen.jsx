@@ -38,7 +38,7 @@ function StaffForm({ staff, onDeactivated }) {
         verb="Deactivate"
         name="this account"
         successMessage="Deactivated"
-        message="Their access ends at once, and their classes and periods will need another teacher. What they wrote is kept."
+        message="Their access, and any cover for them, ends at once. Their classes and periods will need another teacher. What they wrote is kept."
         onDeleted={onDeactivated}
       />
     </>

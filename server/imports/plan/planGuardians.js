@@ -118,7 +118,7 @@ export function filterImportableGuardians(review, blockedGuardians, guardians, k
     const isAlreadyAllowed = known && !known.restricted && changedFields.length === 0;
     const block = known?.restricted
       ? { attribute: guardian.email ? "email" : "full_name", blocked: known }
-      : findBlock(blockedGuardians, guardian);
+      : (findBlock(blockedGuardians, guardian) ?? (known && findBlock(blockedGuardians, known)));
     if (isAlreadyAllowed || !block) return { guardian, known, changedFields };
 
     const { name, restricted } = block.blocked;

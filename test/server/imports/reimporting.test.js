@@ -141,6 +141,17 @@ describe("guardians", () => {
       admin.client.patch(`/admin/guardians/${id}`, { restricted: true }),
   };
 
+  test("a row that would change an address shared with a restricted guardian is held", async () => {
+    const { school, admin, students, guardians } = await createClassroom();
+    await blockActions.restricted(admin, guardians[0]);
+    await school.addGuardian(students[1], "F. Smith", { email: guardians[0].email });
+    const preview = await previewFile(
+      admin,
+      buildFile(`Bea Ortega,5B,F. Smith,${generateEmail()}`),
+    );
+    assert.deepEqual(listProblemLocations(preview), [["held", 2, "Parent email"]]);
+  });
+
   for (const [state, blockGuardian] of Object.entries(blockActions)) {
     test(`a ${state} guardian holds every row with their name or address`, async () => {
       const { admin, guardians } = await createClassroom();

@@ -19,9 +19,17 @@ function isolateDirection(text) {
   return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
 }
 
+/** Keeps a line from wrapping inside "1 absent". */
+const bindLeadingCount = (detail) => detail.replace(/^(\d+%?) (?=\w+$)/, "$1\u00A0");
+
 /** One line that reads left to right, whatever script it starts with. */
 export function joinDetails(...details) {
-  const line = details.filter(Boolean).map(isolateDirection).join(" · ");
+  const line = details
+    .filter(Boolean)
+    .map(String)
+    .map(bindLeadingCount)
+    .map(isolateDirection)
+    .join(" · ");
   return isRightToLeft(line) ? LEFT_TO_RIGHT_MARK + line : line;
 }
 

@@ -43,7 +43,7 @@ test.describe("Families", () => {
   test("charts the weeks and lists unreached families first", async ({ page }) => {
     await expect(page.getByRole("img", { name: "Share seen by week. 11 Jan: 33%" })).toBeVisible();
     await expect(findButton(page, /of 1 seen/)).toHaveText([
-      /Chen Zhao0 of 1 seen · 1 absenceCannot be reached/,
+      /Chen Zhao0 of 1 seen · 1\sabsenceCannot be reached/,
       /Bea Ortega0 of 1 seen · no absencesNothing opened at home/,
       /Amir Haddad1 of 1 seen/,
     ]);

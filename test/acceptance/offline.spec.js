@@ -134,7 +134,7 @@ test("taps and queued work survive a reload with the server down", async ({
   await page.goto(`${server.url}/app/`);
   await expectText(page, "2 items saved on this device, waiting to send");
   await pressButton(page, "See what hasn't been sent");
-  await expectText(page, /1 absent.*1 late/);
+  await expectText(page, /1\sabsent.*1\slate/);
   await expectText(page, /Is Bea unwell\?/);
   await expectAccessible(page);
   await findButton(page, "Retry").first().click();

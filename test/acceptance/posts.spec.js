@@ -98,7 +98,9 @@ test("a text file named .jpg is refused and the title is kept", async ({ page })
   await expect(findField(page, "Title")).toHaveValue("Worksheet");
 });
 
-test("the viewer opens at the pressed photo and moves to the next", async ({ page }) => {
+test("the viewer opens at the pressed photo, moves to the next and closes on Escape", async ({
+  page,
+}) => {
   await startEntry(page, "Worksheets");
   await addPhotos(page, Array(3).fill(await createPhotoFile()));
   await pressButton(page, "Publish");
@@ -109,6 +111,8 @@ test("the viewer opens at the pressed photo and moves to the next", async ({ pag
   await pressButton(page, "Next photo");
 
   await expect(page.getByRole("heading", { name: "3 of 3" })).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(findButton(page, "Photo 2 of 3")).toBeVisible();
 });
 
 test("an event on the day the clocks change keeps its school time", async ({ page }) => {

@@ -20,3 +20,7 @@ it.each([
 it("keeps details left to right after a right-to-left name", () => {
   expect(joinDetails(ARABIC_NAME, "5B")).toBe(`\u200E\u2068${ARABIC_NAME}\u2069 · 5B`);
 });
+
+it("joins a detail's count to its word with a no-break space", () => {
+  expect(joinDetails("Day register", "1 absent")).toBe("Day register · 1\u00A0absent");
+});

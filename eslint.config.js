@@ -31,7 +31,6 @@ const FILES_WITH_BROWSER_CODE = [
   "services/device/**",
   "components/addEmailBreaks.jsx",
   "components/form/{CredentialsForm,PickerTrigger,TextBox}.jsx",
-  "hooks/auth/useSetPasswordForm.js",
 ];
 
 const INTL_RESTRICTION = { name: "Intl", message: "Hermes lacks most of Intl." };

@@ -1,6 +1,7 @@
 import which from "which";
 
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first because it runs the tests faster.
+const BROWSER_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 // The phone is far from the test schools' time zone, so a date taken from the device shows up as wrong.
 export const PHONE_CONTEXT = {

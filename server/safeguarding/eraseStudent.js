@@ -88,9 +88,14 @@ export async function deleteErasedPhotos({ settings }, { photoKeys }) {
   for (const photoKey of photoKeys) await deletePhotoFiles(settings.photoDirectory, photoKey);
 }
 
+/** A job, because it scans the accounts of every school. */
+export function eraseUnusedAccounts({ db }) {
+  return db.runTransaction(async (tx) => deleteUnusedPhotos(tx, await deleteUnusedAccounts(tx)));
+}
+
 /** Removes what still identifies `student` and their guardians once the student's row is deleted. */
 export async function eraseStudentTraces(tx, student) {
-  await deleteUnusedPhotos(tx, await deleteUnusedAccounts(tx));
+  await enqueueJob(tx, "erase_unused_accounts", {});
   // An import preview that has not been applied can hold the student's name.
   await tx.execute(
     sql`DELETE FROM imports WHERE school_id = ${student.school_id} AND plan IS NOT NULL`,

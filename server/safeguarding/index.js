@@ -1,7 +1,7 @@
-import { deleteErasedPhotos } from "./eraseStudent.js";
+import { deleteErasedPhotos, eraseUnusedAccounts } from "./eraseStudent.js";
 import { registerSafeguardingRoutes } from "./routes.js";
 
 export const safeguardingFeature = {
   routes: [registerSafeguardingRoutes],
-  jobs: { delete_erased_photos: deleteErasedPhotos },
+  jobs: { delete_erased_photos: deleteErasedPhotos, erase_unused_accounts: eraseUnusedAccounts },
 };

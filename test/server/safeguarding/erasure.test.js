@@ -140,6 +140,7 @@ test("deleting a student without history leaves no trace of them or their guardi
   const student = await school.addStudent(schoolClass, "Odile Varnhagen");
   const guardian = await school.addGuardian(student, "Imre Varnhagen");
   await admin.client.requestBody("DELETE", `/admin/students/${student.id}`);
+  await server.runDueJobs();
 
   assert.deepEqual(await findTraces(server, ["Varnhagen", guardian.email, student.id]), []);
   const [summary] = await listFieldValues(admin, "/admin/audit-log", "summary");

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { createForbiddenError, createValidationError } from "../standIns/errors.js";
 import {
   expectNoText,
   expectTexts,
@@ -11,23 +10,13 @@ import {
 } from "./support/actions.js";
 import { setAppState } from "./support/device.js";
 import { pickDateTime, pickFromLibrary } from "./support/pickers.js";
+import { startEditor, unassignTeacher } from "./support/posts.js";
 import { createTestApp, startTeacherApp } from "./support/testApp.js";
-
-async function startEditor(...controlNames) {
-  const app = await startTeacherApp(...controlNames);
-  await fillFields({ Title: "Volcanoes" });
-  return app;
-}
 
 function addSecondClass(app) {
   return runAndFlush(() =>
     app.addRecord("classes", { name: "6A", class_teacher_id: app.teacher.id }),
   );
-}
-
-function unassignTeacher(app) {
-  const assignment = app.db.assignments.find({ staff_id: app.teacher.id });
-  return runAndFlush(() => app.admin.send("DELETE", `/admin/assignments/${assignment.id}`));
 }
 
 describe("Entry editor", () => {
@@ -249,104 +238,5 @@ describe("Entry detail", () => {
     await openEntry(colleague);
     expectTexts("Remind unseen");
     expect(screen.queryByLabelText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
-  });
-});
-
-describe("Activities", () => {
-  it("filters between upcoming and past", async () => {
-    const app = await startTeacherApp();
-    await app.addActivity();
-    await app.addActivity({ title: "Winter fair", starts_at: "2026-12-12T10:00Z" });
-    await press("Activities");
-    expectTexts("Museum trip");
-    expectNoText("Winter fair");
-    await press("Past");
-    expectTexts("Winter fair");
-    expectNoText("Museum trip");
-  });
-
-  it("publishes an activity with 3 photos and removes it from the feed when deleted", async () => {
-    await startEditor("Activities", "New activity");
-    await pickFromLibrary({}, {}, {});
-    await press("Publish");
-    expectTexts("Activity · 09:00 · 3 photos");
-    await press("Volcanoes", "Delete", "Delete");
-    expectTexts("No past events or activities for 5B.");
-  });
-
-  it.each([
-    ["another date", () => pickDateTime(/^Start date/, "2027-01-20T12:00")],
-    ["an event", () => press("Event")],
-  ])("asks for a start time for %s", async (name, changeField) => {
-    const app = await startEditor("Activities", "New activity");
-    await changeField();
-    await press("Publish");
-    expectTexts("Choose a date and time");
-    expect(app.db.activities.list()).toEqual([]);
-  });
-
-  it("keeps a chosen start time and shows no end time that was not chosen", async () => {
-    await startEditor("Activities", "New activity");
-    await pickDateTime(/^Start time/, "2020-01-15T14:00");
-    await pickDateTime(/^Start date/, "2027-01-20T12:00");
-    await pickDateTime(/^End date/, "2027-01-21T12:00");
-    await press("Publish");
-    expectTexts("Activity · 14:00 to Thu 21 Jan");
-  });
-
-  it("stores 09:00 on the day that London's clocks change as 08:00Z", async () => {
-    const app = await startEditor("Activities", "New activity");
-    await pickDateTime(/^Start date/, "2027-03-28T12:00");
-    await pickDateTime(/^Start time/, "2020-01-15T09:00");
-    await pickDateTime(/^End time/, "2020-01-15T10:30");
-    await press("Publish");
-    expect(app.db.activities.list()).toMatchObject([{ starts_at: "2027-03-28T08:00:00.000Z" }]);
-    expectTexts("Activity · 09:00–10:30");
-  });
-});
-
-describe.each([
-  { tab: "Diary", opener: "New entry", submitLabel: "Publish", routeName: "POST /diary" },
-  {
-    tab: "Activities",
-    opener: "New activity",
-    submitLabel: "Publish",
-    routeName: "POST /activities",
-  },
-  {
-    tab: "Broadcasts",
-    opener: "New broadcast",
-    submitLabel: /^Send( to 5B)?$/,
-    routeName: "POST /broadcasts",
-    extraFields: { Message: "Bring a model" },
-  },
-])("$opener", ({ tab, opener, submitLabel, routeName, extraFields = {} }) => {
-  let app;
-
-  beforeEach(async () => {
-    app = await startEditor(tab, opener);
-    await fillFields(extraFields);
-  });
-
-  it.each([createForbiddenError(), createValidationError({ title: "Choose another title" })])(
-    "shows a $status inline and keeps the text",
-    async (error) => {
-      app.network.setFault(routeName, error);
-      await press(submitLabel);
-      expectTexts(error.message);
-      expect(getControl("Title")).toHaveDisplayValue("Volcanoes");
-    },
-  );
-
-  it("cannot be submitted once the class is taken away, and says why", async () => {
-    await unassignTeacher(app);
-    expect(getControl(submitLabel)).toBeDisabled();
-    expectTexts(/^You are no longer assigned to this class/);
-  });
-
-  it("cannot be submitted offline, and says why", async () => {
-    await app.setOnline(false);
-    expect(getControl(submitLabel)).toBeDisabled();
-    expectTexts("Offline", /needs a connection\. Your draft is kept\.$/);
   });
 });
